@@ -1,0 +1,47 @@
+"""Builds the ASGI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from salpa.context import ServerContext, Services
+from salpa.core.error_handlers import add_error_handlers
+from salpa.core.errors import ErrorResponse
+from salpa.core.settings import Settings
+from salpa.routers import ROUTERS
+
+
+def get_operation_id(route: APIRoute) -> str:
+    """Name each operation, and so the app's generated function, after its endpoint function."""
+    return to_camel(route.name)
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: ServerContext = app.state.context
+    yield
+    await context.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Build the routes and error handlers, which depend on no setting."""
+    app = FastAPI(
+        title="Salpa API",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        generate_unique_id_function=get_operation_id,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+    )
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    app = create_api()
+    app.state.context = ServerContext(settings, services)
+    return app

@@ -1,0 +1,17 @@
+"""Runs the Alembic migrations from Python."""
+
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+
+PYPROJECT_PATH = Path(__file__).parents[2] / "pyproject.toml"
+
+
+def create_alembic_config(database_url: str) -> Config:
+    return Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url})
+
+
+def upgrade_database(database_url: str) -> None:
+    """Apply the pending migrations. Call it outside an event loop: it starts its own."""
+    command.upgrade(create_alembic_config(database_url), "head")

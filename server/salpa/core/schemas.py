@@ -1,0 +1,41 @@
+"""The base class and the bounded field types of the API's schemas."""
+
+from datetime import date
+from typing import Annotated
+
+from pydantic import BaseModel, ConfigDict, Field, StringConstraints
+from pydantic.alias_generators import to_camel
+
+MAX_CENTS = 100_000_000
+MAX_INTEGER_ID = 2**31 - 1
+MAX_PAGE_SIZE = 50
+
+# PostgreSQL cannot store the NUL character.
+MULTILINE_PATTERN = r"^[^\x00]*$"
+SINGLE_LINE_PATTERN = r"^[^\x00-\x1f\x7f]*$"
+
+
+class Schema(BaseModel):
+    """A model with snake_case attributes and camelCase JSON names."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        str_strip_whitespace=True,
+        use_attribute_docstrings=True,
+    )
+
+
+Cents = Annotated[int, Field(ge=0, le=MAX_CENTS)]
+IntegerId = Annotated[int, Field(ge=1, le=MAX_INTEGER_ID)]
+Slug = Annotated[str, StringConstraints(pattern=r"^[a-z0-9]+(-[a-z0-9]+)*$", max_length=80)]
+ShortText = Annotated[
+    str, StringConstraints(min_length=1, max_length=200, pattern=SINGLE_LINE_PATTERN)
+]
+LongText = Annotated[
+    str, StringConstraints(min_length=1, max_length=20_000, pattern=MULTILINE_PATTERN)
+]
+BoundedDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2100, 1, 1))]
+PageSize = Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)]
+PageOffset = Annotated[int, Field(ge=0, le=1_000_000)]

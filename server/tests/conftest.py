@@ -1,0 +1,6 @@
+pytest_plugins = [
+    "tests.fixtures.application",
+    "tests.fixtures.accounts",
+    "tests.fixtures.catalogue",
+    "tests.fixtures.payments",
+]
