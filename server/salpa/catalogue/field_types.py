@@ -1,0 +1,60 @@
+"""The base class and the bounded field types of catalogue inputs."""
+
+from functools import cache
+from typing import Annotated, TypeVar
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
+
+from salpa.core.schemas import LongText, Schema, ShortText
+from salpa.pricing.party import MAX_CHILD_AGE, MAX_PARTY_SIZE
+
+MAX_BATCH_SIZE = 1_000
+# Nine travellers at this rate and supplement still have a total below MAX_CENTS.
+MAX_UNIT_PRICE_CENTS = 5_000_000
+
+Item = TypeVar("Item")
+
+get_time_zone_names = cache(available_timezones)
+
+
+def validate_time_zone(name: str) -> str:
+    if name not in get_time_zone_names():
+        raise ValueError(f"{name!r} is not an IANA time zone, such as 'Europe/Rome'")
+    return name
+
+
+class StaffInput(Schema):
+    model_config = ConfigDict(extra="forbid")
+
+
+class LocalizedName(StaffInput):
+    it: ShortText
+    en: ShortText
+
+
+class LocalizedText(StaffInput):
+    it: LongText
+    en: LongText
+
+
+BatchItems = Annotated[list[Item], Field(min_length=1, max_length=MAX_BATCH_SIZE)]
+ShortList = Annotated[list[Item], Field(max_length=50)]
+RequiredShortList = Annotated[list[Item], Field(min_length=1, max_length=50)]
+
+AdultCount = Annotated[int, Field(ge=1, le=MAX_PARTY_SIZE)]
+ChildAges = Annotated[
+    list[Annotated[int, Field(ge=0, le=MAX_CHILD_AGE)]], Field(max_length=MAX_PARTY_SIZE - 1)
+]
+Allotment = Annotated[int, Field(ge=0, le=100_000)]
+CountryCode = Annotated[str, StringConstraints(pattern=r"^[A-Za-z]{2}$", to_upper=True)]
+IataCode = Annotated[str, StringConstraints(pattern=r"^[A-Za-z]{3}$", to_upper=True)]
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+NightCount = Annotated[int, Field(ge=1, le=60)]
+PictureId = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{32}$")]
+RoomCode = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,40}$")]
+Score = Annotated[float, Field(ge=0, le=10)]
+TimeZoneName = Annotated[ShortText, AfterValidator(validate_time_zone)]
+UnitCents = Annotated[int, Field(ge=0, le=MAX_UNIT_PRICE_CENTS)]
+PositiveUnitCents = Annotated[int, Field(ge=1, le=MAX_UNIT_PRICE_CENTS)]

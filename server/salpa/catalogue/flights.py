@@ -1,0 +1,42 @@
+"""Flight legs, whose times are local to their airports."""
+
+from datetime import UTC, datetime, timedelta
+from zoneinfo import ZoneInfo
+
+from salpa.catalogue.models import Airport, Departure
+from salpa.catalogue.schemas import FlightLeg
+from salpa.catalogue.serializers import build_airport_summary
+from salpa.catalogue.staff_schemas import FlightInput
+from salpa.core.language import Language
+
+
+def convert_to_utc(local_time: datetime, airport: Airport) -> datetime:
+    return local_time.replace(tzinfo=ZoneInfo(airport.time_zone)).astimezone(UTC)
+
+
+def compute_flight_duration(
+    flight: FlightInput, from_airport: Airport, to_airport: Airport
+) -> timedelta:
+    return convert_to_utc(flight.arrive, to_airport) - convert_to_utc(flight.depart, from_airport)
+
+
+def build_flight_leg(
+    flight: FlightInput, from_airport: Airport, to_airport: Airport, language: Language
+) -> FlightLeg:
+    duration = compute_flight_duration(flight, from_airport, to_airport)
+    return FlightLeg(
+        **flight.model_dump(),
+        from_airport=build_airport_summary(from_airport, language),
+        to_airport=build_airport_summary(to_airport, language),
+        arrival_day_offset=(flight.arrive.date() - flight.depart.date()).days,
+        duration_minutes=duration // timedelta(minutes=1),
+    )
+
+
+def build_flight_legs(departure: Departure, language: Language) -> list[FlightLeg]:
+    """Return the outbound and the return leg. Both airports of `departure` must be loaded."""
+    outbound_flight, return_flight = map(FlightInput.model_validate, departure.flights)
+    return [
+        build_flight_leg(outbound_flight, departure.airport, departure.arrival_airport, language),
+        build_flight_leg(return_flight, departure.arrival_airport, departure.airport, language),
+    ]
