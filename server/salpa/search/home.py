@@ -1,0 +1,46 @@
+"""The offers and region tiles of the Home screen."""
+
+from datetime import date, timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from salpa.catalogue.enums import Board, Tag
+from salpa.core.language import Language
+from salpa.search.criteria import OfferSort, PartyCriteria, SearchCriteria
+from salpa.search.directory import build_destination_summary, list_regions, load_directory
+from salpa.search.offers import list_first_offers
+from salpa.search.schemas import HomePage, HomeSection, HomeSectionKind
+
+SECTION_SIZE = 8
+LAST_MINUTE_PERIOD = timedelta(days=21)
+
+
+def build_section_criteria(
+    party: PartyCriteria, today: date
+) -> dict[HomeSectionKind, SearchCriteria]:
+    criteria_by_kind = {
+        HomeSectionKind.DEALS: SearchCriteria(tags=[Tag.DEAL]),
+        HomeSectionKind.LAST_MINUTE: SearchCriteria(tags=[Tag.LASTMINUTE], is_seaside=True),
+        HomeSectionKind.FESTIVE: SearchCriteria(tags=[Tag.FESTIVE]),
+        HomeSectionKind.ALL_INCLUSIVE: SearchCriteria(boards=[Board.AI], sort=OfferSort.RATING),
+        HomeSectionKind.ITALIAN_RESORTS: SearchCriteria(italian_resort=True, sort=OfferSort.RATING),
+    }
+    return {
+        kind: criteria.model_copy(update=party.model_dump())
+        for kind, criteria in criteria_by_kind.items()
+    }
+
+
+async def load_home_page(
+    session: AsyncSession, party: PartyCriteria, today: date, language: Language
+) -> HomePage:
+    sections = []
+    for kind, criteria in build_section_criteria(party, today).items():
+        if offers := await list_first_offers(session, criteria, today, language, SECTION_SIZE):
+            sections.append(HomeSection(kind=kind, criteria=criteria, items=offers))
+    regions = list_regions(await load_directory(session))
+    return HomePage(
+        today=today,
+        sections=sections,
+        regions=[build_destination_summary(region, language) for region in regions],
+    )

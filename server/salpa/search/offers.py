@@ -1,0 +1,103 @@
+"""Finds the bookable offers that match search criteria."""
+
+from datetime import date
+from typing import Any
+
+from sqlalchemy import Row
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from salpa.catalogue.enums import Board
+from salpa.catalogue.serializers import build_property_summary
+from salpa.core.language import Language
+from salpa.pricing.totals import compute_price_per_person_cents
+from salpa.search.criteria import DEFAULT_PAGE_SIZE, PropertyDeparturesQuery, SearchCriteria
+from salpa.search.filters import SearchFilter, create_search_filter
+from salpa.search.offer_statements import build_all_offers_statement, build_page_statement
+from salpa.search.schemas import Offer, OfferPage
+
+
+def find_cheapest_board(
+    supplement_cents_by_board: list[int | None], requested_boards: frozenset[Board]
+) -> Board:
+    supplements = {
+        board: cents
+        for board, cents in zip(Board, supplement_cents_by_board, strict=True)
+        if cents is not None and (board in requested_boards or not requested_boards)
+    }
+    return min(supplements, key=lambda board: supplements[board])
+
+
+def build_offer(
+    row: Row[*tuple[Any, ...]], search_filter: SearchFilter, language: Language
+) -> Offer:
+    return Offer(
+        departure_id=row.departure_id,
+        property=build_property_summary(row.property, language),
+        date=row.date,
+        nights=row.nights,
+        airport_iata=row.airport_iata,
+        airport_short_name=row.airport_short_name[language],
+        room_code=row.room_code,
+        room_name=row.room_name[language],
+        board=find_cheapest_board(row.supplement_cents_by_board, search_filter.key.boards),
+        tags=row.tags,
+        available_room_count=row.available_room_count,
+        price_per_person_cents=compute_price_per_person_cents(
+            row.total_cents, search_filter.party.seat_count
+        ),
+        total_cents=row.total_cents,
+    )
+
+
+async def search_offers(
+    session: AsyncSession,
+    criteria: SearchCriteria,
+    today: date,
+    language: Language,
+    limit: int = DEFAULT_PAGE_SIZE,
+    offset: int = 0,
+) -> OfferPage:
+    """Return one page of properties, each with its cheapest offer."""
+    search_filter = create_search_filter(criteria, today)
+    statement = build_page_statement(search_filter.key, criteria.sort, is_counted=True)
+    parameters = {**search_filter.parameters, "limit": limit, "offset": offset}
+    rows = (await session.execute(statement, parameters)).all()
+    if offset and not rows:
+        # A page past the end has no row to carry the count.
+        first_page = await search_offers(session, criteria, today, language, limit=1)
+        return OfferPage(total_count=first_page.total_count, items=[])
+    return OfferPage(
+        total_count=rows[0].total_count if rows else 0,
+        items=[build_offer(row, search_filter, language) for row in rows],
+    )
+
+
+async def list_first_offers(
+    session: AsyncSession, criteria: SearchCriteria, today: date, language: Language, limit: int
+) -> list[Offer]:
+    """Return the first items of `search_offers`, without the cost of counting the rest."""
+    search_filter = create_search_filter(criteria, today)
+    statement = build_page_statement(search_filter.key, criteria.sort, is_counted=False)
+    parameters = {**search_filter.parameters, "limit": limit, "offset": 0}
+    rows = await session.execute(statement, parameters)
+    return [build_offer(row, search_filter, language) for row in rows]
+
+
+async def list_property_offers(
+    session: AsyncSession,
+    property_id: str,
+    query: PropertyDeparturesQuery,
+    today: date,
+    language: Language,
+) -> list[Offer]:
+    """Return an offer for each airport and night count of one property on one date."""
+    criteria = SearchCriteria(
+        **query.model_dump(exclude={"date"}),
+        destination_id=property_id,
+        date_from=query.date,
+        date_to=query.date,
+    )
+    search_filter = create_search_filter(criteria, today)
+    statement = build_all_offers_statement(search_filter.key)
+    rows = await session.execute(statement, search_filter.parameters)
+    return [build_offer(row, search_filter, language) for row in rows]
