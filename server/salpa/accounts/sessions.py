@@ -23,7 +23,7 @@ SESSION_USER_STATEMENT = (
 
 
 def load_signing_key(context: ServerContext) -> jwt.Key:
-    return jwt.Key.load(context.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.Key.from_secret(context.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def issue_session_token(session: AsyncSession, context: ServerContext, user_id: UUID) -> str:
@@ -62,11 +62,6 @@ async def load_session_user(context: ServerContext, session_id: UUID) -> User:
 
 async def revoke_session(session: AsyncSession, user_id: UUID, session_id: UUID) -> None:
     await session.execute(delete(UserSession).where(UserSession.id == session_id))
-    await publish_event(session, user_id, SessionRevokedEvent())
-
-
-async def revoke_all_sessions(session: AsyncSession, user_id: UUID) -> None:
-    await session.execute(delete(UserSession).where(UserSession.user_id == user_id))
     await publish_event(session, user_id, SessionRevokedEvent())
 
 

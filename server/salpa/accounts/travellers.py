@@ -39,8 +39,8 @@ def merge_travellers(saved: Sequence[Traveller], booked: Sequence[Traveller]) ->
 
 
 async def load_saved_travellers(session: AsyncSession, user_id: UUID) -> list[Traveller]:
-    result = await session.execute(select(User.saved_travellers).where(User.id == user_id))
-    return [Traveller.model_validate(item) for item in result.scalar_one()]
+    items = await session.scalar(select(User.saved_travellers).where(User.id == user_id))
+    return [Traveller.model_validate(item) for item in items or []]
 
 
 async def write_saved_travellers(
