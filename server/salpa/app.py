@@ -8,9 +8,12 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from salpa.context import ServerContext, Services
+from salpa.core.body_limits import BodyLimitMiddleware
 from salpa.core.error_handlers import add_error_handlers
 from salpa.core.errors import ErrorResponse
 from salpa.core.settings import Settings
+from salpa.core.tasks import run_in_background
+from salpa.notifications.event_hub import EventHub
 from salpa.routers import ROUTERS
 
 
@@ -22,7 +25,9 @@ def get_operation_id(route: APIRoute) -> str:
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: ServerContext = app.state.context
-    yield
+    app.state.event_hub = EventHub(context.settings.database_url)
+    async with run_in_background(app.state.event_hub.listen_forever()):
+        yield
     await context.engine.dispose()
 
 
@@ -36,6 +41,7 @@ def create_api() -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
     add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

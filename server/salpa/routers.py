@@ -4,6 +4,7 @@ from fastapi import APIRouter, Depends
 
 from salpa.account_deletion.router import router as account_deletion_router
 from salpa.accounts.dependencies import get_staff_user
+from salpa.accounts.live_router import router as live_router
 from salpa.accounts.router import router as accounts_router
 from salpa.assistant.router import router as assistant_router
 from salpa.bookings.router import router as bookings_router
@@ -15,6 +16,7 @@ from salpa.discovery.staff_router import router as discovery_staff_router
 from salpa.documents.router import router as documents_router
 from salpa.documents.staff_router import router as documents_staff_router
 from salpa.favourites.router import router as favourites_router
+from salpa.health import router as health_router
 from salpa.payments.router import router as payments_router
 from salpa.payments.staff_router import router as payments_staff_router
 from salpa.quotes.router import router as quotes_router
@@ -44,5 +46,7 @@ ROUTERS = (
     payments_router,
     documents_router,
     support_router,
+    live_router,
+    health_router,
     staff_router,
 )

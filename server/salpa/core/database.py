@@ -5,11 +5,16 @@ from enum import Enum, StrEnum
 from typing import Any, ClassVar
 
 import sqlalchemy
-from sqlalchemy import DateTime, MetaData, Text, make_url
+from sqlalchemy import DateTime, MetaData, Text, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.pool import ConnectionPoolEntry, PoolProxiedConnection
 
 from salpa.core.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
 
 
 def get_enum_values(enum_class: type[Enum]) -> list[str]:
@@ -36,11 +41,22 @@ class Base(DeclarativeBase):
     }
 
 
+def reject_closed_connection(
+    _connection: DBAPIConnection, entry: ConnectionPoolEntry, _proxy: PoolProxiedConnection
+) -> None:
+    """Make the pool replace a connection that PostgreSQL closed, without a ping's round trip."""
+    if entry.driver_connection is None or entry.driver_connection.is_closed():
+        raise DisconnectionError("The pooled connection is closed")
+
+
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         make_url(settings.database_url).set(drivername="postgresql+asyncpg"),
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
         # Parameters include document numbers, which must not reach the logs.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine

@@ -3,6 +3,7 @@
 import logging
 from http import HTTPStatus
 
+import asyncpg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -15,6 +16,14 @@ from salpa.core.errors import ApiError, ErrorCode, FieldError, create_validation
 logger = logging.getLogger(__name__)
 
 MAX_FIELD_ERROR_COUNT = 100
+TRANSIENT_EXCEPTION_CLASSES = (
+    OSError,
+    PoolTimeoutError,
+    asyncpg.PostgresConnectionError,
+    asyncpg.InsufficientResourcesError,
+    asyncpg.OperatorInterventionError,
+    asyncpg.TransactionRollbackError,
+)
 CODE_BY_STATUS: dict[int, ErrorCode] = {
     HTTPStatus.UNAUTHORIZED: ErrorCode.UNAUTHORIZED,
     HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
@@ -25,7 +34,8 @@ CODE_BY_STATUS: dict[int, ErrorCode] = {
 
 def create_error_response(error: ApiError) -> JSONResponse:
     content = error.body.model_dump(mode="json", by_alias=True, exclude_none=True)
-    return JSONResponse(content, status_code=error.status)
+    headers = {"WWW-Authenticate": "Bearer"} if error.code is ErrorCode.UNAUTHORIZED else None
+    return JSONResponse(content, status_code=error.status, headers=headers)
 
 
 def get_field_errors(exception: RequestValidationError) -> list[FieldError]:
@@ -38,8 +48,8 @@ def get_field_errors(exception: RequestValidationError) -> list[FieldError]:
 
 def is_transient_failure(exception: Exception) -> bool:
     if isinstance(exception, DBAPIError):
-        return exception.connection_invalidated
-    return isinstance(exception, OSError | PoolTimeoutError)
+        return exception.connection_invalidated or is_transient_failure(exception.driver_exception)
+    return isinstance(exception, TRANSIENT_EXCEPTION_CLASSES)
 
 
 def convert_exception(exception: Exception) -> ApiError:
@@ -67,8 +77,7 @@ def add_error_handlers(app: FastAPI) -> None:
         RequestValidationError,
         HTTPException,
         DBAPIError,
-        PoolTimeoutError,
-        OSError,
+        *TRANSIENT_EXCEPTION_CLASSES,
         Exception,
     ):
         app.add_exception_handler(exception_class, handle_exception)

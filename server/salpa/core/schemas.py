@@ -24,6 +24,8 @@ class Schema(BaseModel):
         from_attributes=True,
         str_strip_whitespace=True,
         use_attribute_docstrings=True,
+        # Input includes document numbers, which must not reach the logs.
+        hide_input_in_errors=True,
     )
 
 

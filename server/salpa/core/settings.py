@@ -78,11 +78,6 @@ class SmtpSettings(EnvironmentSettings):
     smtp_sender: EmailStr
 
 
-class BrokerSettings(EnvironmentSettings):
-    redis_url: Annotated[str, Field(pattern=r"^rediss?://")]
-    redis_key_prefix: str = "salpa:"
-
-
 class Settings(DatabaseSettings):
     secret_key: Secret
     storage_directory: Path
@@ -104,6 +99,15 @@ class Settings(DatabaseSettings):
         if any(card_values) and not all((*card_values, self.public_url)):
             raise ValueError("card payments need CARD_GATEWAY_URL, CARD_GATEWAY_SECRET, PUBLIC_URL")
         return self
+
+
+class ProductionSettings(Settings, SmtpSettings):
+    pass
+
+
+class WorkerSettings(ProductionSettings):
+    redis_url: Annotated[str, Field(pattern=r"^rediss?://")]
+    redis_key_prefix: str = "salpa:"
 
 
 SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)
