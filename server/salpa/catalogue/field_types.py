@@ -10,6 +10,7 @@ from salpa.core.schemas import LongText, Schema, ShortText
 from salpa.pricing.party import MAX_CHILD_AGE, MAX_PARTY_SIZE
 
 MAX_BATCH_SIZE = 1_000
+MAX_LIST_LENGTH = 50
 # Nine travellers at this rate and supplement still have a total below MAX_CENTS.
 MAX_UNIT_PRICE_CENTS = 5_000_000
 
@@ -39,8 +40,8 @@ class LocalizedText(StaffInput):
 
 
 BatchItems = Annotated[list[Item], Field(min_length=1, max_length=MAX_BATCH_SIZE)]
-ShortList = Annotated[list[Item], Field(max_length=50)]
-RequiredShortList = Annotated[list[Item], Field(min_length=1, max_length=50)]
+ShortList = Annotated[list[Item], Field(max_length=MAX_LIST_LENGTH)]
+RequiredShortList = Annotated[list[Item], Field(min_length=1, max_length=MAX_LIST_LENGTH)]
 
 AdultCount = Annotated[int, Field(ge=1, le=MAX_PARTY_SIZE)]
 ChildAges = Annotated[

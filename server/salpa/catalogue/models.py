@@ -36,7 +36,7 @@ class StoredPicture(Base):
 
 
 class Destination(Base):
-    """A country or a locality. A resort-level destination is a Property; they share one id space."""
+    """A country or a locality. A resort is a Property, whose id is in the same namespace."""
 
     __tablename__ = "destinations"
 
@@ -223,6 +223,12 @@ class Departure(Base):
         supplements = zip(Board, self.supplement_cents_by_board, strict=True)
         return {board: cents for board, cents in supplements if cents is not None}
 
+    @property
+    def rooms_by_code(self) -> dict[str, "DepartureRoom"]:
+        """The rooms, cheapest first, in the order that search also uses."""
+        rooms = sorted(self.rooms, key=lambda room: (room.supplement_cents, room.code))
+        return {room.code: room for room in rooms}
+
     # Declared after the methods above, because this name hides the built-in decorator.
     property: Mapped[Property] = relationship(lazy="raise")
     airport: Mapped[Airport] = relationship(foreign_keys=airport_iata, lazy="raise")
@@ -241,6 +247,10 @@ class DepartureRoom(Base):
     sold_count: Mapped[int] = mapped_column(server_default="0")
 
     room_type: Mapped[RoomType] = relationship(lazy="raise")
+
+    @property
+    def code(self) -> str:
+        return self.room_type.code
 
     @property
     def available_count(self) -> int:

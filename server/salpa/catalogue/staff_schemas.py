@@ -26,6 +26,7 @@ from salpa.catalogue.field_types import (
     TimeZoneName,
     UnitCents,
 )
+from salpa.catalogue.schemas import Picture
 from salpa.core.schemas import BoundedDate, Schema, ShortText, Slug
 from salpa.pricing.party import MAX_PARTY_SIZE
 from salpa.pricing.totals import ExtraUnit
@@ -209,3 +210,20 @@ class DeparturePublication(Schema):
     created_count: int
     updated_count: int
     flight_changed_departure_ids: list[int]
+
+
+class TermsPublication(Schema):
+    version: int
+
+
+class GalleryInput(StaffInput):
+    photo_ids: ShortList[PictureId]
+    """The gallery in order, cover first."""
+
+
+class UploadedPicture(Picture):
+    id: str
+
+
+class Gallery(Schema):
+    photo_ids: list[str]

@@ -1,0 +1,70 @@
+"""How staff find departures and change their prices."""
+
+import datetime
+
+from pydantic import Field
+
+from salpa.catalogue.enums import Tag
+from salpa.catalogue.field_types import (
+    IataCode,
+    PositiveUnitCents,
+    RoomCode,
+    ShortList,
+    StaffInput,
+    UnitCents,
+)
+from salpa.catalogue.staff_schemas import BoardInput, FlightInput, RoomInput
+from salpa.core.schemas import MAX_PAGE_SIZE, BoundedDate, PageOffset, PageSize, Schema, Slug
+
+
+class RoomPriceInput(StaffInput):
+    code: RoomCode
+    supplement_cents: UnitCents
+
+
+class PriceChangeInput(StaffInput):
+    """The prices to change. Whatever is omitted stays."""
+
+    adult_cents: PositiveUnitCents | None = None
+    child_cents: UnitCents | None = None
+    infant_cents: UnitCents | None = None
+    boards: ShortList[BoardInput] = Field(default_factory=list)
+    rooms: ShortList[RoomPriceInput] = Field(default_factory=list)
+
+
+class StaffDepartureFilter(Schema):
+    property_id: Slug | None = None
+    airport_iata: IataCode | None = None
+    date_from: BoundedDate | None = None
+    date_to: BoundedDate | None = None
+    is_withdrawn: bool | None = None
+    limit: PageSize = MAX_PAGE_SIZE
+    offset: PageOffset = 0
+
+
+class StaffDepartureRoom(RoomInput):
+    sold_count: int
+
+
+class StaffDeparture(Schema):
+    id: int
+    property_id: str
+    airport_iata: str
+    arrival_airport_iata: str
+    date: datetime.date
+    nights: int
+    adult_cents: int
+    child_cents: int
+    infant_cents: int
+    seat_allotment: int
+    sold_seat_count: int
+    boards: list[BoardInput]
+    rooms: list[StaffDepartureRoom]
+    flights: list[FlightInput]
+    tags: list[Tag]
+    withdrawal_reason: str | None
+
+
+class StaffDeparturePage(Schema):
+    total_count: int
+    items: list[StaffDeparture]
