@@ -1,0 +1,76 @@
+"""Extracts the price limits and whether they apply to each traveller or to the whole party."""
+
+import re
+from dataclasses import dataclass
+from enum import Enum, auto
+
+from salpa.assistant.scanner import Scanner, compile_phrase, compile_prefix
+from salpa.assistant.vocabulary import budget as terms
+from salpa.assistant.vocabulary.dates import HOLIDAY, MONTH, SEASON
+
+NUMBER = r"[1-9]\d{2,5}"
+AMOUNT = compile_phrase(rf"(?:euro )?({NUMBER})(?! {terms.DISTANCE_UNIT} )(?: euro)?")
+AMOUNT_RANGE = compile_phrase(
+    rf"(?!20[2-4]\d )({NUMBER}) (?:euro )?(?:(?:-|/|e|ed|a|ai|o|to|and|or) )?(?:i |gli )?"
+    rf"(?:euro )?({NUMBER})(?: euro)?"
+)
+YEAR = re.compile(r"20[2-4]\d")
+YEAR_PREFIX = compile_prefix(rf"(?:{MONTH}|{SEASON}|{HOLIDAY}|/|nel|del|il|in|of|\d\d?)(?: ,)?")
+MINIMUM_PREFIX = compile_prefix(rf"(?:{terms.MINIMUM})(?: (?:i|ai|gli|di|a))?")
+NEGATED_MINIMUM_PREFIX = compile_prefix(
+    rf"(?:{terms.NEGATION})(?: [a-z]+){{0,5}} (?:{terms.EXCEEDING})(?: (?:i|ai|gli|di|a))?"
+)
+MINIMUM_SUFFIX = compile_phrase(terms.MINIMUM_SUFFIX)
+PER_PERSON = compile_phrase(terms.PER_PERSON)
+TOTAL = compile_phrase(terms.TOTAL)
+TOTAL_SUFFIX = compile_phrase(terms.TOTAL_SUFFIX)
+
+
+class BudgetScope(Enum):
+    PER_PERSON = auto()
+    TOTAL = auto()
+
+
+@dataclass(frozen=True)
+class Budget:
+    min_euros: int | None
+    max_euros: int | None
+    scope: BudgetScope | None
+    """None when the text does not state it."""
+
+
+def is_minimum(scanner: Scanner, amount: re.Match[str]) -> bool:
+    if scanner.is_preceded_by(MINIMUM_PREFIX, amount.start()):
+        return not scanner.is_preceded_by(NEGATED_MINIMUM_PREFIX, amount.start())
+    return scanner.is_followed_by(MINIMUM_SUFFIX, amount.end())
+
+
+def is_year(scanner: Scanner, amount: re.Match[str]) -> bool:
+    return bool(YEAR.fullmatch(amount[0])) and scanner.is_preceded_by(YEAR_PREFIX, amount.start())
+
+
+def extract_scope(scanner: Scanner, amount_end: int) -> BudgetScope | None:
+    if scanner.consume_phrase(PER_PERSON):
+        return BudgetScope.PER_PERSON
+    if scanner.is_followed_by(TOTAL_SUFFIX, amount_end) or scanner.has_phrase(TOTAL):
+        return BudgetScope.TOTAL
+    return None
+
+
+def extract_budget(scanner: Scanner) -> Budget | None:
+    if match := scanner.consume_phrase(AMOUNT_RANGE):
+        limits = int(match[1]), int(match[2])
+        return Budget(min(limits), max(limits), extract_scope(scanner, match.end()))
+    amounts = [match for match in scanner.find_matches(AMOUNT) if not is_year(scanner, match)]
+    if not amounts:
+        return None
+    min_euros = max_euros = None
+    for amount in amounts:
+        if is_minimum(scanner, amount):
+            min_euros = int(amount[1])
+        else:
+            max_euros = int(amount[1])
+        scanner.consume_span(*amount.span())
+    if min_euros and max_euros and min_euros > max_euros:
+        min_euros, max_euros = max_euros, min_euros
+    return Budget(min_euros, max_euros, extract_scope(scanner, amounts[-1].end()))

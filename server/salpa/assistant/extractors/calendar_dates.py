@@ -1,0 +1,106 @@
+"""Extracts dates that name a day: "il 10 agosto", "dal 10 al 17/8", "August 18 to September 4"."""
+
+import re
+from dataclasses import dataclass, replace
+from datetime import date, timedelta
+
+from dateutil.relativedelta import relativedelta
+
+from salpa.assistant.date_windows import DateMatch, DateWindow, find_next_date
+from salpa.assistant.scanner import Scanner, compile_phrase, compile_prefix, get_term_value
+from salpa.assistant.vocabulary import dates as terms
+from salpa.assistant.vocabulary.numbers import UNIT
+
+MAX_STAY_NIGHTS = 21
+
+DAY_NUMBER = rf"(?:(?:[23]0 )?(?:{'|'.join(terms.DAY_BY_ORDINAL_WORD)})|\d\d?)"
+NO_UNIT = rf"(?! (?:- |(?:-|/|o|or|to) \d\d? )?(?!sett ){UNIT} )"
+YEAR = r"(?: (?:, )?(?P<year>20[2-4]\d))?"
+DATE_FORMATS = (
+    # Without an article, "2 sett" abbreviates "2 settimane".
+    compile_phrase(
+        rf"(?:(?<=l )|(?![123] sett ))(?P<day>{DAY_NUMBER}) (?:(?:di|d|of|/) )?"
+        rf"(?P<month>{terms.MONTH}){YEAR}"
+    ),
+    compile_phrase(rf"(?P<month>{terms.ENGLISH_MONTH}) (?:the )?(?P<day>{DAY_NUMBER}){NO_UNIT}{YEAR}"),
+    compile_phrase(rf"(?P<day>\d\d?) / (?P<month>\d\d?)(?: / (?P<year>(?:20)?[2-4]\d))?{NO_UNIT}"),
+)
+RANGE_CONNECTOR = (
+    r"(?:(?:, |e |and |con )?(?:ritorno|rientro|torno|torniamo|tornare|return(?:ing)?"
+    r"|(?:coming )?back)(?: on)?|(?:fino )?all?|a|-|- >|/|to|until|till?|through|thru|e|ed|and|o|or)"
+    rf"(?: (?:il|l|the))?(?: {terms.WEEKDAY})?"
+)
+CONNECTOR = re.compile(rf" (?:{RANGE_CONNECTOR} )?")
+FIRST_DAY = compile_prefix(rf"(?P<day>{DAY_NUMBER})(?P<connector> {RANGE_CONNECTOR})")
+LAST_DAY = compile_phrase(rf"(?P<connector>{RANGE_CONNECTOR}) (?P<day>{DAY_NUMBER}){NO_UNIT}")
+WINDOW_PREFIX = compile_prefix(r"(?:tra|fra|between|anytime from)(?: (?:il|l|the))?")
+ALTERNATIVE = re.compile(r"\bor?\b")
+
+
+@dataclass(frozen=True)
+class DateMention:
+    day: int
+    month: int
+    year: int | None
+    start: int
+    end: int
+
+    def resolve_date(self, earliest: date) -> date | None:
+        return find_next_date(self.day, self.month, self.year, earliest)
+
+
+def parse_day(text: str) -> int:
+    return sum(terms.DAY_BY_ORDINAL_WORD.get(token) or int(token) for token in text.split())
+
+
+def parse_mention(match: re.Match[str]) -> DateMention:
+    month = match["month"]
+    return DateMention(
+        day=parse_day(match["day"]),
+        month=int(month) if month.isdigit() else get_term_value(terms.MONTH_NUMBER_BY_TERM, month),
+        year=2000 + int(match["year"]) % 100 if match["year"] else None,
+        start=match.start(),
+        end=match.end(),
+    )
+
+
+def shift_month(month: int, offset: int) -> int:
+    return (month + offset - 1) % 12 + 1
+
+
+def find_range(scanner: Scanner, mentions: list[DateMention]) -> tuple[DateMention, DateMention]:
+    """Return both ends of the first range, of which one may omit the month, or one date twice."""
+    first = mentions[0]
+    if len(mentions) > 1 and CONNECTOR.fullmatch(scanner.text, first.end, mentions[1].start):
+        return first, mentions[1]
+    if match := FIRST_DAY.search(scanner.text, 0, first.start):
+        day = parse_day(match["day"])
+        month = shift_month(first.month, -1 if day > first.day else 0)
+        year = first.year if month <= first.month else None
+        return DateMention(day, month, year, *match.span("day")), first
+    if match := LAST_DAY.match(scanner.text, first.end + 1):
+        day = parse_day(match["day"])
+        month = shift_month(first.month, 1 if day < first.day else 0)
+        return first, DateMention(day, month, None, *match.span("day"))
+    return first, first
+
+
+def extract_calendar_dates(scanner: Scanner, today: date) -> DateMatch | None:
+    matches = [match for phrase in DATE_FORMATS for match in scanner.consume_matches(phrase)]
+    if not matches:
+        return None
+    mentions = sorted(map(parse_mention, matches), key=lambda mention: mention.start)
+    first, last = find_range(scanner, mentions)
+    first_date = first.resolve_date(today)
+    if not first_date:
+        return None
+    last_date = last.resolve_date(first_date) or first_date
+    night_count = (last_date - first_date).days
+    is_stay = (
+        0 < night_count <= MAX_STAY_NIGHTS
+        and not scanner.is_preceded_by(WINDOW_PREFIX, first.start)
+        and not ALTERNATIVE.search(scanner.text, first.end, last.start)
+    )
+    scanner.consume_span(first.start, last.end)
+    window = DateWindow(first_date, last_date, [night_count] if is_stay else [])
+    return DateMatch(window, first.start, last.end, is_stay=is_stay)

@@ -1,0 +1,121 @@
+"""Extracts periods that recur every year: months and their parts, holidays and seasons."""
+
+import re
+from collections.abc import Callable
+from dataclasses import replace
+from datetime import date, timedelta
+from functools import partial
+
+from dateutil.relativedelta import SA, relativedelta
+
+from salpa.assistant.date_windows import (
+    DateMatch,
+    DateWindow,
+    extend_window,
+    find_next_window,
+    get_holiday_window,
+    get_month_window,
+    get_season_window,
+)
+from salpa.assistant.extractors.duration import WEEKEND_NIGHTS, extract_nights
+from salpa.assistant.extractors.negation import is_negated
+from salpa.assistant.scanner import Scanner, compile_phrase, compile_prefix, get_term_value
+from salpa.assistant.vocabulary import dates as terms
+from salpa.assistant.vocabulary.numbers import WEEKEND
+
+YearlyWindow = Callable[[int], DateWindow]
+
+OF = r"(?:(?:del mese di|di|d|dell|della|of the|of|in|-) )?"
+YEAR = r"(?: (?:del )?(?P<year>20[2-4]\d))?"
+MONTH_WEEKEND = compile_phrase(
+    rf"(?P<ordinal>{terms.ORDINAL}) {WEEKEND} {OF}(?P<month>{terms.MONTH}){YEAR}"
+)
+MONTH = compile_phrase(
+    rf"(?:(?:(?P<first_part>{terms.MONTH_PART}) (?:(?:o|e|a|or|to|-|/) (?:la )?)?)??"
+    rf"(?<!week )(?P<part>{terms.MONTH_PART}) {OF})?(?P<month>{terms.MONTH}){YEAR}"
+)
+HOLIDAY = compile_phrase(rf"(?P<holiday>{terms.HOLIDAY}){YEAR}")
+SEASON = compile_phrase(
+    rf"(?:(?P<part>{'|'.join(terms.MONTH_INDEX_BY_SEASON_PART)}) {OF})?"
+    rf"(?P<season>{terms.SEASON}){YEAR}"
+)
+NEXT_YEAR = compile_phrase(rf"{terms.NEXT} (?:anno|year)|l?anno (?:prossimo|venturo)")
+NEXT_PREFIX = compile_prefix(terms.NEXT)
+NEXT_SUFFIX = compile_phrase("prossim[ao]")
+
+
+def parse_month_weekend(match: re.Match[str]) -> YearlyWindow:
+    month = get_term_value(terms.MONTH_NUMBER_BY_TERM, match["month"])
+    ordinal = get_term_value(terms.ORDINAL_BY_TERM, match["ordinal"])
+    to_saturday = relativedelta(day=1 if ordinal > 0 else 31, weekday=SA(ordinal))
+
+    def get_window(year: int) -> DateWindow:
+        saturday = date(year, month, 1) + to_saturday
+        return DateWindow(saturday - timedelta(1), saturday, WEEKEND_NIGHTS)
+
+    return get_window
+
+
+def parse_month(match: re.Match[str]) -> YearlyWindow:
+    month = get_term_value(terms.MONTH_NUMBER_BY_TERM, match["month"])
+    part = match["part"]
+    if not part:
+        return partial(get_month_window, month, terms.WHOLE_MONTH)
+    first_day, _ = get_term_value(terms.DAY_RANGE_BY_MONTH_PART, match["first_part"] or part)
+    _, last_day = get_term_value(terms.DAY_RANGE_BY_MONTH_PART, part)
+    nights = [7] if part.endswith(" sett") else extract_nights(Scanner(part))
+    return lambda year: replace(
+        get_month_window(month, (first_day, last_day), year), implied_nights=nights
+    )
+
+
+def parse_holiday(match: re.Match[str]) -> YearlyWindow:
+    return partial(get_holiday_window, get_term_value(terms.HOLIDAY_BY_TERM, match["holiday"]))
+
+
+def parse_season(match: re.Match[str]) -> YearlyWindow:
+    first_month = get_term_value(terms.FIRST_MONTH_BY_SEASON, match["season"])
+    part = match["part"]
+    month_index = get_term_value(terms.MONTH_INDEX_BY_SEASON_PART, part) if part else None
+    return partial(get_season_window, first_month, month_index)
+
+
+# From the most to the least specific: "in estate, a luglio" means July.
+PARSER_BY_PHRASE = {
+    MONTH_WEEKEND: parse_month_weekend,
+    HOLIDAY: parse_holiday,
+    MONTH: parse_month,
+    SEASON: parse_season,
+}
+
+
+def resolve_window(
+    scanner: Scanner, match: re.Match[str], get_window: YearlyWindow, today: date
+) -> DateWindow:
+    window = find_next_window(get_window, today + timedelta(1))
+    if match["year"] or scanner.has_phrase(NEXT_YEAR):
+        stated_window = get_window(int(match["year"] or today.year + 1))
+        return stated_window if stated_window.end > today else window
+    is_next = scanner.is_preceded_by(NEXT_PREFIX, match.start()) or scanner.is_followed_by(
+        NEXT_SUFFIX, match.end()
+    )
+    if is_next and window.start <= today:
+        return find_next_window(get_window, window.end + timedelta(1))
+    return window
+
+
+def extract_period(scanner: Scanner, today: date) -> DateMatch | None:
+    """Several periods of one kind ("giugno o luglio") give one window that covers them all."""
+    for phrase, parse_period in PARSER_BY_PHRASE.items():
+        matches = [
+            match
+            for match in scanner.consume_matches(phrase)
+            if not is_negated(scanner, match.start())
+        ]
+        if not matches:
+            continue
+        window = resolve_window(scanner, matches[0], parse_period(matches[0]), today)
+        for match in matches[1:]:
+            window = extend_window(window, parse_period(match), today)
+        return DateMatch(window, matches[0].start(), matches[-1].end())
+    return None

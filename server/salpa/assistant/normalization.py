@@ -1,0 +1,77 @@
+"""Rewrites free text as lowercase ASCII tokens, with every number in digits."""
+
+import re
+import unicodedata
+from decimal import Decimal
+
+from salpa.assistant.vocabulary.numbers import VALUE_BY_NUMBER_WORD
+
+SYMBOL_TRANSLATION = str.maketrans(
+    {"€": " euro ", "&": " and ", "±": " +- ", "–": "-", "—": "-", "→": "-", "~": " circa "}
+    | dict.fromkeys("🏖🏝🌊⛱", " mare ")
+    | dict.fromkeys("⭐★🌟", "*")
+    | dict.fromkeys("ºª", "°")
+    | dict.fromkeys(";!?\n", " , ")
+)
+ORDINAL_WORDS = ("first", "second", "third", "fourth")
+PERIOD_ORDINAL = re.compile(
+    r"\b([1-4])(?:st|nd|rd|th|a|°|\^) ?(?=week|wk|half|settimana|meta|decade|quindicina)"
+)
+REWRITES = tuple(
+    (re.compile(pattern), replacement)
+    for pattern, replacement in (
+        (r"(?<=\d)(?:st|nd|rd|th)\b", ""),
+        (r"\b(20\d\d)-(\d\d)-(\d\d)\b", r"\3/\2/\1"),
+        (r"\b(\d\d?)([.-])(\d\d?)\2(20\d\d|[23]\d)\b", r"\1/\3/\4"),
+        (r"(?<![\d/.])(\d\d?)[.-](0[1-9])\b(?![/.]\d)", r"\1/\2"),
+        (r"\b(\d\d?)\.(1[0-2])\b", r"\1/\2"),
+        (r"\b([123]\d)\.([1-9])\b", r"\1/\2"),
+        (r"(?<!\d)(\d{1,3})[.,'’](\d{3})(?!\d)", r"\1\2"),
+        (r"(?<=\d) (?=000(?!\d))", ""),
+        (r"(?<=\d{3})[.,]\d\d(?![\d/])", ""),
+        (r"(?<=\d{3})e\b|(?<![a-z])(?:eur|euros|euri|eu)\b", " euro "),
+        (r"\b(?:un paio di|a couple of|couple of)\b", "2"),
+        (r"\b(?:una )?decina di\b", "10"),
+        (r"\buna quindicina di\b", "15"),
+        (r"\b(?:un migliaio(?: di)?|a grand)\b", "1000"),
+        (r"\bmille(?: e )?(due|tre|cinque|otto)\b", r"mille\1cento"),
+        (r"\b(hundred|thousand) and (?=\w+ty\b|\w+ hundred)", r"\1 "),
+        (r"\b(twenty|thirty)-", r"\1 "),
+        (r"\b(\d) ?[-/] ?(\d) ?(k|mila)\b", r"\1\3 - \2\3"),
+        (r"(?<=[a-z]{5})\.(?= )|(?<=\d)\.(?= )", " , "),
+    )
+)
+STAR_RUN = re.compile(r"\*{3,5}")
+THOUSANDS = re.compile(r"(?<!\d)(\d{1,3}(?:[.,]\d{1,2})?) ?(?:k|mila|grand|thousand)\b")
+NUMBER_WORD = re.compile("|".join(sorted(VALUE_BY_NUMBER_WORD, key=len, reverse=True)))
+NUMBER_WORD_RUN = re.compile(rf"\b(?:{NUMBER_WORD.pattern})(?: ?(?:{NUMBER_WORD.pattern})){{0,6}}\b")
+TOKEN = re.compile(r"(?<!\d)\d[.,]\d(?![\d,])|\d+|[a-z]+|[-+*/,<>]")
+
+
+def convert_number_words(match: re.Match[str]) -> str:
+    """Return the digits of a run of number words, which may spell several numbers ("due tre")."""
+    numbers = [0]
+    for word in NUMBER_WORD.findall(match[0]):
+        value = VALUE_BY_NUMBER_WORD[word]
+        if value >= 100:
+            multiplier = numbers[-1] % value
+            numbers[-1] += (multiplier or 1) * value - multiplier
+        elif numbers[-1] % (10 if value < 10 else 100) == 0 and numbers[-1] != 10:
+            numbers[-1] += value
+        else:
+            numbers.append(value)
+    return " ".join(map(str, numbers))
+
+
+def normalize_description(text: str) -> str:
+    """Return `text` as space-separated words, numbers and the symbols `-+*/,<>`."""
+    decomposed = unicodedata.normalize("NFKD", text.translate(SYMBOL_TRANSLATION)).casefold()
+    text = "".join(character for character in decomposed if unicodedata.category(character) != "Mn")
+    text = " ".join(text.split())
+    text = PERIOD_ORDINAL.sub(lambda match: f"{ORDINAL_WORDS[int(match[1]) - 1]} ", text)
+    for pattern, replacement in REWRITES:
+        text = pattern.sub(replacement, text)
+    text = STAR_RUN.sub(lambda match: f" {len(match[0])} * ", text)
+    text = THOUSANDS.sub(lambda match: str(int(Decimal(match[1].replace(",", ".")) * 1000)), text)
+    text = NUMBER_WORD_RUN.sub(convert_number_words, text)
+    return " ".join(TOKEN.findall(text))

@@ -1,0 +1,19 @@
+"""Terms that qualify an amount of money."""
+
+from salpa.assistant.vocabulary.numbers import UNIT
+
+DISTANCE_UNIT = r"(?:m|mt|metri|km|meters|metres|recensioni|reviews)"
+EXCEEDING = r"piu di|oltre|sopra|superiore|more than|over|above"
+MINIMUM = rf"{EXCEEDING}|almeno|minimo|min|a partire dai?|at least|minimum|starting (?:at|from)|from|>"
+MINIMUM_SUFFIX = r"(?:a testa |a persona )?(?:in su|o piu|and up|or more|upwards)"
+NEGATION = r"non|no|not|senza|mai|niente|nothing|never|dont|don t|cant|can t|cannot|without"
+PER_PERSON = (
+    r"(?:a|per|x|/|ogni|a ogni) (?:testa|persona|pers|cranio|capoccia|person|head|pax|adulto|adult)"
+    r"|pp|p (?:/ )?p|ciascun[oa]?|cadaun[oa]|cad|ognun[oa]|pro capite|procapite|l 1|each|apiece"
+)
+TOTAL = (
+    r"in tutto|total[ei]?|tot|complessiv\w+|per tutt[ia]|per entrambi|(?:a|per|la) coppia"
+    r"|altogether|overall|combined|for (?:all|both|everyone|everything|the (?:whole|family|lot))"
+    r"|per couple|between us"
+)
+TOTAL_SUFFIX = rf"(?:max |massimo )?(?:(?:in|per|x|for|for the) \d(?! {UNIT} )|all in)"

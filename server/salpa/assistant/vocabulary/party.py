@@ -1,0 +1,49 @@
+"""Terms for the people who travel."""
+
+DEFAULT_CHILD_AGE = 8
+DEFAULT_AGE_BY_CHILD_TERM = {
+    "neonat[oaie]|bebe|lattant[ei]|newborns?|bab(?:y|ies)(?: boy| girl)?|infants?": 0,
+    "toddlers?": 2,
+    "adolescent[ei]|teen(?:ager)?s?|teenage (?:sons?|daughters?|kids|children|boys?|girls?)": 15,
+    "bambin[oaie]|banbin[oi]|bimb[oaie]|bimbett[oaie]|bamb|bimb|figli[oae]?|figliolett[oai]"
+    "|nipotin[oaie]|nipot[ei]|ragazzin[oaie]|gemell(?:in)?[ie]|minorenn[ei]|minori|pargol[oi]"
+    "|kids?|kiddos?|child(?:ren|s)?|chd|sons?|daughters?|twins|little (?:1|ones|boys?|girls?)"
+    "|grand(?:kids?|child(?:ren)?|sons?|daughters?)": DEFAULT_CHILD_AGE,
+}
+CHILD = f"(?:{'|'.join(DEFAULT_AGE_BY_CHILD_TERM)})"
+TWINS = r"gemell\w+|twins"
+GENERIC_CHILDREN = r"bambini|bimbi|figli|kids|children"
+CHILD_ADJECTIVE = r"(?:piccol[oaie]|young|small|little|miei|mie|nostr[ie])"
+
+ADULT = r"(?:adult[oaie]|adults?|adt|ad(?! ago| apr| ott| iniz)|grandi|grown (?:- )?ups?|genitori)"
+PERSON = r"(?:person[ae]|pers|pax|people|persons?|ppl|viaggiator[ei]|travell?ers?|guests?|ospiti)"
+PEERS = (
+    r"(?:amici|amiche|colleghi|colleghe|ragazz[ie]|sorelle|fratelli|cugin[ie]|pensionati|signore"
+    r"|studenti|anziani|donne|uomini|friends|mates|colleagues|girls|girlfriends|guys|lads|sisters"
+    r"|brothers|seniors|students|pensioners)"
+)
+PARTNER = (
+    r"(?:moglie|marito|fidanzat[oa]|compagn[oa]|moros[oa]|mi[oa] (?:ragazz[oa]|lui|lei)|dolce meta"
+    r"|consorte|wife|husband|hubby|partner|girlfriend|boyfriend|gf|bf|fiancee?|spouse|other half)"
+)
+RELATIVE = (
+    r"(?:madre|mamma|padre|papa|sorella|fratello|(?:un)?amic[oa]|collega|nonn[oa]|cugin[oa]|zi[oa]"
+    r"|suocer[oa]|mother|mum|mom|father|dad|sister|brother|friend|mate|colleague|cousin"
+    r"|grand(?:ma|pa|mother|father))"
+)
+RELATIVE_PAIR = r"(?:genitori|suoceri|nonni|parents|grandparents|in (?:- )?laws)"
+SPEAKER = (
+    r"(?:io|me|myself) (?:e|ed|con|and|with|plus|n|piu|mi[oa]|my|\+|,)|(?:e|ed|and) (?:io|me|i)"
+)
+SOLO = (
+    r"da sol[oa]|solo (?:io|per me)|io sol[oa]|in solitaria|single|alone|by myself|on my own"
+    r"|(?:just|only) (?:for )?(?:me|myself)|(?:viaggio|parto|vado|sono) sol[oa](?! da| a | in)"
+    r"|(?:travell?ing|travel|going|flying|go) solo"
+    r"|solo (?:trip|travel\w*|holiday|vacation|break|getaway|female|week)|solo(?= ,| $)"
+)
+COUPLE = (
+    r"coppia|coppietta|noi 2|fidanzati|sposi|luna di miele|viaggio di nozze|marito e moglie"
+    r"|moglie e marito|io e (?:lui|lei|te)|husband and wife|couples?(?! of)|honeymoon|both of us"
+)
+FAMILY = r"famigli[ae]|famigliola|famil(?:y|ies)"
+NO_CHILDREN = rf"(?:senza|no|niente|without|nessun|0) (?:i |the |our )?{CHILD}(?! club)"
