@@ -132,7 +132,7 @@ NEXT = r"(?:prossim[aoei]|pross|prox|next|coming)"
 THIS = r"(?:quest[ao]?|this|sto|sta)"
 APPROXIMATELY = r"(?:intorno|attorno|verso|circa|a cavallo|piu o meno|around|about|roughly)"
 IMMINENT = (
-    r"last (?:- )?(?:minute|second)|lastminute|ultimo (?:minuto|momento)|subito|prima possibile"
+    r"subito|prima possibile"
     r"|al piu presto|a breve|prossimi giorni|asap|as soon as possible|soon|right away|next few days"
 )
 

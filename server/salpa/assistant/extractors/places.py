@@ -1,0 +1,101 @@
+"""Extracts the destination, the excluded destinations and the departure airports."""
+
+import re
+from collections import defaultdict
+from dataclasses import dataclass
+from os.path import commonprefix
+
+from salpa.assistant.extractors.negation import is_negated
+from salpa.assistant.extractors.place_mentions import PlaceMention, find_place_mentions
+from salpa.assistant.gazetteer import Gazetteer, Place
+from salpa.assistant.scanner import Scanner, compile_phrase, compile_prefix
+from salpa.assistant.vocabulary import places as terms
+
+ORIGIN_PREFIX = compile_prefix(terms.ORIGIN_CUE)
+ARRIVAL_PREFIX = compile_prefix(terms.ARRIVAL_CUE)
+LIST_SEPARATOR = re.compile(f" {terms.LIST_SEPARATOR}")
+NEGATION_SUFFIX = compile_phrase(r"(?:no|no grazie|esclus[oaie]|excluded)(?= ,| $)")
+
+
+@dataclass(frozen=True)
+class Role:
+    is_origin: bool
+    is_excluded: bool
+
+
+@dataclass(frozen=True)
+class ExtractedPlaces:
+    destination: Place | None
+    has_alternatives: bool
+    """The text names several destinations, and a search takes one."""
+    excluded_destination_ids: list[str]
+    airport_codes: list[str]
+
+
+def assign_roles(scanner: Scanner, mentions: list[PlaceMention]) -> list[Role]:
+    """A list item takes the role of the one before it: "tranne Egitto e Tunisia"."""
+    roles: list[Role] = []
+    for index, mention in enumerate(mentions):
+        is_origin = scanner.is_preceded_by(ORIGIN_PREFIX, mention.start)
+        is_arrival = not is_origin and scanner.is_preceded_by(ARRIVAL_PREFIX, mention.start)
+        is_listed = index > 0 and bool(
+            LIST_SEPARATOR.fullmatch(scanner.text, mentions[index - 1].end, mention.start)
+        )
+        if mention.entry.airport_codes and not is_arrival:
+            is_origin |= not mention.entry.place or (is_listed and roles[-1].is_origin)
+        is_excluded = (
+            is_negated(scanner, mention.start)
+            or scanner.is_followed_by(NEGATION_SUFFIX, mention.end)
+            or (is_listed and roles[-1] == Role(is_origin, is_excluded=True))
+        )
+        roles.append(Role(is_origin, is_excluded))
+    return roles
+
+
+def is_ancestor(place: Place, other: Place) -> bool:
+    if not place.path:
+        return place != other and place.region == other.region
+    return place != other and other.path[: len(place.path)] == place.path
+
+
+def merge_destinations(alternatives: list[Place]) -> Place:
+    """Return the smallest place that contains all `alternatives`, or else the first of them."""
+    first = alternatives[0]
+    shared_path = tuple(commonprefix([place.path for place in alternatives]))
+    is_one_region = all(place.region == first.region for place in alternatives)
+    return Place(first.region, shared_path) if shared_path or is_one_region else first
+
+
+def extract_places(scanner: Scanner, gazetteer: Gazetteer) -> ExtractedPlaces:
+    mentions = find_place_mentions(scanner, gazetteer)
+    entries_by_role = defaultdict(list)
+    for mention, role in zip(mentions, assign_roles(scanner, mentions), strict=True):
+        entries_by_role[role].append(mention.entry)
+        scanner.consume_span(mention.start, mention.end)
+
+    def list_places(is_excluded: bool) -> list[Place]:
+        entries = entries_by_role[Role(is_origin=False, is_excluded=is_excluded)]
+        return list(dict.fromkeys(entry.place for entry in entries if entry.place))
+
+    def list_airport_codes(is_excluded: bool) -> list[str]:
+        entries = entries_by_role[Role(is_origin=True, is_excluded=is_excluded)]
+        return list(dict.fromkeys(code for entry in entries for code in entry.airport_codes))
+
+    places = list_places(is_excluded=False)
+    alternatives = [
+        place for place in places if not any(is_ancestor(place, other) for other in places)
+    ]
+    excluded_ids = (
+        destination_id
+        for place in list_places(is_excluded=True)
+        for destination_id in gazetteer.list_destination_ids(place)
+    )
+    excluded_codes = list_airport_codes(is_excluded=True)
+    return ExtractedPlaces(
+        destination=merge_destinations(alternatives) if alternatives else None,
+        has_alternatives=len(alternatives) > 1,
+        excluded_destination_ids=list(dict.fromkeys(excluded_ids)),
+        airport_codes=[
+            code for code in list_airport_codes(is_excluded=False) if code not in excluded_codes
+        ],
+    )

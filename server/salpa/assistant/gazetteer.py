@@ -1,0 +1,106 @@
+"""An index from the names of regions, destinations, resorts and airports to what they denote."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from salpa.assistant.normalization import normalize_description
+from salpa.assistant.vocabulary import places as terms
+from salpa.catalogue.enums import Region
+
+MIN_CORRECTED_NAME_LENGTH = 5
+
+HOMONYMS = re.compile(terms.HOMONYMS)
+NEAR_HOMONYMS = re.compile(terms.NEAR_HOMONYMS)
+PROPERTY_TYPE = re.compile(rf"\b(?:{terms.PROPERTY_TYPE})\b")
+
+
+@dataclass(frozen=True)
+class Place:
+    region: Region
+    path: tuple[str, ...] = ()
+    """Destination ids from the country down to this place. Empty for a whole region."""
+
+
+@dataclass
+class Entry:
+    """The meanings of one name: "Catania" may be a destination and an airport."""
+
+    requires_cue: bool
+    """The name could be ordinary language, so it counts only after a preposition."""
+    place: Place | None = None
+    airport_codes: list[str] = field(default_factory=list)
+
+
+class Gazetteer:
+    """Keys omit spaces, so "capoverde" finds "Capo Verde". The first place with a name keeps it."""
+
+    def __init__(self) -> None:
+        self.destinations: list[Place] = []
+        self.entry_by_key: dict[str, Entry] = {}
+        self.correctable_keys_by_initial: dict[str, list[str]] = defaultdict(list)
+
+    def add_entries(self, normalized_name: str, *, requires_cue: bool = False) -> list[Entry]:
+        names = (normalized_name, *terms.SYNONYMS_BY_NAME.get(normalized_name, ()))
+        keys = [key for name in names if (key := create_key(name))]
+        for key in keys:
+            if key not in self.entry_by_key:
+                self.entry_by_key[key] = Entry(requires_cue or bool(HOMONYMS.fullmatch(key)))
+                if len(key) >= MIN_CORRECTED_NAME_LENGTH and not self.entry_by_key[key].requires_cue:
+                    self.correctable_keys_by_initial[key[0]].append(key)
+        return [self.entry_by_key[key] for key in keys]
+
+    def add_place(self, place: Place, normalized_name: str, *, requires_cue: bool = False) -> None:
+        for entry in self.add_entries(normalized_name, requires_cue=requires_cue):
+            entry.place = entry.place or place
+
+    def add_destination(self, place: Place, names: Iterable[str]) -> None:
+        self.destinations.append(place)
+        for name in names:
+            self.add_place(place, normalize_description(name))
+
+    def add_regions(self) -> None:
+        for region, names in terms.NAMES_BY_REGION.items():
+            for name in names:
+                self.add_place(Place(region), name)
+
+    def add_resort(self, place: Place, name: str) -> None:
+        full_name = normalize_description(name)
+        self.add_place(place, full_name, requires_cue=" " not in full_name)
+        short_name = " ".join(PROPERTY_TYPE.sub("", full_name).split())
+        if " " in short_name:
+            self.add_place(place, short_name, requires_cue=True)
+
+    def add_airport(self, iata: str, names: Iterable[str]) -> None:
+        for name in (iata, *names):
+            for entry in self.add_entries(normalize_description(name)):
+                if iata not in entry.airport_codes:
+                    entry.airport_codes.append(iata)
+
+    def find_misspelled_entry(self, key: str) -> Entry | None:
+        """Return the entry whose key has the same initial as `key` and is one edit away."""
+        keys = self.correctable_keys_by_initial.get(key[0], [])
+        result = process.extractOne(key, keys, scorer=OSA.distance, score_cutoff=1)
+        return self.entry_by_key[result[0]] if result and not NEAR_HOMONYMS.fullmatch(key) else None
+
+    def list_destination_ids(self, place: Place) -> list[str]:
+        """Return the fewest destination ids that cover `place`, which may be a whole region."""
+        if place.path:
+            return [place.path[-1]]
+        shared_country_ids = {
+            other.path[0] for other in self.destinations if other.region != place.region
+        }
+        return [
+            other.path[-1]
+            for other in self.destinations
+            if other.region == place.region
+            and len(other.path) == (2 if other.path[0] in shared_country_ids else 1)
+        ]
+
+
+def create_key(normalized_name: str) -> str:
+    return "".join(filter(str.isalnum, normalized_name.split()))

@@ -1,0 +1,62 @@
+"""Terms for board types, amenities and the other properties of an offer."""
+
+from salpa.catalogue.enums import Amenity, Board, Tag
+
+BOARD_BY_TERM = {
+    r"all? (?:- )?in[ck]l\w*|allinclusive|tutto (?:incluso|compreso)|(?:formula|trattamento) ai"
+    r"|everything included": Board.AI,
+    "pensione completa|pens completa|full (?:- )?board|fb|tutti i pasti|all meals": Board.FB,
+    "mezza pens(?:ione)?|mezzapensione|1 / 2 pensione|half (?:- )?board|halfboard|hb"
+    "|colazione e cena|breakfast and dinner|mezza(?= o _)": Board.HB,
+    "b (?:and|e|n) b|bb|bnb|colazione|breakfast": Board.BB,
+    "solo (?:il )?(?:pernott\\w+|camera|soggiorno)|room (?:- )?only|self (?:- )?catering"
+    "|senza pasti|no meals": Board.RO,
+}
+
+AMENITY_BY_TERM = {
+    "piscin[ae]|pools?": Amenity.POOL,
+    "spiaggia (?:privata|riservata)|(?:private|own) beach": Amenity.PRIVATE_BEACH,
+    "wi (?:- )?fi|wifi|internet": Amenity.WIFI,
+    "spa|benessere|wellness|massaggi|massages?|sauna": Amenity.SPA,
+    "(?:mini|baby|junior|kids?|childrens?)(?: s| -)? clubs?|miniclub|babyclub|kidsclub"
+    "|(?:club|animazione) (?:per |x )?(?:i )?(?:bambini|bimbi)": Amenity.KIDS_CLUB,
+    "animazione|animatori|intrattenimento|entertainment|animation": Amenity.ENTERTAINMENT,
+    "palestra|fitness|gym": Amenity.GYM,
+    "diving|immersion[ei]|sub|subacquea|scuba|dive|snorkell?ing": Amenity.DIVING,
+    "sport (?:acquatici|nautici|d acqua)|water ?sports?|(?:wind|kite) ?surf(?:ing)?|kite": (
+        Amenity.WATER_SPORTS
+    ),
+    "ac?qua ?park|parco acquatico|(?:acqua)?scivoli|water ?(?:park|slides?)": Amenity.WATER_PARK,
+    r"aria condizionata|climatizza\w+|condizionatore|air (?:- )?con(?:dition\w+)?|aircon|a / c": (
+        Amenity.AIR_CONDITIONING
+    ),
+    "(?<!prezzo )(?<!prezzi )accessibil[ei]|disabil[ei]|sedia a rotelle|carrozzina|senza barriere"
+    "|accessible|wheelchair|disabled|step (?:- )?free": Amenity.ACCESSIBLE,
+}
+
+TAG_BY_TERM = {
+    r"in offerta|offert[ae] special[ei]|promo(?:zion[ei])?|scont\w+|occasion[ei]|affar[ei]|on offer"
+    r"|special offers?|deals?|bargains?|discount\w*": Tag.DEAL,
+    "last (?:- )?(?:minute|second|min)|lastminute|ultimo (?:minuto|momento)": Tag.LASTMINUTE,
+}
+
+ITALIAN_RESORT = (
+    r"(?:villagg?io?|resort|club|hotel|struttura|gestione|cucina|cuoco|staff|assistenza|formula"
+    r"|animazione) (?:all |in )?italian[oaie]|gestit[oai] da italiani"
+    r"|italian (?:- )?(?:run|managed|owned|style|speaking|management|resorts?|villages?|clubs?|staff"
+    r"|holiday village)"
+)
+SEASIDE = (
+    r"mare|spiagg(?:ia|ie|e)|balneare|ombrellone|sea|seaside|seafront|beach(?:es|front|y)?|coast"
+)
+WARM_WEATHER = r"cald[oaie]|calduccio|sole|tropical[ei]?|tropici|warm|warmer|hot|sun|sunny|sunshine"
+GOOD_REVIEWS = (
+    r"(?:buone|ottime|belle) recensioni|recensioni (?:buone|ottime|alte|positive|eccellenti)"
+    r"|ben recensit[oaie]|(?:good|great|excellent) (?:reviews|ratings?)"
+    r"|(?:well|highly|top|best) (?:- )?(?:rated|reviewed)"
+)
+RATING = r"(?:vot[oi]|punteggio|valutazion[ei]|recensioni|giudizio|ratings?|rated|score|reviews?)"
+LUXURY = r"lusso|lussuos[oa]|luxury|luxurious"
+ANYWHERE = (
+    r"ovunque|dovunque|qualsiasi (?:posto|meta|destinazione)|anywhere|any destination"
+)

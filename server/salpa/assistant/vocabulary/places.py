@@ -1,0 +1,66 @@
+"""Region names, and the words that decide whether a catalogue name denotes a place."""
+
+from salpa.catalogue.enums import Region
+
+# A catalogue destination with one of these names takes precedence over the region.
+NAMES_BY_REGION = {
+    Region.RED_SEA_EGYPT: ("mar rosso", "mare rosso", "red sea", "egitto", "egypt"),
+    Region.INDIAN_OCEAN: ("oceano indiano", "indian ocean"),
+    Region.CARIBBEAN: ("caraibi", "antille", "caribbean", "carribean"),
+    Region.CAPE_VERDE: ("capo verde", "cape verde", "cabo verde"),
+    Region.CANARIES_BALEARICS: (
+        "canarie",
+        "canaries",
+        "canary islands",
+        "baleari",
+        "balearics",
+        "balearic islands",
+    ),
+    Region.MEDITERRANEAN: ("mediterraneo", "mediterranean", "the med"),
+    Region.MOROCCO: ("marocco", "morocco"),
+    Region.TUNISIA: ("tunisia",),
+    Region.OMAN: ("oman",),
+    Region.DUBAI: ("dubai", "emirati", "emirates", "uae"),
+    Region.ITALY: ("italia", "italy"),
+}
+# Other ways to write a name, which apply when the catalogue has that name.
+SYNONYMS_BY_NAME = {
+    "grecia": ("isole greche", "isola greca", "greek islands", "greek island", "greek isles"),
+    "sharm el sheikh": ("sharm",),
+    "maiorca": ("mallorca", "majorca"),
+    "minorca": ("menorca",),
+    "kenya": ("kenia",),
+    "djerba": ("gerba", "jerba"),
+    "marrakech": ("marrakesh",),
+    "mykonos": ("mikonos",),
+    "repubblica dominicana": ("santo domingo", "dominicana", "dominican"),
+    "fuerteventura": ("fuerte",),
+    "morocco": ("morroco",),
+}
+
+PROPERTY_TYPE = r"hotel|resort|club|village|villaggio|suites?|lodge|retreat|and spa|spa"
+
+# Everyday words that equal a place name. They denote the place only after a preposition.
+HOMONYMS = (
+    r"male|nice|split|side|sale|reunion|nap|cia|goa|bath|porto|costa|marche|turkey|paphos|palma"
+    r"|sol|mia|lima|faro|bar|mare|sole|isola|sud|nord"
+)
+# Everyday words one edit away from a place name. They are never corrected.
+NEAR_HOMONYMS = (
+    r"cert[ae]|crea|create|crest[ae]|crem[ae]|crep[ae]|molta|multa|matta|malata|manta|marta|torno"
+    r"|troppa|italian[aeio]?|italica|mediterrane[aei]|paglia|spugna|stagna|copro|stain|spin"
+    r"|marce|marchi|march|palme|canari\w+"
+)
+
+ARTICLE = r"(?: (?:the|l|il|la|le|isole|isola di|island of))?"
+DESTINATION_CUE = (
+    r"(?:in|a|ad|al|all|alle|ai|agli|nel|nelle|negli|sul|per|verso|o|or|to|at|visit|destinazione"
+    rf"|tranne|no|ne|not|except|but|hotel|resort|villaggio){ARTICLE}"
+)
+ORIGIN_CUE = (
+    r"(?:da|dal|dall|dalla|dalle|from|out of|ex|partenza|departing|leaving"
+    r"|(?:aeroporto|siamo|sono) di|aeroporto|(?:vivo|viviamo|abito|abitiamo) (?:a|in|vicino a)"
+    rf"|(?:live|living|based) (?:in|near)){ARTICLE}"
+)
+ARRIVAL_CUE = r"(?<!vicino )a|to|in|per|visit|visitare"
+LIST_SEPARATOR = rf"(?:(?:,|/|e|ed|o|and|or) ){{0,2}}(?:(?:in|a|alle|ai|to|the|l|il|la|le|i) ){{0,2}}"
