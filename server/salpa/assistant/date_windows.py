@@ -70,7 +70,7 @@ def get_holiday_window(holiday: Holiday, year: int) -> DateWindow:
         day = date(year, *holiday.month_and_day)
     else:
         day = easter(year) + timedelta(holiday.days_from_easter)
-    return create_window(day, holiday.days_before, holiday.days_after)
+    return create_window(day, holiday.days_before)
 
 
 def extend_window(
@@ -83,3 +83,12 @@ def extend_window(
         for other in occurrences
     )
     return min(unions, key=lambda union: union.end - union.start)
+
+
+def trim_window(window: DateWindow, rejected: DateWindow) -> DateWindow:
+    """Remove `rejected` from `window` if it covers exactly one end of it."""
+    if window.start < rejected.start <= window.end <= rejected.end:
+        return replace(window, end=rejected.start - timedelta(1))
+    if rejected.start <= window.start <= rejected.end < window.end:
+        return replace(window, start=rejected.end + timedelta(1))
+    return window

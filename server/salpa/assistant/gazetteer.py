@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, field
+from os.path import commonprefix
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -11,6 +12,7 @@ from rapidfuzz.distance import OSA
 from salpa.assistant.normalization import normalize_description
 from salpa.assistant.vocabulary import places as terms
 from salpa.catalogue.enums import Region
+from salpa.search.criteria import DestinationCriteria
 
 MIN_CORRECTED_NAME_LENGTH = 5
 
@@ -24,6 +26,18 @@ class Place:
     region: Region
     path: tuple[str, ...] = ()
     """Destination ids from the country down to this place. Empty for a whole region."""
+
+    def get_criteria(self) -> DestinationCriteria:
+        if self.path:
+            return DestinationCriteria(destination_id=self.path[-1])
+        return DestinationCriteria(region=self.region)
+
+
+def find_common_ancestor(places: list[Place]) -> Place | None:
+    """Return the smallest place that contains all `places`, or None if their regions differ."""
+    shared_path = tuple(commonprefix([place.path for place in places]))
+    regions = {place.region for place in places}
+    return Place(places[0].region, shared_path) if shared_path or len(regions) == 1 else None
 
 
 @dataclass
@@ -45,12 +59,18 @@ class Gazetteer:
         self.correctable_keys_by_initial: dict[str, list[str]] = defaultdict(list)
 
     def add_entries(self, normalized_name: str, *, requires_cue: bool = False) -> list[Entry]:
-        names = (normalized_name, *terms.SYNONYMS_BY_NAME.get(normalized_name, ()))
+        names = (
+            normalized_name,
+            *terms.SYNONYMS_BY_NAME.get(normalized_name.replace(" - ", " "), ()),
+        )
         keys = [key for name in names if (key := create_key(name))]
         for key in keys:
             if key not in self.entry_by_key:
                 self.entry_by_key[key] = Entry(requires_cue or bool(HOMONYMS.fullmatch(key)))
-                if len(key) >= MIN_CORRECTED_NAME_LENGTH and not self.entry_by_key[key].requires_cue:
+                if (
+                    len(key) >= MIN_CORRECTED_NAME_LENGTH
+                    and not self.entry_by_key[key].requires_cue
+                ):
                     self.correctable_keys_by_initial[key[0]].append(key)
         return [self.entry_by_key[key] for key in keys]
 

@@ -4,7 +4,7 @@ import re
 import unicodedata
 from decimal import Decimal
 
-from salpa.assistant.vocabulary.numbers import VALUE_BY_NUMBER_WORD
+from salpa.assistant.vocabulary.numbers import ENGLISH_UNITS, VALUE_BY_NUMBER_WORD
 
 SYMBOL_TRANSLATION = str.maketrans(
     {"€": " euro ", "&": " and ", "±": " +- ", "–": "-", "—": "-", "→": "-", "~": " circa "}
@@ -13,6 +13,8 @@ SYMBOL_TRANSLATION = str.maketrans(
     | dict.fromkeys("ºª", "°")
     | dict.fromkeys(";!?\n", " , ")
 )
+# Only its case tells "AI" from the Italian preposition, so it is expanded before case folding.
+ALL_INCLUSIVE_ABBREVIATION = re.compile(r"\bAI\b(?! [A-Z]{2}| \d+ [A-Z]{2})|\b[Aa]\.[Ii]\b")
 ORDINAL_WORDS = ("first", "second", "third", "fourth")
 PERIOD_ORDINAL = re.compile(
     r"\b([1-4])(?:st|nd|rd|th|a|°|\^) ?(?=week|wk|half|settimana|meta|decade|quindicina)"
@@ -32,10 +34,12 @@ REWRITES = tuple(
         (r"(?<=\d{3})e\b|(?<![a-z])(?:eur|euros|euri|eu)\b", " euro "),
         (r"\b(?:un paio di|a couple of|couple of)\b", "2"),
         (r"\b(?:una )?decina di\b", "10"),
+        (r"(?<!l )(?<![\w/-])([123]|una|due) ?sett\b", r"\1 settimane"),
         (r"\buna quindicina di\b", "15"),
         (r"\b(?:un migliaio(?: di)?|a grand)\b", "1000"),
         (r"\bmille(?: e )?(due|tre|cinque|otto)\b", r"mille\1cento"),
-        (r"\b(hundred|thousand) and (?=\w+ty\b|\w+ hundred)", r"\1 "),
+        (r"(hundred|thousand|mila|mille) (?:and|e) (?=[a-z]{3,7}(?:ty\b| hundred|cento))", r"\1 "),
+        (rf"\b({ENGLISH_UNITS}) grand\b", r"\1 thousand"),
         (r"\b(twenty|thirty)-", r"\1 "),
         (r"\b(\d) ?[-/] ?(\d) ?(k|mila)\b", r"\1\3 - \2\3"),
         (r"(?<=[a-z]{5})\.(?= )|(?<=\d)\.(?= )", " , "),
@@ -44,8 +48,10 @@ REWRITES = tuple(
 STAR_RUN = re.compile(r"\*{3,5}")
 THOUSANDS = re.compile(r"(?<!\d)(\d{1,3}(?:[.,]\d{1,2})?) ?(?:k|mila|grand|thousand)\b")
 NUMBER_WORD = re.compile("|".join(sorted(VALUE_BY_NUMBER_WORD, key=len, reverse=True)))
-NUMBER_WORD_RUN = re.compile(rf"\b(?:{NUMBER_WORD.pattern})(?: ?(?:{NUMBER_WORD.pattern})){{0,6}}\b")
-TOKEN = re.compile(r"(?<!\d)\d[.,]\d(?![\d,])|\d+|[a-z]+|[-+*/,<>]")
+NUMBER_WORD_RUN = re.compile(
+    rf"\b(?:{NUMBER_WORD.pattern})(?: ?(?:{NUMBER_WORD.pattern})){{0,6}}\b"
+)
+TOKEN = re.compile(r"(?<![\d,])(?:\d\.\d|[7-9],5)(?![\d,]|\)| ann)|\d+|[a-z]+|[-+*/,<>]")
 
 
 def convert_number_words(match: re.Match[str]) -> str:
@@ -65,6 +71,7 @@ def convert_number_words(match: re.Match[str]) -> str:
 
 def normalize_description(text: str) -> str:
     """Return `text` as space-separated words, numbers and the symbols `-+*/,<>`."""
+    text = ALL_INCLUSIVE_ABBREVIATION.sub(" all inclusive ", text)
     decomposed = unicodedata.normalize("NFKD", text.translate(SYMBOL_TRANSLATION)).casefold()
     text = "".join(character for character in decomposed if unicodedata.category(character) != "Mn")
     text = " ".join(text.split())

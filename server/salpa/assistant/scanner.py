@@ -40,6 +40,10 @@ class Scanner:
     def consume_span(self, start: int, end: int) -> None:
         self.text = self.text[:start] + CONSUMED_CHARACTER * (end - start) + self.text[end:]
 
+    def replace_phrase(self, phrase: re.Pattern[str], replacement: str) -> None:
+        """Rewrite the text, which invalidates the offsets of earlier matches."""
+        self.text = phrase.sub(replacement, self.text)
+
     def find_matches(self, phrase: re.Pattern[str]) -> list[re.Match[str]]:
         return list(phrase.finditer(self.text))
 

@@ -7,6 +7,9 @@ from enum import Enum, auto
 from salpa.assistant.scanner import Scanner, compile_phrase, compile_prefix
 from salpa.assistant.vocabulary import budget as terms
 from salpa.assistant.vocabulary.dates import HOLIDAY, MONTH, SEASON
+from salpa.pricing.party import Party
+
+MIN_IMPLIED_TOTAL_EUROS = 2000
 
 NUMBER = r"[1-9]\d{2,5}"
 AMOUNT = compile_phrase(rf"(?:euro )?({NUMBER})(?! {terms.DISTANCE_UNIT} )(?: euro)?")
@@ -57,13 +60,13 @@ def extract_scope(scanner: Scanner, amount_end: int) -> BudgetScope | None:
     return None
 
 
-def extract_budget(scanner: Scanner) -> Budget | None:
+def extract_budget(scanner: Scanner) -> Budget:
     if match := scanner.consume_phrase(AMOUNT_RANGE):
         limits = int(match[1]), int(match[2])
         return Budget(min(limits), max(limits), extract_scope(scanner, match.end()))
     amounts = [match for match in scanner.find_matches(AMOUNT) if not is_year(scanner, match)]
     if not amounts:
-        return None
+        return Budget(None, None, None)
     min_euros = max_euros = None
     for amount in amounts:
         if is_minimum(scanner, amount):
@@ -74,3 +77,16 @@ def extract_budget(scanner: Scanner) -> Budget | None:
     if min_euros and max_euros and min_euros > max_euros:
         min_euros, max_euros = max_euros, min_euros
     return Budget(min_euros, max_euros, extract_scope(scanner, amounts[-1].end()))
+
+
+def get_price_limits(
+    budget: Budget, party: Party, is_party_stated: bool
+) -> tuple[int | None, int | None]:
+    """Return the minimum and the maximum price per person, in cents."""
+    is_large = (budget.max_euros or budget.min_euros or 0) >= MIN_IMPLIED_TOTAL_EUROS
+    is_total = budget.scope is BudgetScope.TOTAL if budget.scope else is_party_stated and is_large
+    divisor = party.seat_count if is_total else 1
+    min_cents, max_cents = (
+        euros * 100 // divisor if euros else None for euros in (budget.min_euros, budget.max_euros)
+    )
+    return min_cents, max_cents

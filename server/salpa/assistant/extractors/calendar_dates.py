@@ -1,10 +1,8 @@
 """Extracts dates that name a day: "il 10 agosto", "dal 10 al 17/8", "August 18 to September 4"."""
 
 import re
-from dataclasses import dataclass, replace
-from datetime import date, timedelta
-
-from dateutil.relativedelta import relativedelta
+from dataclasses import dataclass
+from datetime import date
 
 from salpa.assistant.date_windows import DateMatch, DateWindow, find_next_date
 from salpa.assistant.scanner import Scanner, compile_phrase, compile_prefix, get_term_value
@@ -17,18 +15,19 @@ DAY_NUMBER = rf"(?:(?:[23]0 )?(?:{'|'.join(terms.DAY_BY_ORDINAL_WORD)})|\d\d?)"
 NO_UNIT = rf"(?! (?:- |(?:-|/|o|or|to) \d\d? )?(?!sett ){UNIT} )"
 YEAR = r"(?: (?:, )?(?P<year>20[2-4]\d))?"
 DATE_FORMATS = (
-    # Without an article, "2 sett" abbreviates "2 settimane".
     compile_phrase(
-        rf"(?:(?<=l )|(?![123] sett ))(?P<day>{DAY_NUMBER}) (?:(?:di|d|of|/) )?"
+        rf"(?P<day>{DAY_NUMBER}) (?:(?:di|d|of|/) )?"
         rf"(?P<month>{terms.MONTH}){YEAR}"
     ),
-    compile_phrase(rf"(?P<month>{terms.ENGLISH_MONTH}) (?:the )?(?P<day>{DAY_NUMBER}){NO_UNIT}{YEAR}"),
+    compile_phrase(
+        rf"(?P<month>{terms.ENGLISH_MONTH}) (?:the )?(?P<day>{DAY_NUMBER}){NO_UNIT}{YEAR}"
+    ),
     compile_phrase(rf"(?P<day>\d\d?) / (?P<month>\d\d?)(?: / (?P<year>(?:20)?[2-4]\d))?{NO_UNIT}"),
 )
+RETURN = r"ritorno|rientro|torno|torniamo|tornare|rientrare|return(?:ing)?|back"
 RANGE_CONNECTOR = (
-    r"(?:(?:, |e |and |con )?(?:ritorno|rientro|torno|torniamo|tornare|return(?:ing)?"
-    r"|(?:coming )?back)(?: on)?|(?:fino )?all?|a|-|- >|/|to|until|till?|through|thru|e|ed|and|o|or)"
-    rf"(?: (?:il|l|the))?(?: {terms.WEEKDAY})?"
+    rf"(?:(?:[a-z_,]+ ){{0,5}}(?:{RETURN})(?: on)?|(?:fino )?all?|a|-|- >|/|to|until|till?|through"
+    rf"|e|ed|and|o|or)(?: (?:il|l|the))?(?: {terms.WEEKDAY})?"
 )
 CONNECTOR = re.compile(rf" (?:{RANGE_CONNECTOR} )?")
 FIRST_DAY = compile_prefix(rf"(?P<day>{DAY_NUMBER})(?P<connector> {RANGE_CONNECTOR})")

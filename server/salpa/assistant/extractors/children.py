@@ -13,26 +13,25 @@ from salpa.assistant.scanner import (
 from salpa.assistant.vocabulary import party as terms
 from salpa.assistant.vocabulary.dates import MONTH
 from salpa.assistant.vocabulary.numbers import COUNT, MONTH_UNIT, UNIT, YEAR_UNIT
+from salpa.pricing.party import MAX_CHILD_AGE, MAX_INFANT_AGE
 
-MIN_CHILD_AGE = 2
-MIN_ADULT_AGE = 18
+MAX_GROWN_CHILD_AGE = 29
 
 AGE_UNIT = rf"(?:- )?(?:{YEAR_UNIT}|{MONTH_UNIT})(?: e mezzo)?(?: (?:- )?olds?)?"
-AGE_SEPARATOR = (
-    r"(?:(?:, and|,|e|ed|and|\+|-|/) )?(?:(?:1|una|l altr[oa]|laltr[oa]) (?:di|aged|is|ha) |di )?"
-)
+AGE_SEPARATOR = r"(?:(?:, and|,|e|ed|and|\+|-|/) )?(?:di )?"
 COUNTED_NOUN = rf"(?:{UNIT}|{terms.ADULT}|{terms.PERSON}|{terms.CHILD}|of us)"
 BARE_AGE = rf"\d\d?(?= )(?! (?:- )?{COUNTED_NOUN} | (?:-|al|to) \d\d? (?:{MONTH}|{UNIT}) )"
 AGES_WITH_UNIT = compile_phrase(
     rf"(?:\d\d? {AGE_SEPARATOR}){{0,7}}(?:\d\d?|un) {AGE_UNIT}"
+    rf"(?: e (?:di )?{BARE_AGE}(?! {MONTH} ))?"
     r"(?! (?:fa|ago|di matrimonio|insieme|anniversary|together) )"
 )
 AGES_WITHOUT_UNIT = compile_phrase(
-    rf"(?:, )?(?:(?:di eta|di|eta|anni|di anni|aged?|ages|of|who are|they are|hanno|-) )?"
+    rf"(?:, )?(?:(?:di eta|di|eta|anni|di anni|aged?|ages|of|(?:who |they )?are|is|hanno|-) )?"
     rf"(?!\d\d? (?:{MONTH}|/) ){BARE_AGE}"
     rf"(?: (?!, \d\d? (?:{MONTH}|/) ){AGE_SEPARATOR}{BARE_AGE}){{0,7}}"
 )
-AGE = re.compile(rf"\b(\d+|un)\b(?! (?:di|aged|is|ha) )( (?:- )?{MONTH_UNIT}\b)?")
+AGE = re.compile(rf"\b(\d+|un)\b( (?:- )?{MONTH_UNIT}\b)?")
 TIME_SPAN_PREFIX = compile_prefix("tra|fra|in|entro|within|dopo|after|prossimi|next|nostri")
 AGE_PREFIX = compile_prefix(r"di|ha|\+|e")
 PARTY_SIZE_PREFIX = compile_prefix(r"in|per|siamo|famiglia di|family of|\d \+")
@@ -68,7 +67,7 @@ def extract_ages_with_unit(scanner: Scanner) -> list[int]:
         is_month_count = len(values) == 1 and age_matches[0][2] and not is_age
         if is_month_count or scanner.is_preceded_by(TIME_SPAN_PREFIX, start):
             continue
-        if min(values) < MIN_ADULT_AGE or (has_children and max(values) < 30):
+        if min(values) <= MAX_CHILD_AGE or (has_children and max(values) <= MAX_GROWN_CHILD_AGE):
             ages += values
         scanner.consume_span(start, match.end())
     return ages
@@ -94,9 +93,12 @@ def get_default_ages(mention: re.Match[str]) -> list[int]:
 
 def remove_closest_age(default_ages: list[int], stated_age: int) -> None:
     """Remove the default that `stated_age` replaces, matching infants with infants first."""
-    is_infant = stated_age < MIN_CHILD_AGE
+    is_infant = stated_age <= MAX_INFANT_AGE
     default_ages.remove(
-        min(default_ages, key=lambda age: ((age < MIN_CHILD_AGE) != is_infant, abs(age - stated_age)))
+        min(
+            default_ages,
+            key=lambda age: ((age <= MAX_INFANT_AGE) != is_infant, abs(age - stated_age)),
+        )
     )
 
 
@@ -116,6 +118,9 @@ def extract_children(scanner: Scanner, shorthand: re.Match[str] | None) -> Child
         default_ages += [terms.DEFAULT_CHILD_AGE] * (int(shorthand["count"]) - len(default_ages))
     for mention in mentions:
         stated_ages += extract_ages_without_unit(scanner, mention)
+    if len(stated_ages) == 1 and len(counted_mentions or mentions) == 1:
+        # One age for several children applies to each of them: "due gemelli di 5 anni".
+        stated_ages *= max(1, default_ages.count(terms.DEFAULT_CHILD_AGE))
     for stated_age in stated_ages[: len(default_ages)]:
         remove_closest_age(default_ages, stated_age)
     return Children(stated_ages, default_ages, bool(counted_mentions or shorthand or stated_ages))

@@ -1,5 +1,6 @@
 """Combines the date extractors and the duration into a departure window and night counts."""
 
+from copy import copy
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
 
@@ -18,12 +19,14 @@ OPEN_WINDOW_DAYS = 30
 ARTICLE = r"(?: (?:il|l|la|al|all|a|di|del|dell|della|the))?"
 MONTH_HOMONYMS = compile_phrase(terms.MONTH_HOMONYMS)
 TOLERANCE = compile_phrase(
-    r"(?:\+ (?:/ |o )?-|plus or minus|give or take|flessibil\w+ di|flexible by)"
+    r"(?:\+ (?:/ |o )?-|plus or minus|piu o meno(?= [1-3] )|give or take|flessibil\w+ di|flexible by)"
     rf" (?:(?P<days>\d)(?: {DAY})?(?! {WEEK})|(?P<week>(?:1|a|una) {WEEK})|(?:a few|qualche) {DAY})"
     r"|giorno piu (?:, )?giorno meno|flessibil\w+|flexible|give or take"
 )
 APPROXIMATE_PREFIX = compile_prefix(terms.APPROXIMATELY + ARTICLE)
 APPROXIMATE_SUFFIX = compile_phrase("circa|piu o meno|or so|ish")
+WEEK_AFTER_PREFIX = compile_prefix(rf"(?:la|the) {WEEK} (?:dopo|after){ARTICLE}")
+WEEK_BEFORE_PREFIX = compile_prefix(rf"(?:la|the) {WEEK} (?:prima|before){ARTICLE}")
 AFTER_PREFIX = compile_prefix(rf"(?:dopo|after|non prima|not before){ARTICLE}")
 ONWARDS_SUFFIX = compile_phrase("in poi|in avanti|onwards?|or later")
 BEFORE_PREFIX = compile_prefix(rf"(?:prima|before){ARTICLE}")
@@ -52,6 +55,10 @@ def apply_qualifiers(
 ) -> DateWindow:
     """Apply the words around a date, such as "dopo il", "entro" or "intorno al"."""
     window = match.window
+    if scanner.is_preceded_by(WEEK_AFTER_PREFIX, match.start):
+        return create_window(window.end + timedelta(1), days_after=6)
+    if scanner.is_preceded_by(WEEK_BEFORE_PREFIX, match.start):
+        return create_window(window.end - timedelta(7), days_before=6)
     if scanner.is_preceded_by(AFTER_PREFIX, match.start):
         return DateWindow(window.end + timedelta(1), window.end + timedelta(OPEN_WINDOW_DAYS))
     if scanner.is_followed_by(ONWARDS_SUFFIX, match.end):
@@ -87,7 +94,10 @@ def extract_travel_dates(scanner: Scanner, today: date) -> TravelDates:
         or extract_period(scanner, today)
         or extract_relative_dates(scanner, today)
     )
-    nights = extract_nights(scanner) or (match.window.implied_nights if match else [])
+    # The qualifiers below read words that the duration also consumes: "la settimana dopo".
+    nights = extract_nights(copy(scanner)) or (match.window.implied_nights if match else [])
+    if match and match.is_stay and match.window.implied_nights[0] <= max(nights):
+        nights = match.window.implied_nights
     has_default_nights = not nights and scanner.has_phrase(HOLIDAY_WEEKEND)
     if has_default_nights:
         nights = SHORT_BREAK_NIGHTS

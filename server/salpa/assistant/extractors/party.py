@@ -2,20 +2,20 @@
 
 from dataclasses import dataclass
 
-from salpa.assistant.extractors.children import MIN_ADULT_AGE, extract_children
+from salpa.assistant.extractors.children import extract_children
 from salpa.assistant.scanner import Scanner, compile_phrase, parse_count
 from salpa.assistant.vocabulary import party as terms
 from salpa.assistant.vocabulary.dates import ENGLISH_MONTH
 from salpa.assistant.vocabulary.numbers import COUNT, RANGE_SEPARATOR, UNIT
-
-DEFAULT_ADULT_COUNT = 2
+from salpa.pricing.party import MAX_CHILD_AGE
+from salpa.search.criteria import DEFAULT_ADULT_COUNT
 
 SHORTHAND = compile_phrase(
     rf"(?P<adults>[1-9]) (?:(?:{terms.ADULT} |a )?\+|a(?= \d [bc] )) (?P<count>[1-8])"
     rf"(?: [bc])?(?! (?:{UNIT}|{terms.PEERS}|{terms.ADULT}|{terms.RELATIVE_PAIR}) )"
 )
 ADULTS = compile_phrase(rf"({COUNT}) (?:persone )?{terms.ADULT}")
-ADULTS_LABEL = compile_phrase(rf"(?<!\d )(?:adulti|adults) (\d)(?! {UNIT} )")
+REWRITES = {compile_phrase(term): text for term, text in terms.PARTY_REWRITES.items()}
 GROUP_SIZE = compile_phrase(
     rf"(\d\d?|una) (?:sola )?(?:{terms.PERSON}|{terms.PEERS}|of us)"
     r"|(?:siamo|saremo|saremmo|in|per|x|for|we are|we re|were"
@@ -49,6 +49,10 @@ class ExtractedParty:
     child_ages: list[int]
     has_default_ages: bool
 
+    @property
+    def is_stated(self) -> bool:
+        return bool(self.adult_count or self.child_ages)
+
 
 def extract_named_adult_count(scanner: Scanner) -> int | None:
     """Count the speaker and the companions named by relationship: "io, mia moglie e i nonni"."""
@@ -78,15 +82,15 @@ def extract_group_size(scanner: Scanner) -> int | None:
 
 
 def extract_party(scanner: Scanner) -> ExtractedParty:
+    for phrase, replacement in REWRITES.items():
+        scanner.replace_phrase(phrase, replacement)
     is_family = not scanner.consume_phrase(NO_CHILDREN) and scanner.has_phrase(FAMILY)
-    label = scanner.consume_phrase(ADULTS_LABEL)
     shorthand = scanner.consume_phrase(SHORTHAND)
     children = extract_children(scanner, shorthand)
-    minor_ages = [age for age in children.stated_ages if age < MIN_ADULT_AGE]
+    minor_ages = [age for age in children.stated_ages if age <= MAX_CHILD_AGE]
     default_ages = children.default_ages
 
-    count_match = shorthand or label
-    adult_count = int(count_match[1]) if count_match else extract_numeric_adult_count(scanner)
+    adult_count = int(shorthand["adults"]) if shorthand else extract_numeric_adult_count(scanner)
     named_adult_count = extract_named_adult_count(scanner)
     if grown_child_count := len(children.stated_ages) - len(minor_ages):
         named_adult_count = (named_adult_count or DEFAULT_ADULT_COUNT) + grown_child_count

@@ -16,6 +16,7 @@ from salpa.assistant.date_windows import (
     get_holiday_window,
     get_month_window,
     get_season_window,
+    trim_window,
 )
 from salpa.assistant.extractors.duration import WEEKEND_NIGHTS, extract_nights
 from salpa.assistant.extractors.negation import is_negated
@@ -31,7 +32,7 @@ MONTH_WEEKEND = compile_phrase(
     rf"(?P<ordinal>{terms.ORDINAL}) {WEEKEND} {OF}(?P<month>{terms.MONTH}){YEAR}"
 )
 MONTH = compile_phrase(
-    rf"(?:(?:(?P<first_part>{terms.MONTH_PART}) (?:(?:o|e|a|or|to|-|/) (?:la )?)?)??"
+    rf"(?:(?:(?P<first_part>{terms.MONTH_PART}|(?:prima|seconda|terza|first|second|third)(?= or? )) (?:(?:o|e|a|or|to|-|/) (?:la )?)?)??"
     rf"(?<!week )(?P<part>{terms.MONTH_PART}) {OF})?(?P<month>{terms.MONTH}){YEAR}"
 )
 HOLIDAY = compile_phrase(rf"(?P<holiday>{terms.HOLIDAY}){YEAR}")
@@ -39,7 +40,11 @@ SEASON = compile_phrase(
     rf"(?:(?P<part>{'|'.join(terms.MONTH_INDEX_BY_SEASON_PART)}) {OF})?"
     rf"(?P<season>{terms.SEASON}){YEAR}"
 )
-NEXT_YEAR = compile_phrase(rf"{terms.NEXT} (?:anno|year)|l?anno (?:prossimo|venturo)")
+NEXT_YEAR = compile_phrase(terms.NEXT_YEAR)
+DAY_BOUND = compile_phrase(
+    r"(?:(?P<after>dopo il|after the)|(?P<since>dal|from the)|prima del|entro il|before the)"
+    r" (?P<day>[1-9]|[12]\d)"
+)
 NEXT_PREFIX = compile_prefix(terms.NEXT)
 NEXT_SUFFIX = compile_phrase("prossim[ao]")
 
@@ -61,7 +66,10 @@ def parse_month(match: re.Match[str]) -> YearlyWindow:
     part = match["part"]
     if not part:
         return partial(get_month_window, month, terms.WHOLE_MONTH)
-    first_day, _ = get_term_value(terms.DAY_RANGE_BY_MONTH_PART, match["first_part"] or part)
+    first_part = match["first_part"] or part
+    if re.fullmatch(terms.ORDINAL, first_part):
+        first_part += " week"
+    first_day, _ = get_term_value(terms.DAY_RANGE_BY_MONTH_PART, first_part)
     _, last_day = get_term_value(terms.DAY_RANGE_BY_MONTH_PART, part)
     nights = [7] if part.endswith(" sett") else extract_nights(Scanner(part))
     return lambda year: replace(
@@ -93,6 +101,9 @@ def resolve_window(
     scanner: Scanner, match: re.Match[str], get_window: YearlyWindow, today: date
 ) -> DateWindow:
     window = find_next_window(get_window, today + timedelta(1))
+    # "Capodanno 2028" names the year that begins on the day after the window.
+    if match["year"] and (window.end + timedelta(1)).year == int(match["year"]):
+        return window
     if match["year"] or scanner.has_phrase(NEXT_YEAR):
         stated_window = get_window(int(match["year"] or today.year + 1))
         return stated_window if stated_window.end > today else window
@@ -104,18 +115,30 @@ def resolve_window(
     return window
 
 
+def apply_day_bound(scanner: Scanner, window: DateWindow) -> DateWindow:
+    """Narrow `window` by a day that is stated apart from its month: "a luglio, dopo il 15"."""
+    match = scanner.consume_phrase(DAY_BOUND)
+    if not match:
+        return window
+    to_day = relativedelta(day=int(match["day"]), days=1 if match["after"] else 0)
+    if match["after"] or match["since"]:
+        return replace(window, start=min(window.end, window.start + to_day))
+    return replace(window, end=max(window.start, window.end + to_day))
+
+
 def extract_period(scanner: Scanner, today: date) -> DateMatch | None:
     """Several periods of one kind ("giugno o luglio") give one window that covers them all."""
-    for phrase, parse_period in PARSER_BY_PHRASE.items():
-        matches = [
-            match
-            for match in scanner.consume_matches(phrase)
-            if not is_negated(scanner, match.start())
-        ]
-        if not matches:
-            continue
-        window = resolve_window(scanner, matches[0], parse_period(matches[0]), today)
-        for match in matches[1:]:
-            window = extend_window(window, parse_period(match), today)
-        return DateMatch(window, matches[0].start(), matches[-1].end())
-    return None
+    matches = [match for phrase in PARSER_BY_PHRASE for match in scanner.consume_matches(phrase)]
+    period_by_match = {match: PARSER_BY_PHRASE[match.re](match) for match in matches}
+    rejected_matches = [match for match in matches if is_negated(scanner, match.start())]
+    rejected_periods = [period_by_match.pop(match) for match in rejected_matches]
+    if not period_by_match:
+        return None
+    first, *others = period_by_match
+    window = resolve_window(scanner, first, period_by_match[first], today)
+    for match in others:
+        if match.re is first.re:
+            window = extend_window(window, period_by_match[match], today)
+    for get_window in rejected_periods:
+        window = trim_window(window, find_next_window(get_window, window.start))
+    return DateMatch(apply_day_bound(scanner, window), *first.span())

@@ -13,6 +13,7 @@ MIN_MISSPELLED_LENGTH = 6
 MIN_MISSPELLED_LENGTH_AFTER_CUE = 4
 
 WORD = re.compile(r"[a-z0-9]+")
+ELIDED_ARTICLE = re.compile(r"^(?:l|all|nell)(?=[aeiou][a-z]{3})")
 CUE_PREFIX = compile_prefix(f"{terms.DESTINATION_CUE}|{terms.ORIGIN_CUE}")
 
 
@@ -32,6 +33,8 @@ def match_name(
     candidates = [(create_key(scanner.text[start : word.end()]), word) for word in words]
     for key, last_word in reversed(candidates):
         entry = gazetteer.entry_by_key.get(key)
+        if not entry and last_word is words[0]:
+            entry = gazetteer.entry_by_key.get(ELIDED_ARTICLE.sub("", key))
         if entry and (has_cue or not entry.requires_cue):
             return PlaceMention(entry, start, last_word.end())
     min_length = MIN_MISSPELLED_LENGTH_AFTER_CUE if has_cue else MIN_MISSPELLED_LENGTH

@@ -3,17 +3,19 @@
 import re
 from collections import defaultdict
 from dataclasses import dataclass
-from os.path import commonprefix
 
-from salpa.assistant.extractors.negation import is_negated
+from salpa.assistant.extractors.negation import consume_affirmed_phrase, is_negated
 from salpa.assistant.extractors.place_mentions import PlaceMention, find_place_mentions
 from salpa.assistant.gazetteer import Gazetteer, Place
 from salpa.assistant.scanner import Scanner, compile_phrase, compile_prefix
 from salpa.assistant.vocabulary import places as terms
+from salpa.catalogue.enums import Region
+from salpa.search.criteria import DestinationCriteria
 
 ORIGIN_PREFIX = compile_prefix(terms.ORIGIN_CUE)
 ARRIVAL_PREFIX = compile_prefix(terms.ARRIVAL_CUE)
 LIST_SEPARATOR = re.compile(f" {terms.LIST_SEPARATOR}")
+ABROAD = compile_phrase(terms.ABROAD)
 NEGATION_SUFFIX = compile_phrase(r"(?:no|no grazie|esclus[oaie]|excluded)(?= ,| $)")
 
 
@@ -25,7 +27,7 @@ class Role:
 
 @dataclass(frozen=True)
 class ExtractedPlaces:
-    destination: Place | None
+    destination: DestinationCriteria
     has_alternatives: bool
     """The text names several destinations, and a search takes one."""
     excluded_destination_ids: list[str]
@@ -58,12 +60,10 @@ def is_ancestor(place: Place, other: Place) -> bool:
     return place != other and other.path[: len(place.path)] == place.path
 
 
-def merge_destinations(alternatives: list[Place]) -> Place:
-    """Return the smallest place that contains all `alternatives`, or else the first of them."""
-    first = alternatives[0]
-    shared_path = tuple(commonprefix([place.path for place in alternatives]))
-    is_one_region = all(place.region == first.region for place in alternatives)
-    return Place(first.region, shared_path) if shared_path or is_one_region else first
+def merge_destinations(alternatives: list[Place]) -> DestinationCriteria:
+    if not alternatives:
+        return DestinationCriteria()
+    return (find_common_ancestor(alternatives) or alternatives[0]).get_criteria()
 
 
 def extract_places(scanner: Scanner, gazetteer: Gazetteer) -> ExtractedPlaces:
@@ -85,14 +85,15 @@ def extract_places(scanner: Scanner, gazetteer: Gazetteer) -> ExtractedPlaces:
     alternatives = [
         place for place in places if not any(is_ancestor(place, other) for other in places)
     ]
+    home_places = [Place(Region.ITALY)] if consume_affirmed_phrase(scanner, ABROAD) else []
     excluded_ids = (
         destination_id
-        for place in list_places(is_excluded=True)
+        for place in list_places(is_excluded=True) + home_places
         for destination_id in gazetteer.list_destination_ids(place)
     )
     excluded_codes = list_airport_codes(is_excluded=True)
     return ExtractedPlaces(
-        destination=merge_destinations(alternatives) if alternatives else None,
+        destination=merge_destinations(alternatives),
         has_alternatives=len(alternatives) > 1,
         excluded_destination_ids=list(dict.fromkeys(excluded_ids)),
         airport_codes=[

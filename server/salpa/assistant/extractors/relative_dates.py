@@ -15,11 +15,11 @@ from salpa.assistant.vocabulary.numbers import COUNT, DAY, MONTH_UNIT, WEEK, WEE
 
 IMMINENT_DAY_COUNT = 21
 
-INTERVAL = rf"(?P<count>{COUNT}) (?P<unit>{DAY}|{WEEK}|sett|{MONTH_UNIT})"
+INTERVAL = rf"(?P<count>{COUNT}) (?P<unit>{DAY}|{WEEK}|{MONTH_UNIT})"
 # The length of a unit, and the days of tolerance around a date counted in that unit.
 STEP_AND_TOLERANCE_BY_UNIT = {
     DAY: (relativedelta(days=1), 1),
-    f"{WEEK}|sett": (relativedelta(weeks=1), 3),
+    WEEK: (relativedelta(weeks=1), 3),
     MONTH_UNIT: (relativedelta(months=1), 7),
 }
 
@@ -72,6 +72,9 @@ RESOLVER_BY_PHRASE: dict[re.Pattern[str], Callable[[re.Match[str], date], DateWi
     compile_phrase(
         rf"(?:{THIS}|{NEXT}) {terms.SINGLE_WEEK}|{terms.SINGLE_WEEK} (?:prossima|prox)"
     ): resolve_week,
+    compile_phrase(terms.NEXT_YEAR): (
+        lambda _, today: DateWindow(date(today.year + 1, 1, 1), date(today.year + 1, 12, 31))
+    ),
     compile_phrase("dopo ?domani|day after tomorrow"): (
         lambda _, today: create_window(today + timedelta(2))
     ),

@@ -4,7 +4,9 @@ from salpa.assistant.vocabulary.numbers import UNIT
 
 DISTANCE_UNIT = r"(?:m|mt|metri|km|meters|metres|recensioni|reviews)"
 EXCEEDING = r"piu di|oltre|sopra|superiore|more than|over|above"
-MINIMUM = rf"{EXCEEDING}|almeno|minimo|min|a partire dai?|at least|minimum|starting (?:at|from)|from|>"
+MINIMUM = (
+    rf"{EXCEEDING}|almeno|minimo|min|a partire dai?|at least|minimum|starting (?:at|from)|from|>"
+)
 MINIMUM_SUFFIX = r"(?:a testa |a persona )?(?:in su|o piu|and up|or more|upwards)"
 NEGATION = r"non|no|not|senza|mai|niente|nothing|never|dont|don t|cant|can t|cannot|without"
 PER_PERSON = (

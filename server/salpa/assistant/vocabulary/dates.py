@@ -103,13 +103,12 @@ class Holiday:
     month_and_day: tuple[int, int] | None
     """None for a holiday that moves with Easter."""
     days_before: int = HOLIDAY_WEEKEND_LEAD_DAYS
-    days_after: int = 0
     days_from_easter: int = 0
 
 
 HOLIDAY_BY_TERM = {
     "(?:vacanze|feste|ferie) (?:di natale|natalizie)|periodo natalizio"
-    "|christmas (?:holidays|break)": Holiday((12, 25), days_before=5, days_after=6),
+    "|christmas (?:holidays|break)": Holiday((12, 31), days_before=12),
     "natale|christmas|xmas|santo stefano": Holiday((12, 25), days_before=6),
     "capodann?o|capo d anno|(?:fine|ultimo) (?:dell |d )?anno|ultimo dellanno|san silvestro"
     "|new years?(?: s)?(?: eve)?|nye": Holiday((12, 31), days_before=5),
@@ -129,6 +128,7 @@ HOLIDAY = f"(?:{'|'.join(HOLIDAY_BY_TERM)})"
 HOLIDAY_WEEKEND = r"(?:ponte|ponti|bank holiday|bridge)"
 
 NEXT = r"(?:prossim[aoei]|pross|prox|next|coming)"
+NEXT_YEAR = rf"{NEXT} (?:anno|year)|l?anno (?:prossimo|venturo)"
 THIS = r"(?:quest[ao]?|this|sto|sta)"
 APPROXIMATELY = r"(?:intorno|attorno|verso|circa|a cavallo|piu o meno|around|about|roughly)"
 IMMINENT = (

@@ -1,13 +1,15 @@
 """Terms for board types, amenities and the other properties of an offer."""
 
 from salpa.catalogue.enums import Amenity, Board, Tag
+from salpa.search.criteria import OfferSort
 
 BOARD_BY_TERM = {
     r"all? (?:- )?in[ck]l\w*|allinclusive|tutto (?:incluso|compreso)|(?:formula|trattamento) ai"
     r"|everything included": Board.AI,
-    "pensione completa|pens completa|full (?:- )?board|fb|tutti i pasti|all meals": Board.FB,
+    "pens(?:ione)? completa|(?<=pensione o )completa"
+    "|full (?:- )?board|fb|tutti i pasti|all meals": Board.FB,
     "mezza pens(?:ione)?|mezzapensione|1 / 2 pensione|half (?:- )?board|halfboard|hb"
-    "|colazione e cena|breakfast and dinner|mezza(?= o _)": Board.HB,
+    "|colazione e cena|breakfast and dinner|(?:mezza|half)(?= or? _)": Board.HB,
     "b (?:and|e|n) b|bb|bnb|colazione|breakfast": Board.BB,
     "solo (?:il )?(?:pernott\\w+|camera|soggiorno)|room (?:- )?only|self (?:- )?catering"
     "|senza pasti|no meals": Board.RO,
@@ -38,6 +40,14 @@ TAG_BY_TERM = {
     r"in offerta|offert[ae] special[ei]|promo(?:zion[ei])?|scont\w+|occasion[ei]|affar[ei]|on offer"
     r"|special offers?|deals?|bargains?|discount\w*": Tag.DEAL,
     "last (?:- )?(?:minute|second|min)|lastminute|ultimo (?:minuto|momento)": Tag.LASTMINUTE,
+    "prossimo ponte|ponti|festivita|(?:per|durante) le feste(?! di)": Tag.FESTIVE,
+}
+
+SORT_BY_TERM = {
+    "meglio recensit[oaie]|migliori recensioni|best (?:- )?(?:rated|reviewed)": OfferSort.RATING,
+    r"economic\w+|low (?:- )?(?:cost|budget)|lowcost|spend\w+ poco|cost[ai] poco|cheap(?:est)?": (
+        OfferSort.PRICE
+    ),
 }
 
 ITALIAN_RESORT = (
@@ -53,10 +63,7 @@ WARM_WEATHER = r"cald[oaie]|calduccio|sole|tropical[ei]?|tropici|warm|warmer|hot
 GOOD_REVIEWS = (
     r"(?:buone|ottime|belle) recensioni|recensioni (?:buone|ottime|alte|positive|eccellenti)"
     r"|ben recensit[oaie]|(?:good|great|excellent) (?:reviews|ratings?)"
-    r"|(?:well|highly|top|best) (?:- )?(?:rated|reviewed)"
+    r"|(?:well|highly|top) (?:- )?(?:rated|reviewed)"
 )
 RATING = r"(?:vot[oi]|punteggio|valutazion[ei]|recensioni|giudizio|ratings?|rated|score|reviews?)"
 LUXURY = r"lusso|lussuos[oa]|luxury|luxurious"
-ANYWHERE = (
-    r"ovunque|dovunque|qualsiasi (?:posto|meta|destinazione)|anywhere|any destination"
-)

@@ -1,5 +1,7 @@
 """Terms for the people who travel."""
 
+from salpa.assistant.vocabulary.numbers import UNIT
+
 DEFAULT_CHILD_AGE = 8
 DEFAULT_AGE_BY_CHILD_TERM = {
     "neonat[oaie]|bebe|lattant[ei]|newborns?|bab(?:y|ies)(?: boy| girl)?|infants?": 0,
@@ -47,3 +49,12 @@ COUPLE = (
 )
 FAMILY = r"famigli[ae]|famigliola|famil(?:y|ies)"
 NO_CHILDREN = rf"(?:senza|no|niente|without|nessun|0) (?:i |the |our )?{CHILD}(?! club)"
+
+# Equivalent wordings, rewritten into the form that the extractors read.
+PARTY_REWRITES = {
+    r"(adult[oi] (?:(?:e|con|,|\+) )?\w+|con (?:i|\d)) ragazz[oaie]": r"\1 adolescenti",
+    r"(?<!\d )(?:adulti|adults) (\d) (?:, )?(?:bambini|children|kids) (\d)": r"\1 adulti \2 bambini",
+    rf"(?<!\d )(?:adulti|adults) (\d)(?! {UNIT} )": r"\1 adulti",
+    r"(?:1|una|l ?altr[oa]|the other) (?:di|ha|is|aged) (\d\d?)": r"di \1",
+    r"(?:(?:un|a) )?(?:maschio|maschietto|boy) (?:e|and) (?:una|a) (?:femmina|femminuccia|girl)": ",",
+}

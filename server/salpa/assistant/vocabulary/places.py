@@ -38,11 +38,12 @@ SYNONYMS_BY_NAME = {
     "morocco": ("morroco",),
 }
 
+ABROAD = r"estero|allestero|abroad|overseas"
 PROPERTY_TYPE = r"hotel|resort|club|village|villaggio|suites?|lodge|retreat|and spa|spa"
 
 # Everyday words that equal a place name. They denote the place only after a preposition.
 HOMONYMS = (
-    r"male|nice|split|side|sale|reunion|nap|cia|goa|bath|porto|costa|marche|turkey|paphos|palma"
+    r"male|nice|split|side|sale|reunion|nap|cia|goa|bath|porto|costa|marche|turkey|palma"
     r"|sol|mia|lima|faro|bar|mare|sole|isola|sud|nord"
 )
 # Everyday words one edit away from a place name. They are never corrected.
@@ -63,4 +64,4 @@ ORIGIN_CUE = (
     rf"|(?:live|living|based) (?:in|near)){ARTICLE}"
 )
 ARRIVAL_CUE = r"(?<!vicino )a|to|in|per|visit|visitare"
-LIST_SEPARATOR = rf"(?:(?:,|/|e|ed|o|and|or) ){{0,2}}(?:(?:in|a|alle|ai|to|the|l|il|la|le|i) ){{0,2}}"
+LIST_SEPARATOR = r"(?:(?:,|/|e|ed|o|and|or) ){0,2}(?:(?:in|a|alle|ai|to|the|l|il|la|le|i) ){0,2}"

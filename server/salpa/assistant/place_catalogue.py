@@ -1,0 +1,125 @@
+"""Loads the catalogue's places, both to recognise their names and to label criteria."""
+
+from dataclasses import dataclass
+from functools import lru_cache
+from typing import Any
+
+from sqlalchemy import Row, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from salpa.assistant.gazetteer import Gazetteer, Place
+from salpa.assistant.schemas import LabelledCriteria
+from salpa.catalogue.models import Airport
+from salpa.catalogue.serializers import build_airport_summary
+from salpa.core.language import Language
+from salpa.search.criteria import SearchCriteria
+from salpa.search.directory import (
+    RESORT_COLUMNS,
+    Directory,
+    DirectoryEntry,
+    build_destination_summary,
+    build_region_entry,
+    build_resort_entry,
+    list_localities,
+    load_directory,
+)
+
+SELECT_RESORTS = select(*RESORT_COLUMNS)
+SELECT_AIRPORTS = select(Airport).where(Airport.is_origin).order_by(Airport.iata)
+
+Names = tuple[str, ...]
+ResortRows = tuple[Row[*tuple[Any, ...]], ...]
+
+
+@dataclass(frozen=True)
+class PlaceCatalogue:
+    directory: Directory
+    resorts: ResortRows
+    airports: list[Airport]
+
+    def find_entry(self, destination_id: str) -> DirectoryEntry | None:
+        resorts = (
+            build_resort_entry(row, self.directory)
+            for row in self.resorts
+            if row.id == destination_id
+        )
+        return self.directory.get(destination_id) or next(resorts, None)
+
+    def find_destination(self, criteria: SearchCriteria) -> DirectoryEntry | None:
+        if criteria.destination_id:
+            return self.find_entry(criteria.destination_id)
+        if not criteria.region:
+            return None
+        localities = list_localities(self.directory)
+        return build_region_entry(
+            criteria.region, [entry for entry in localities if entry.region is criteria.region]
+        )
+
+
+async def load_place_catalogue(session: AsyncSession) -> PlaceCatalogue:
+    return PlaceCatalogue(
+        directory=await load_directory(session),
+        resorts=tuple((await session.execute(SELECT_RESORTS)).all()),
+        airports=list(await session.scalars(SELECT_AIRPORTS)),
+    )
+
+
+def get_path(entry: DirectoryEntry | None) -> Names:
+    return (*get_path(entry.parent), entry.destination_id) if entry and entry.destination_id else ()
+
+
+def create_place(entry: DirectoryEntry) -> Place:
+    return Place(entry.region, get_path(entry))
+
+
+def list_airport_names(airport: Airport) -> Names:
+    translations = (airport.name, airport.short_name, airport.city)
+    return (*(name for names in translations for name in names.values()), *airport.aliases)
+
+
+# The names themselves are the cache key, so the index is rebuilt exactly when one changes.
+@lru_cache(maxsize=1)
+def build_gazetteer(
+    destinations: tuple[tuple[Place, Names], ...],
+    airports: tuple[tuple[str, Names], ...],
+    resorts: ResortRows,
+) -> Gazetteer:
+    gazetteer = Gazetteer()
+    for place, names in destinations:
+        gazetteer.add_destination(place, names)
+    gazetteer.add_regions()
+    for iata, names in airports:
+        gazetteer.add_airport(iata, names)
+    place_by_id = {place.path[-1]: place for place, _ in destinations}
+    for resort in resorts:
+        locality = place_by_id[resort.locality_id]
+        gazetteer.add_resort(Place(locality.region, (*locality.path, resort.id)), resort.name)
+    return gazetteer
+
+
+def get_gazetteer(catalogue: PlaceCatalogue) -> Gazetteer:
+    destinations = tuple(
+        (create_place(entry), (*entry.name.values(), *entry.aliases))
+        for entry in catalogue.directory.values()
+    )
+    airports = tuple((airport.iata, list_airport_names(airport)) for airport in catalogue.airports)
+    return build_gazetteer(destinations, airports, catalogue.resorts)
+
+
+def label_criteria(
+    criteria: SearchCriteria, catalogue: PlaceCatalogue, language: Language
+) -> LabelledCriteria:
+    destination = catalogue.find_destination(criteria)
+    excluded_entries = map(catalogue.find_entry, criteria.excluded_destination_ids)
+    return LabelledCriteria(
+        criteria=criteria,
+        destination=build_destination_summary(destination, language) if destination else None,
+        excluded_destinations=[
+            build_destination_summary(entry, language) for entry in excluded_entries if entry
+        ],
+        airports=[
+            build_airport_summary(airport, language)
+            for airport in catalogue.airports
+            if airport.iata in criteria.airports
+        ],
+    )

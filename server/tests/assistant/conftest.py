@@ -1,0 +1,48 @@
+import pytest
+
+from salpa.assistant.gazetteer import Gazetteer, Place
+from salpa.catalogue.enums import Region
+
+DESTINATIONS = [
+    (Region.RED_SEA_EGYPT, "egypt", "Egitto, Egypt"),
+    (Region.RED_SEA_EGYPT, "egypt/sharm-el-sheikh", "Sharm el-Sheikh"),
+    (Region.RED_SEA_EGYPT, "egypt/marsa-alam", "Marsa Alam"),
+    (Region.MEDITERRANEAN, "greece", "Grecia, Greece"),
+    (Region.MEDITERRANEAN, "greece/crete", "Creta, Crete"),
+    (Region.MEDITERRANEAN, "greece/rhodes", "Rodi, Rhodes"),
+    (Region.CANARIES_BALEARICS, "spain", "Spagna, Spain"),
+    (Region.CANARIES_BALEARICS, "spain/canary-islands", "Canarie, Canaries"),
+    (Region.CANARIES_BALEARICS, "spain/majorca", "Maiorca"),
+    (Region.INDIAN_OCEAN, "maldives", "Maldive, Maldives"),
+    (Region.INDIAN_OCEAN, "tanzania", "Tanzania"),
+    (Region.INDIAN_OCEAN, "tanzania/zanzibar", "Zanzibar"),
+    (Region.CARIBBEAN, "mexico", "Messico, Mexico"),
+    (Region.CARIBBEAN, "mexico/cancun", "Cancún"),
+    (Region.CAPE_VERDE, "cape-verde", "Capo Verde, Cape Verde"),
+    (Region.TUNISIA, "tunisia", "Tunisia"),
+    (Region.ITALY, "italy", "Italia, Italy"),
+    (Region.ITALY, "italy/sardinia", "Sardegna, Sardinia"),
+]
+NAMES_BY_AIRPORT = {
+    "BGY": "Bergamo, Orio al Serio",
+    "BLQ": "Bologna",
+    "FCO": "Roma, Rome, Fiumicino",
+    "LIN": "Milano Linate, Milano, Milan, Linate",
+    "MXP": "Milano Malpensa, Milano, Milan, Malpensa",
+    "NAP": "Napoli, Naples",
+    "TRN": "Torino, Turin",
+    "VRN": "Verona",
+}
+
+
+@pytest.fixture(scope="session")
+def gazetteer():
+    gazetteer = Gazetteer()
+    for region, path, names in DESTINATIONS:
+        gazetteer.add_destination(Place(region, tuple(path.split("/"))), names.split(", "))
+    gazetteer.add_regions()
+    for iata, names in NAMES_BY_AIRPORT.items():
+        gazetteer.add_airport(iata, names.split(", "))
+    resort = Place(Region.RED_SEA_EGYPT, ("egypt", "sharm-el-sheikh", "coral-bay"))
+    gazetteer.add_resort(resort, "Coral Bay Resort")
+    return gazetteer
