@@ -12,7 +12,7 @@ def upgrade() -> None:
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid, primary_key=True),
-        sa.Column("email", sa.Text, nullable=False, unique=True),
+        sa.Column("email", sa.Text, unique=True),
         sa.Column("name", sa.Text),
         sa.Column("language", sa.String(40), nullable=False),
         sa.Column("is_staff", sa.Boolean, nullable=False),
@@ -22,13 +22,7 @@ def upgrade() -> None:
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid, primary_key=True),
-        sa.Column(
-            "user_id",
-            sa.Uuid,
-            sa.ForeignKey("users.id", ondelete="CASCADE"),
-            nullable=False,
-            index=True,
-        ),
+        sa.Column("user_id", sa.Uuid, sa.ForeignKey("users.id"), nullable=False, index=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
     )
     op.create_table(

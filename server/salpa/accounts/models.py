@@ -16,8 +16,8 @@ class User(Base):
     __tablename__ = "users"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    email: Mapped[str] = mapped_column(unique=True)
-    """Lower case."""
+    email: Mapped[str | None] = mapped_column(unique=True)
+    """Lower case. None once the account is deleted: the row stays for its payment records."""
     name: Mapped[str | None]
     language: Mapped[Language] = mapped_column(default=Language.IT)
     is_staff: Mapped[bool] = mapped_column(default=False)
@@ -33,7 +33,7 @@ class UserSession(Base):
     __tablename__ = "user_sessions"
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     expires_at: Mapped[datetime]
 
 

@@ -65,6 +65,11 @@ async def revoke_session(session: AsyncSession, user_id: UUID, session_id: UUID)
     await publish_event(session, user_id, SessionRevokedEvent())
 
 
+async def revoke_all_sessions(session: AsyncSession, user_id: UUID) -> None:
+    await session.execute(delete(UserSession).where(UserSession.user_id == user_id))
+    await publish_event(session, user_id, SessionRevokedEvent())
+
+
 async def delete_expired_sessions(context: ServerContext) -> None:
     async with context.session_factory.begin() as session:
         await session.execute(

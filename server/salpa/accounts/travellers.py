@@ -16,6 +16,17 @@ from salpa.core.errors import ApiError, ErrorCode, FieldError, create_validation
 MAX_SAVED_TRAVELLER_COUNT = 20
 
 
+def check_birth_dates(travellers: Sequence[Traveller], today: date, field_name: str) -> None:
+    """Refuse future birth dates. `field_name` is the request field that holds `travellers`."""
+    field_errors = [
+        FieldError(field=f"{field_name}.{index}.birthDate", message=f"must not be after {today}")
+        for index, traveller in enumerate(travellers)
+        if traveller.birth_date > today
+    ]
+    if field_errors:
+        raise create_validation_error(field_errors)
+
+
 def get_traveller_key(traveller: Traveller) -> tuple[str, str, date]:
     return (
         get_name_key(traveller.first_name),
@@ -39,8 +50,8 @@ def merge_travellers(saved: Sequence[Traveller], booked: Sequence[Traveller]) ->
 
 
 async def load_saved_travellers(session: AsyncSession, user_id: UUID) -> list[Traveller]:
-    items = await session.scalar(select(User.saved_travellers).where(User.id == user_id))
-    return [Traveller.model_validate(item) for item in items or []]
+    result = await session.execute(select(User.saved_travellers).where(User.id == user_id))
+    return [Traveller.model_validate(item) for item in result.scalar_one()]
 
 
 async def write_saved_travellers(
@@ -67,12 +78,6 @@ async def overwrite_saved_travellers(
             ErrorCode.TRAVELLER_LIMIT_REACHED,
             f"items has {len(travellers)} travellers; the limit is {MAX_SAVED_TRAVELLER_COUNT}",
         )
-    field_errors = [
-        FieldError(field=f"items.{index}.birthDate", message=f"must not be after {today}")
-        for index, traveller in enumerate(travellers)
-        if traveller.birth_date > today
-    ]
-    if field_errors:
-        raise create_validation_error(field_errors)
+    check_birth_dates(travellers, today, field_name="items")
     await lock_user(session, user_id)
     await write_saved_travellers(session, user_id, travellers)

@@ -10,9 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.accounts.models import SignInRequest, User
 from salpa.accounts.schemas import UserProfileUpdate
+from salpa.accounts.sessions import revoke_all_sessions
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.core.language import Language
-from salpa.notifications.events import SessionRevokedEvent, publish_event
 from salpa.notifications.outbox import delete_pending_emails
 
 
@@ -38,10 +38,10 @@ async def get_or_create_user(
 async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     """Lock the account's row until commit, or raise `unauthorized` if the account was deleted."""
     # FOR NO KEY UPDATE does not block inserts of rows that reference the user.
-    user = await session.get(
+    user = await session.get_one(
         User, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
-    if user is None:
+    if user.email is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, f"Account {user_id} was deleted")
     return user
 
@@ -55,12 +55,16 @@ async def update_user(session: AsyncSession, user_id: UUID, changes: UserProfile
     return user
 
 
-async def delete_user(session: AsyncSession, user: User) -> None:
-    """Erase the account and its personal data. Rows that reference it cascade or are detached."""
+async def erase_personal_data(session: AsyncSession, user_id: UUID) -> None:
+    """Anonymize the account and revoke its sessions. Its address can then register afresh."""
+    user = await lock_user(session, user_id)
     await session.execute(delete(SignInRequest).where(SignInRequest.email == user.email))
     await delete_pending_emails(session, user)
-    await session.execute(delete(User).where(User.id == user.id))
-    await publish_event(session, user.id, SessionRevokedEvent())
+    await revoke_all_sessions(session, user_id)
+    user.email = None
+    user.name = None
+    user.is_staff = False
+    user.saved_travellers = []
 
 
 async def grant_staff_role(session: AsyncSession, email: str, now: datetime) -> None:

@@ -24,14 +24,17 @@ MAX_ATTEMPT_COUNT = 128
 
 class Recipient(Protocol):
     @property
-    def email(self) -> str: ...
+    def email(self) -> str | None:
+        """None for a deleted account."""
 
     @property
     def language(self) -> Language: ...
 
 
 def enqueue_email(session: AsyncSession, recipient: Recipient, content: EmailContent) -> None:
-    """Add an email to the transaction of `session`."""
+    """Add an email to the transaction of `session`. A deleted account gets none."""
+    if recipient.email is None:
+        return
     email = render_email(recipient.email, recipient.language, content)
     session.add(
         OutboxEmail(
