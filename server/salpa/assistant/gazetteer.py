@@ -4,7 +4,6 @@ import re
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, field
-from os.path import commonprefix
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -35,7 +34,11 @@ class Place:
 
 def find_common_ancestor(places: list[Place]) -> Place | None:
     """Return the smallest place that contains all `places`, or None if their regions differ."""
-    shared_path = tuple(commonprefix([place.path for place in places]))
+    shared_path = tuple(
+        destination_id
+        for destination_id in places[0].path
+        if all(destination_id in place.path for place in places)
+    )
     regions = {place.region for place in places}
     return Place(places[0].region, shared_path) if shared_path or len(regions) == 1 else None
 

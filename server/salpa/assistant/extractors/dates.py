@@ -19,7 +19,8 @@ OPEN_WINDOW_DAYS = 30
 ARTICLE = r"(?: (?:il|l|la|al|all|a|di|del|dell|della|the))?"
 MONTH_HOMONYMS = compile_phrase(terms.MONTH_HOMONYMS)
 TOLERANCE = compile_phrase(
-    r"(?:\+ (?:/ |o )?-|plus or minus|piu o meno(?= [1-3] )|give or take|flessibil\w+ di|flexible by)"
+    r"(?:\+ (?:/ |o )?-|plus or minus|piu o meno(?= [1-3] )|give or take"
+    r"|flessibil\w+ di|flexible by)"
     rf" (?:(?P<days>\d)(?: {DAY})?(?! {WEEK})|(?P<week>(?:1|a|una) {WEEK})|(?:a few|qualche) {DAY})"
     r"|giorno piu (?:, )?giorno meno|flessibil\w+|flexible|give or take"
 )

@@ -28,11 +28,13 @@ YearlyWindow = Callable[[int], DateWindow]
 
 OF = r"(?:(?:del mese di|di|d|dell|della|of the|of|in|-) )?"
 YEAR = r"(?: (?:del )?(?P<year>20[2-4]\d))?"
+WEEK_ORDINAL = "(?:prima|seconda|terza|first|second|third)"
 MONTH_WEEKEND = compile_phrase(
     rf"(?P<ordinal>{terms.ORDINAL}) {WEEKEND} {OF}(?P<month>{terms.MONTH}){YEAR}"
 )
 MONTH = compile_phrase(
-    rf"(?:(?:(?P<first_part>{terms.MONTH_PART}|(?:prima|seconda|terza|first|second|third)(?= or? )) (?:(?:o|e|a|or|to|-|/) (?:la )?)?)??"
+    rf"(?:(?:(?P<first_part>{terms.MONTH_PART}|{WEEK_ORDINAL}(?= or? )) "
+    r"(?:(?:o|e|a|or|to|-|/) (?:la )?)?)??"
     rf"(?<!week )(?P<part>{terms.MONTH_PART}) {OF})?(?P<month>{terms.MONTH}){YEAR}"
 )
 HOLIDAY = compile_phrase(rf"(?P<holiday>{terms.HOLIDAY}){YEAR}")
@@ -67,7 +69,7 @@ def parse_month(match: re.Match[str]) -> YearlyWindow:
     if not part:
         return partial(get_month_window, month, terms.WHOLE_MONTH)
     first_part = match["first_part"] or part
-    if re.fullmatch(terms.ORDINAL, first_part):
+    if re.fullmatch(WEEK_ORDINAL, first_part):
         first_part += " week"
     first_day, _ = get_term_value(terms.DAY_RANGE_BY_MONTH_PART, first_part)
     _, last_day = get_term_value(terms.DAY_RANGE_BY_MONTH_PART, part)

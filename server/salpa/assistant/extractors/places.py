@@ -6,7 +6,7 @@ from dataclasses import dataclass
 
 from salpa.assistant.extractors.negation import consume_affirmed_phrase, is_negated
 from salpa.assistant.extractors.place_mentions import PlaceMention, find_place_mentions
-from salpa.assistant.gazetteer import Gazetteer, Place
+from salpa.assistant.gazetteer import Gazetteer, Place, find_common_ancestor
 from salpa.assistant.scanner import Scanner, compile_phrase, compile_prefix
 from salpa.assistant.vocabulary import places as terms
 from salpa.catalogue.enums import Region

@@ -45,9 +45,8 @@ TAG_BY_TERM = {
 
 SORT_BY_TERM = {
     "meglio recensit[oaie]|migliori recensioni|best (?:- )?(?:rated|reviewed)": OfferSort.RATING,
-    r"economic\w+|low (?:- )?(?:cost|budget)|lowcost|spend\w+ poco|cost[ai] poco|cheap(?:est)?": (
-        OfferSort.PRICE
-    ),
+    r"economic\w+|low (?:- )?(?:cost|budget)|lowcost|spend\w+ poco|cost[ai] poco"
+    "|cheap(?:est)?": (OfferSort.PRICE),
 }
 
 ITALIAN_RESORT = (

@@ -53,8 +53,10 @@ NO_CHILDREN = rf"(?:senza|no|niente|without|nessun|0) (?:i |the |our )?{CHILD}(?
 # Equivalent wordings, rewritten into the form that the extractors read.
 PARTY_REWRITES = {
     r"(adult[oi] (?:(?:e|con|,|\+) )?\w+|con (?:i|\d)) ragazz[oaie]": r"\1 adolescenti",
-    r"(?<!\d )(?:adulti|adults) (\d) (?:, )?(?:bambini|children|kids) (\d)": r"\1 adulti \2 bambini",
+    r"(?<!\d )(?:adulti|adults) (\d) (?:, )?(?:bambini|children|kids) (\d)": (
+        r"\1 adulti \2 bambini"
+    ),
     rf"(?<!\d )(?:adulti|adults) (\d)(?! {UNIT} )": r"\1 adulti",
     r"(?:1|una|l ?altr[oa]|the other) (?:di|ha|is|aged) (\d\d?)": r"di \1",
-    r"(?:(?:un|a) )?(?:maschio|maschietto|boy) (?:e|and) (?:una|a) (?:femmina|femminuccia|girl)": ",",
+    r"(?:(?:un|a) )?(?:maschi\w+|boy) (?:e|and) (?:una|a) (?:femmin\w+|girl)": ",",
 }
