@@ -9,9 +9,7 @@ from salpa.core.schemas import Schema
 from salpa.search.criteria import SearchCriteria
 
 
-class Offer(Schema):
-    """A departure with its cheapest room and board for one party."""
-
+class OfferBase(Schema):
     departure_id: int
     property: PropertySummary
     date: datetime.date
@@ -19,11 +17,16 @@ class Offer(Schema):
     airport_iata: str
     airport_short_name: str
     room_code: str
-    room_name: str
     board: Board
     tags: list[Tag]
     available_room_count: int
     """The unsold rooms of `roomCode`."""
+
+
+class Offer(OfferBase):
+    """A departure with its cheapest room and board for one party."""
+
+    room_name: str
     price_per_person_cents: int
     total_cents: int
 

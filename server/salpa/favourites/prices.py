@@ -1,0 +1,86 @@
+"""The current price and availability of favourites."""
+
+from datetime import date, datetime
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from salpa.catalogue.flights import build_flight_legs
+from salpa.catalogue.models import Property
+from salpa.catalogue.serializers import build_property_summary, localize_optional_text
+from salpa.core.clock import get_business_date
+from salpa.core.language import Language
+from salpa.favourites.schemas import FavouritePrices, FavouriteSelection, PricedFavourite
+from salpa.pricing.plans import PaymentPlan, list_plan_offers
+from salpa.quotes.selections import PricedSelection, Selection, price_selections
+
+
+def compute_deposit_cents(priced: PricedSelection, today: date) -> int | None:
+    if priced.total_cents is None:
+        return None
+    for offer in list_plan_offers(priced.total_cents, today, priced.departure.date):
+        if offer.plan is PaymentPlan.DEPOSIT:
+            return offer.schedule[0].amount_cents
+    return None
+
+
+def build_priced_favourite(
+    item: FavouriteSelection,
+    priced: PricedSelection,
+    beach: dict[str, str] | None,
+    today: date,
+    language: Language,
+) -> PricedFavourite:
+    departure, room = priced.departure, priced.room
+    return PricedFavourite(
+        departure_id=departure.id,
+        property=build_property_summary(departure.property, language),
+        date=departure.date,
+        return_date=departure.return_date,
+        nights=departure.nights,
+        airport_iata=departure.airport_iata,
+        airport_short_name=departure.airport.short_name[language],
+        flights=build_flight_legs(departure, language),
+        room_code=item.room_code,
+        room_name=room.room_type.name[language] if room else None,
+        available_room_count=room.available_count if room else 0,
+        board=item.board,
+        tags=departure.tags,
+        price_per_person_cents=priced.price_per_person_cents,
+        total_cents=priced.total_cents,
+        deposit_cents=compute_deposit_cents(priced, today),
+        unbookable_reason=priced.unbookable_reason,
+        beach=localize_optional_text(beach, language),
+        amenities=departure.property.amenities,
+    )
+
+
+async def load_beach_texts(
+    session: AsyncSession, property_keys: set[int]
+) -> dict[int, dict[str, str] | None]:
+    statement = select(Property.key, Property.beach).where(Property.key.in_(property_keys))
+    return {row.key: row.beach for row in await session.execute(statement)}
+
+
+async def load_favourite_prices(
+    session: AsyncSession, items: list[FavouriteSelection], now: datetime, language: Language
+) -> FavouritePrices:
+    today = get_business_date(now)
+    selections = [
+        Selection(item.departure_id, item.party, item.room_code, item.board) for item in items
+    ]
+    results = list(zip(items, await price_selections(session, selections, today), strict=True))
+    beach_by_key = await load_beach_texts(
+        session, {priced.departure.property_key for _, priced in results if priced}
+    )
+    return FavouritePrices(
+        checked_at=now,
+        items=[
+            build_priced_favourite(
+                item, priced, beach_by_key[priced.departure.property_key], today, language
+            )
+            for item, priced in results
+            if priced
+        ],
+        unknown_departure_ids=[item.departure_id for item, priced in results if not priced],
+    )
