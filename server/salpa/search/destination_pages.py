@@ -21,7 +21,7 @@ from salpa.search.directory import (
     sort_by_property_count,
 )
 from salpa.search.filters import PROPERTY_CONDITIONS
-from salpa.search.name_matching import split_words
+from salpa.search.name_matching import normalize_text
 from salpa.search.regions import TEXT_BY_REGION
 from salpa.search.schemas import CountrySummary, DestinationPage
 
@@ -74,7 +74,7 @@ def build_page(
             for country in countries
         ],
         children=[build_destination_summary(child, language) for child in children],
-        areas=sorted(details.areas or [], key=split_words),
+        areas=sorted(details.areas or [], key=normalize_text),
     )
 
 

@@ -1,17 +1,31 @@
-"""Compares typed text with a name, ignoring case, accents and one typo."""
+"""Ranks names against typed text, ignoring case, accents, punctuation and one typo."""
 
 import re
 import unicodedata
+from collections.abc import Sequence
 from enum import IntEnum, auto
 from functools import lru_cache
+from itertools import filterfalse
+from typing import NamedTuple
 
-from rapidfuzz.distance import OSA
+from rapidfuzz.distance import OSA, LCSseq
 
 MIN_LENGTH_FOR_TYPO = 4
 NAME_CACHE_SIZE = 20_000
 WORD_PATTERN = re.compile(r"[^\W_]+")
 
-Words = tuple[str, ...]
+
+class SearchText(NamedTuple):
+    words: list[str]
+    spaced: str
+    """Each word preceded by a space, so that a substring test finds a word prefix."""
+    unspaced: str
+
+
+class Candidate(NamedTuple):
+    names: Sequence[SearchText]
+    ancestors: SearchText
+    """The names of the destinations that contain it."""
 
 
 class MatchRank(IntEnum):
@@ -20,33 +34,64 @@ class MatchRank(IntEnum):
     EXACT = auto()
     NAME_PREFIX = auto()
     WORD_PREFIXES = auto()
-    TYPO = auto()
+    WITH_ANCESTORS = auto()
 
 
 @lru_cache(NAME_CACHE_SIZE)
-def split_words(text: str) -> Words:
-    """Return the words of `text` in lower case and without accents."""
+def normalize_text(text: str) -> SearchText:
     decomposed = unicodedata.normalize("NFKD", text).casefold()
-    unaccented = "".join(filter(lambda character: not unicodedata.combining(character), decomposed))
-    return tuple(WORD_PATTERN.findall(unaccented))
+    words = WORD_PATTERN.findall("".join(filterfalse(unicodedata.combining, decomposed)))
+    return SearchText(words, "".join(f" {word}" for word in words), "".join(words))
 
 
-def is_prefix_with_typo(prefix: str, word: str) -> bool:
-    """Whether one insertion, deletion, substitution or swap makes `prefix` start `word`."""
-    return len(prefix) >= MIN_LENGTH_FOR_TYPO and any(
-        OSA.distance(prefix, word[: len(prefix) + difference]) <= 1 for difference in (-1, 0, 1)
-    )
+def list_unmatched_words(words: list[str], name: SearchText) -> list[str]:
+    return [word for word in words if f" {word}" not in name.spaced]
 
 
-def rank_match(query: Words, name: Words) -> MatchRank | None:
-    joined_query, joined_name = "".join(query), "".join(name)
-    if joined_name.startswith(joined_query):
-        return MatchRank.EXACT if joined_name == joined_query else MatchRank.NAME_PREFIX
-    unmatched = [prefix for prefix in query if not any(word.startswith(prefix) for word in name)]
-    if not unmatched:
+def rank_literal_match(
+    query: SearchText, name: SearchText, ancestors: SearchText
+) -> MatchRank | None:
+    if name.unspaced.startswith(query.unspaced):
+        return MatchRank.EXACT if name.unspaced == query.unspaced else MatchRank.NAME_PREFIX
+    unmatched_words = list_unmatched_words(query.words, name)
+    if not unmatched_words:
         return MatchRank.WORD_PREFIXES
-    if is_prefix_with_typo(joined_query, joined_name) or (
-        len(unmatched) == 1 and any(is_prefix_with_typo(unmatched[0], word) for word in name)
-    ):
-        return MatchRank.TYPO
+    return None if list_unmatched_words(unmatched_words, ancestors) else MatchRank.WITH_ANCESTORS
+
+
+def is_prefix_with_typo(prefix: str, text: str) -> bool:
+    """Whether one insertion, deletion, substitution or transposition makes `prefix` start `text`."""
+    length = len(prefix)
+    # The common subsequence is a necessary condition that costs one call instead of three.
+    if length < MIN_LENGTH_FOR_TYPO or LCSseq.similarity(prefix, text) < length - 1:
+        return False
+    return any(OSA.distance(prefix, text[:end]) <= 1 for end in (length - 1, length, length + 1))
+
+
+def rank_typo_match(query: SearchText, name: SearchText, ancestors: SearchText) -> MatchRank | None:
+    if is_prefix_with_typo(query.unspaced, name.unspaced):
+        is_whole_name = OSA.distance(query.unspaced, name.unspaced) <= 1
+        return MatchRank.EXACT if is_whole_name else MatchRank.NAME_PREFIX
+    match list_unmatched_words(list_unmatched_words(query.words, name), ancestors):
+        case [misspelt_word] if any(
+            is_prefix_with_typo(misspelt_word, word) for word in name.words
+        ):
+            return MatchRank.WORD_PREFIXES
     return None
+
+
+def find_matching_indexes(query: SearchText, candidates: Sequence[Candidate]) -> list[int]:
+    """Return the indexes of the matches, by rank and then in the order of `candidates`.
+
+    A typo is assumed only when nothing matches literally.
+    """
+    for rank_match in (rank_literal_match, rank_typo_match):
+        matches = sorted(
+            (rank, index)
+            for index, (names, ancestors) in enumerate(candidates)
+            for name in names
+            if (rank := rank_match(query, name, ancestors))
+        )
+        if matches:
+            return list(dict.fromkeys(index for _, index in matches))
+    return []
