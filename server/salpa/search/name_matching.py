@@ -60,7 +60,7 @@ def rank_literal_match(
 
 
 def is_prefix_with_typo(prefix: str, text: str) -> bool:
-    """Whether one insertion, deletion, substitution or transposition makes `prefix` start `text`."""
+    """Whether `prefix` starts `text` after at most one edit, counting a transposition as one."""
     length = len(prefix)
     # The common subsequence is a necessary condition that costs one call instead of three.
     if length < MIN_LENGTH_FOR_TYPO or LCSseq.similarity(prefix, text) < length - 1:
