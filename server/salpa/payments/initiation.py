@@ -1,0 +1,143 @@
+"""Starts a payment, or returns the one that already answers the request."""
+
+from uuid import UUID
+
+from salpa.bookings.actors import Actor
+from salpa.bookings.deadlines import apply_transfer_deadline, is_past_deadline
+from salpa.bookings.emails import messages
+from salpa.bookings.emails.delivery import send_booking_email
+from salpa.bookings.enums import PaymentFailureReason, PaymentMethod, PaymentStatus
+from salpa.bookings.idempotency import (
+    RequestFingerprint,
+    create_fingerprint,
+    find_resource_id,
+    save_resource_id,
+)
+from salpa.bookings.ledger import (
+    allocate_payments,
+    compute_balance,
+    find_next_due_entry,
+    find_pending_payment,
+    get_payment,
+)
+from salpa.bookings.models import Booking, Payment
+from salpa.bookings.payment_records import add_payment, fail_pending_payment
+from salpa.bookings.schemas import PaymentDetail
+from salpa.bookings.serializers import build_payment_detail
+from salpa.bookings.transactions import BookingTransaction, lock_booking, read_booking
+from salpa.bookings.transfer_instructions import build_transfer_instructions
+from salpa.context import ServerContext
+from salpa.core.errors import ApiError, ErrorCode, FieldError, create_validation_error
+from salpa.core.language import Language
+from salpa.payments.card_sessions import (
+    build_session_request,
+    open_card_session,
+    sync_card_sessions,
+)
+from salpa.payments.jobs import reconcile_booking
+from salpa.payments.schemas import PaymentRequest
+
+DEFAULT_RETURN_URL = "salpa://payment-return"
+
+
+def list_available_methods(context: ServerContext) -> list[PaymentMethod]:
+    return list(PaymentMethod) if context.services.payment_gateway else [PaymentMethod.TRANSFER]
+
+
+def check_request(context: ServerContext, request: PaymentRequest) -> None:
+    if request.method not in list_available_methods(context):
+        raise ApiError(ErrorCode.CARD_UNAVAILABLE, f"method {request.method} is not configured")
+    prefixes = tuple(context.settings.payment_return_url_prefixes)
+    if request.return_url and not request.return_url.startswith(prefixes):
+        message = f"must start with one of: {', '.join(prefixes)}"
+        raise create_validation_error([FieldError(field="returnUrl", message=message)])
+
+
+def check_amount(transaction: BookingTransaction, amount_cents: int) -> None:
+    booking = transaction.booking
+    if booking.cancelled_at:
+        raise ApiError(ErrorCode.BOOKING_CANCELLED, f"Booking {booking.code} is cancelled")
+    next_entry = find_next_due_entry(allocate_payments(booking, transaction.context.get_today()))
+    if next_entry is None:
+        raise ApiError(ErrorCode.BOOKING_ALREADY_PAID, f"Booking {booking.code} is paid in full")
+    allowed_amounts = {next_entry.remaining_cents, compute_balance(booking).remaining_cents}
+    if amount_cents not in allowed_amounts:
+        message = f"amountCents is {amount_cents}; it must be one of {sorted(allowed_amounts)}"
+        raise ApiError(ErrorCode.INVALID_PAYMENT_AMOUNT, message)
+
+
+async def reuse_payment(
+    transaction: BookingTransaction, fingerprint: RequestFingerprint, request: PaymentRequest
+) -> Payment | None:
+    """Return the payment of a repeated key, or an equal pending one. Refuse a wrong amount."""
+    if payment_id := await find_resource_id(transaction.session, fingerprint):
+        return get_payment(transaction.booking, payment_id)
+    check_amount(transaction, request.amount_cents)
+    payment = find_pending_payment(transaction.booking)
+    if payment and (payment.method, payment.amount_cents) == (request.method, request.amount_cents):
+        await save_resource_id(transaction.session, fingerprint, payment.id)
+        return payment
+    return None
+
+
+async def add_requested_payment(
+    transaction: BookingTransaction, request: PaymentRequest, expected_paid_cents: int
+) -> Payment:
+    context, booking = transaction.context, transaction.booking
+    # Instalments can be equal, so the amount alone does not show that this one was just paid.
+    if compute_balance(booking).paid_cents != expected_paid_cents:
+        message = f"An earlier payment of booking {booking.code} has just succeeded"
+        raise ApiError(ErrorCode.INVALID_PAYMENT_AMOUNT, message)
+    payment = await add_payment(transaction, request.method, request.amount_cents)
+    if request.method is PaymentMethod.TRANSFER:
+        await apply_transfer_deadline(transaction)
+        instructions = build_transfer_instructions(context, booking, payment.amount_cents)
+        await send_booking_email(transaction, messages.build_transfer_request, instructions)
+    return payment
+
+
+async def get_or_create_payment(
+    context: ServerContext, booking: Booking, actor: Actor, key: str, request: PaymentRequest
+) -> tuple[Booking, Payment]:
+    fingerprint = create_fingerprint(booking.user_id, "payment", key, booking.id, request)
+    async with lock_booking(context, booking.id, actor) as transaction:
+        if payment := await reuse_payment(transaction, fingerprint, request):
+            return transaction.booking, payment
+        await fail_pending_payment(transaction, PaymentFailureReason.REPLACED)
+    paid_cents = compute_balance(transaction.booking).paid_cents
+    # Voids the replaced card session between the two locks. It may turn out to be paid.
+    await sync_card_sessions(context, transaction.booking)
+    async with lock_booking(context, booking.id, actor) as transaction:
+        payment = await reuse_payment(transaction, fingerprint, request)
+        if payment is None:
+            payment = await add_requested_payment(transaction, request, paid_cents)
+            await save_resource_id(transaction.session, fingerprint, payment.id)
+    return transaction.booking, payment
+
+
+def requires_card_session(payment: Payment) -> bool:
+    is_pending = payment.status is PaymentStatus.PENDING
+    return is_pending and payment.method is PaymentMethod.CARD and payment.payment_url is None
+
+
+async def start_payment(
+    context: ServerContext,
+    booking_id: UUID,
+    actor: Actor,
+    key: str,
+    request: PaymentRequest,
+    language: Language,
+) -> PaymentDetail:
+    booking = await read_booking(context, booking_id, actor)
+    check_request(context, request)
+    # The expiry job may be late, and a payment must not revive a booking whose time is up.
+    if is_past_deadline(booking, context.get_now()):
+        await reconcile_booking(context, booking)
+    booking, payment = await get_or_create_payment(context, booking, actor, key, request)
+    if requires_card_session(payment):
+        return_url = request.return_url or DEFAULT_RETURN_URL
+        session_request = await build_session_request(
+            context, booking, payment, return_url, language
+        )
+        booking = await open_card_session(context, booking, session_request)
+    return build_payment_detail(context, booking, get_payment(booking, payment.id))
