@@ -91,6 +91,18 @@ async def settle_payment(
         await send_booking_email(transaction, messages.build_receipt, payment)
 
 
+async def settle_transfer(
+    transaction: BookingTransaction, received_cents: int, bank_transaction_id: str
+) -> Payment:
+    """Settle the pending transfer, or a new one if the money arrived without a request."""
+    payment = find_pending_payment(transaction.booking)
+    if payment is None or payment.method is not PaymentMethod.TRANSFER:
+        payment = await add_payment(transaction, PaymentMethod.TRANSFER, received_cents)
+    payment.bank_transaction_id = bank_transaction_id
+    await settle_payment(transaction, payment, received_cents)
+    return payment
+
+
 async def reverse_payment(transaction: BookingTransaction, payment: Payment) -> None:
     await fail_payment(transaction, payment, PaymentFailureReason.REVERSED)
     await fail_pending_payment(transaction, PaymentFailureReason.REPLACED)

@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.bookings.actors import Actor
@@ -30,13 +30,15 @@ class BookingTransaction:
     actor: Actor
 
 
+def build_access_condition(actor: Actor) -> ColumnElement[bool]:
+    return Booking.user_id == actor.user_id if actor.role is ActorRole.TRAVELLER else true()
+
+
 async def load_booking(
     session: AsyncSession, booking_id: UUID, actor: Actor, *, for_update: bool = False
 ) -> Booking:
     """Return the booking, or raise `not_found`, as for the booking of another traveller."""
-    statement = select(Booking).where(Booking.id == booking_id)
-    if actor.role is ActorRole.TRAVELLER:
-        statement = statement.where(Booking.user_id == actor.user_id)
+    statement = select(Booking).where(Booking.id == booking_id, build_access_condition(actor))
     if for_update:
         # FOR NO KEY UPDATE does not block inserts of rows that reference the booking.
         statement = statement.with_for_update(key_share=True)

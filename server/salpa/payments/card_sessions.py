@@ -1,10 +1,11 @@
 """Card sessions at the gateway. No gateway call runs while a row lock or a connection is held."""
 
 import logging
-from collections.abc import Mapping
+from collections.abc import AsyncIterator, Mapping
+from contextlib import asynccontextmanager
 from uuid import UUID
 
-from salpa.bookings.actors import GATEWAY_ACTOR, SYSTEM_ACTOR
+from salpa.bookings.actors import GATEWAY_ACTOR, SYSTEM_ACTOR, Actor
 from salpa.bookings.cancellation import record_cancellation
 from salpa.bookings.deadlines import CARD_TIMEOUT, apply_transfer_deadline
 from salpa.bookings.enums import (
@@ -147,3 +148,13 @@ async def sync_card_sessions(context: ServerContext, booking: Booking) -> bool:
             return False
         await apply_session_state(context, booking.id, state)
     return True
+
+
+@asynccontextmanager
+async def lock_booking_then_sync(
+    context: ServerContext, booking_id: UUID, actor: Actor
+) -> AsyncIterator[BookingTransaction]:
+    """Lock the booking; after the commit, void the session of a payment that the change ended."""
+    async with lock_booking(context, booking_id, actor) as transaction:
+        yield transaction
+    await sync_card_sessions(context, transaction.booking)

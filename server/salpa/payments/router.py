@@ -10,13 +10,14 @@ from salpa.bookings.cancellation import cancel_as_traveller
 from salpa.bookings.idempotency import IdempotencyKeyHeader
 from salpa.bookings.queries import read_booking_detail
 from salpa.bookings.schemas import BookingDetail, PaymentDetail
-from salpa.bookings.transactions import lock_booking, read_booking
+from salpa.bookings.transactions import read_booking
 from salpa.context import Context
 from salpa.core.language import RequestLanguage
 from salpa.integrations.payment_gateway import CARD_CALLBACK_PATH
 from salpa.payments.card_sessions import (
     apply_callback,
     create_unavailable_error,
+    lock_booking_then_sync,
     sync_card_sessions,
 )
 from salpa.payments.initiation import list_available_methods, start_payment
@@ -58,11 +59,10 @@ async def cancel_booking(
     id: UUID, actor: TravellerActor, context: Context, language: RequestLanguage
 ) -> BookingDetail:
     """Cancel an unpaid booking."""
-    # The first sync finds a payment whose callback was lost; the second voids the open session.
+    # A card payment whose callback was lost must count before the booking is judged unpaid.
     await sync_card_sessions(context, await read_booking(context, id, actor))
-    async with lock_booking(context, id, actor) as transaction:
+    async with lock_booking_then_sync(context, id, actor) as transaction:
         await cancel_as_traveller(transaction)
-    await sync_card_sessions(context, transaction.booking)
     return await read_booking_detail(context, id, actor, language)
 
 

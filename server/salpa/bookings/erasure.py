@@ -1,0 +1,25 @@
+"""Removes personal data from an account's bookings. Their payment records stay."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from salpa.bookings.models import Booking, IdempotencyRecord
+
+
+async def lock_account_bookings(session: AsyncSession, user_id: UUID) -> Sequence[Booking]:
+    statement = select(Booking).where(Booking.user_id == user_id).with_for_update(key_share=True)
+    return (await session.scalars(statement)).all()
+
+
+async def anonymize_bookings(
+    session: AsyncSession, user_id: UUID, bookings: Sequence[Booking]
+) -> None:
+    # A request hash is derived from the travellers' data.
+    await session.execute(delete(IdempotencyRecord).where(IdempotencyRecord.user_id == user_id))
+    for booking in bookings:
+        booking.travellers = []
+        booking.contact_phone = None
+        booking.documents = []

@@ -1,0 +1,76 @@
+"""What staff send and receive about bookings."""
+
+import datetime
+from uuid import UUID
+
+from salpa.accounts.names import PersonName
+from salpa.bookings.enums import ActorRole, BookingAction, BookingStatus
+from salpa.bookings.schemas import BookingDetail
+from salpa.catalogue.departure_schemas import StaffDeparture
+from salpa.catalogue.field_types import StaffInput
+from salpa.catalogue.staff_schemas import DeparturePublication
+from salpa.core.schemas import MAX_PAGE_SIZE, IntegerId, PageOffset, PageSize, Schema, ShortText
+
+
+class StaffBookingFilter(Schema):
+    code: ShortText | None = None
+    """A booking code or a transfer reference, in any case or spacing."""
+    email: ShortText | None = None
+    name: PersonName | None = None
+    """Words of the travellers' names, in any order, case or accents."""
+    departure_id: IntegerId | None = None
+    status: BookingStatus | None = None
+    """`paid` finds the bookings that are paid in full and have no travel document."""
+    is_overdue: bool | None = None
+    has_refund_due: bool | None = None
+    limit: PageSize = MAX_PAGE_SIZE
+    offset: PageOffset = 0
+
+
+class StaffBooking(BookingDetail):
+    user_id: UUID
+    email: str | None
+    """Null once the account is deleted."""
+    transfer_reference: str
+
+
+class StaffBookingPage(Schema):
+    total_count: int
+    items: list[StaffBooking]
+    """Newest first."""
+
+
+class BookingHistoryEntry(Schema):
+    action: BookingAction
+    status: BookingStatus
+    actor_role: ActorRole
+    actor_email: str | None
+    details: str
+    created_at: datetime.datetime
+
+
+class RecordedRefund(Schema):
+    amount_cents: int
+    transaction_id: str
+    created_at: datetime.datetime
+
+
+class StaffBookingDetail(StaffBooking):
+    refunds: list[RecordedRefund]
+    history: list[BookingHistoryEntry]
+
+
+class NameCorrectionInput(StaffInput):
+    first_name: PersonName
+    last_name: PersonName
+
+
+class DeparturePublicationReport(DeparturePublication):
+    notified_booking_count: int
+    """The bookings that were emailed about changed flights."""
+
+
+class DepartureWithdrawalReport(Schema):
+    departure: StaffDeparture
+    bookings: list[StaffBooking]
+    """The bookings that still hold seats on the departure."""
