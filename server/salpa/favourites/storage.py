@@ -73,3 +73,8 @@ async def save_favourites(
     ]
     if rows:
         await session.execute(insert(StoredFavourite), rows)
+
+
+async def delete_account_favourites(session: AsyncSession, user_id: UUID) -> None:
+    for model in (StoredFavourite, FavouriteTombstone):
+        await session.execute(delete(model).where(model.user_id == user_id))

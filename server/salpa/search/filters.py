@@ -4,7 +4,7 @@ A statement depends only on the `StatementKey`, so it is built once for each com
 filters and reused with other values.
 """
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 
@@ -38,7 +38,7 @@ def bind_integer(name: str) -> BindParameter[int]:
     return bindparam(name, type_=Integer)
 
 
-def bind_text_array(name: str) -> BindParameter[list[str]]:
+def bind_text_array(name: str) -> BindParameter[Sequence[str]]:
     return bindparam(name, type_=ARRAY(Text))
 
 
