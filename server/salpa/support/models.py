@@ -27,16 +27,11 @@ class SupportMessage(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     """Chosen by the sender, and so unique only within a thread."""
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
-    staff_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
-    """The author of a reply. None for the traveller's own message."""
-    booking_id: Mapped[UUID | None]
+    sender: Mapped[SupportSender]
+    booking_id: Mapped[UUID | None] = mapped_column(ForeignKey("bookings.id"))
     text: Mapped[str]
     sent_at: Mapped[datetime]
     is_open: Mapped[bool]
     """A traveller's message that staff have neither answered nor closed."""
     is_unread: Mapped[bool]
     """A reply that the traveller has not seen."""
-
-    @property
-    def sender(self) -> SupportSender:
-        return SupportSender.STAFF if self.staff_user_id else SupportSender.USER
