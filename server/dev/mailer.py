@@ -1,5 +1,7 @@
 """A mailer that keeps messages in memory."""
 
+from textwrap import indent
+
 from salpa.integrations.mailer import Email, MailDeliveryError
 
 
@@ -12,3 +14,12 @@ class MemoryMailer:
         if not self.is_available:
             raise MailDeliveryError("MemoryMailer.is_available is False")
         self.emails.append(email)
+
+
+class ConsoleMailer(MemoryMailer):
+    """Also prints each message, so that a developer reads sign-in codes in the terminal."""
+
+    async def send_email(self, email: Email) -> None:
+        await super().send_email(email)
+        print(f"\nEmail to {email.recipient}: {email.subject}", flush=True)
+        print(indent(email.text, "    "), flush=True)

@@ -4,7 +4,6 @@ import asyncio
 from collections.abc import Awaitable, Callable, Iterator
 from contextlib import contextmanager
 
-import asyncpg
 import typer
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -28,7 +27,7 @@ def exit_on_error() -> Iterator[None]:
         raise SystemExit(str(exception)) from None
     except DBAPIError as exception:
         raise SystemExit(f"Database error: {exception.orig}") from None
-    except (OSError, asyncpg.PostgresError) as exception:
+    except OSError as exception:
         raise SystemExit(f"Cannot connect to DATABASE_URL: {exception}") from None
 
 

@@ -3,7 +3,6 @@
 import logging
 from http import HTTPStatus
 
-import asyncpg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -16,14 +15,6 @@ from salpa.core.errors import ApiError, ErrorCode, FieldError, create_validation
 logger = logging.getLogger(__name__)
 
 MAX_FIELD_ERROR_COUNT = 100
-TRANSIENT_EXCEPTION_CLASSES = (
-    OSError,
-    PoolTimeoutError,
-    asyncpg.PostgresConnectionError,
-    asyncpg.InsufficientResourcesError,
-    asyncpg.OperatorInterventionError,
-    asyncpg.TransactionRollbackError,
-)
 CODE_BY_STATUS: dict[int, ErrorCode] = {
     HTTPStatus.UNAUTHORIZED: ErrorCode.UNAUTHORIZED,
     HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
@@ -48,8 +39,8 @@ def get_field_errors(exception: RequestValidationError) -> list[FieldError]:
 
 def is_transient_failure(exception: Exception) -> bool:
     if isinstance(exception, DBAPIError):
-        return exception.connection_invalidated or is_transient_failure(exception.driver_exception)
-    return isinstance(exception, TRANSIENT_EXCEPTION_CLASSES)
+        return exception.connection_invalidated or isinstance(exception, OperationalError)
+    return isinstance(exception, OSError | PoolTimeoutError)
 
 
 def convert_exception(exception: Exception) -> ApiError:
@@ -77,7 +68,8 @@ def add_error_handlers(app: FastAPI) -> None:
         RequestValidationError,
         HTTPException,
         DBAPIError,
-        *TRANSIENT_EXCEPTION_CLASSES,
+        PoolTimeoutError,
+        OSError,
         Exception,
     ):
         app.add_exception_handler(exception_class, handle_exception)

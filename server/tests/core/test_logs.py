@@ -1,0 +1,20 @@
+import pytest
+from sqlalchemy import insert
+from sqlalchemy.exc import IntegrityError
+
+from salpa.accounts.models import User
+from salpa.core.error_handlers import convert_exception
+from salpa.core.logs import RedactingFormatter
+
+DOCUMENT_NUMBER = "YA1234567"
+
+
+async def test_logged_database_error_omits_the_row_values(session, caplog):
+    with pytest.raises(IntegrityError) as exception_info:
+        await session.execute(insert(User).values(saved_travellers=[DOCUMENT_NUMBER]))
+
+    convert_exception(exception_info.value)
+
+    log_entry = RedactingFormatter().format(caplog.records[-1])
+    assert "violates not-null constraint" in log_entry
+    assert DOCUMENT_NUMBER not in log_entry
