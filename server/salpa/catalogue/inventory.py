@@ -35,27 +35,31 @@ ADD_SOLD_ROOMS = (
     .returning(DepartureRoom.allotment - DepartureRoom.sold_count)
     .execution_options(synchronize_session=False)
 )
+# The outer join keeps a departure whose rooms are all sold, so that its arrays become NULL.
 # The "C" collation breaks ties between equal supplements alike in every database locale.
 REFRESH_CHEAPEST_ROOMS = text("""
+    WITH cheapest_rooms AS (
+        SELECT DISTINCT ON (departure_id, party_size)
+               departure_id, party_size, supplement_cents, code
+        FROM departure_rooms
+        JOIN room_types ON room_types.key = departure_rooms.room_type_key
+        LEFT JOIN generate_series(1, :max_party_size) AS party_size
+            ON party_size <= max_occupancy AND sold_count < allotment
+        WHERE departure_id = ANY(CAST(:departure_ids AS integer[]))
+        ORDER BY departure_id, party_size, supplement_cents, code COLLATE "C"
+    ), derived (departure_id, supplements, codes) AS MATERIALIZED (
+        SELECT departure_id,
+               array_agg(supplement_cents ORDER BY party_size) FILTER (WHERE party_size > 0),
+               array_agg(code ORDER BY party_size) FILTER (WHERE party_size > 0)
+        FROM cheapest_rooms
+        GROUP BY departure_id
+    )
     UPDATE departures
-    SET room_supplement_cents_by_party_size = derived.supplements,
-        room_code_by_party_size = derived.codes
-    FROM unnest(CAST(:departure_ids AS integer[])) AS target (id), LATERAL (
-        SELECT array_agg(supplement_cents ORDER BY party_size) AS supplements,
-               array_agg(code ORDER BY party_size) AS codes
-        FROM (
-            SELECT DISTINCT ON (party_size) party_size, supplement_cents, code
-            FROM departure_rooms
-            JOIN room_types ON room_types.key = departure_rooms.room_type_key
-            JOIN generate_series(1, :max_party_size) AS party_size ON party_size <= max_occupancy
-            WHERE departure_id = target.id AND sold_count < allotment
-            ORDER BY party_size, supplement_cents, code COLLATE "C"
-        ) AS cheapest_rooms
-    ) AS derived
-    WHERE departures.id = target.id
-      AND departures.id = ANY(CAST(:departure_ids AS integer[]))
+    SET room_supplement_cents_by_party_size = supplements, room_code_by_party_size = codes
+    FROM derived
+    WHERE id = departure_id
       AND (room_supplement_cents_by_party_size, room_code_by_party_size)
-          IS DISTINCT FROM (derived.supplements, derived.codes)
+          IS DISTINCT FROM (supplements, codes)
 """).bindparams(max_party_size=MAX_PARTY_SIZE)
 
 
