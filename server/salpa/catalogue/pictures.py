@@ -41,7 +41,8 @@ def decode_image(content: bytes) -> Image.Image:
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise size_error
         ImageOps.exif_transpose(image, in_place=True)
-        return image.convert("RGBA" if image.has_transparency_data else "RGB")
+        image.load()
+        return image
     except Image.DecompressionBombError as error:
         raise size_error from error
     except (OSError, SyntaxError, ValueError) as error:
@@ -51,14 +52,17 @@ def decode_image(content: bytes) -> Image.Image:
 
 
 def render_sizes(content: bytes) -> dict[PictureSize, bytes]:
-    """Return a WebP file for each size, without the source's metadata and never upscaled."""
+    """Return a WebP file for each size, without EXIF data and never upscaled."""
     image = decode_image(content)
+    # Phones shoot in Display P3, which looks dull without its profile.
+    icc_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None
+    image = image.convert("RGBA" if image.has_transparency_data else "RGB")
     files = {}
     # `thumbnail` shrinks in place, so the sizes go from the largest to the smallest.
     for size, width in WIDTH_BY_SIZE.items():
         image.thumbnail((width, width * MAX_HEIGHT_TO_WIDTH_RATIO), Image.Resampling.LANCZOS)
         output = BytesIO()
-        image.save(output, "WEBP", quality=WEBP_QUALITY)
+        image.save(output, "WEBP", quality=WEBP_QUALITY, icc_profile=icc_profile)
         files[size] = output.getvalue()
     return files
 
