@@ -8,7 +8,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from functools import reduce
-from operator import add
+from operator import add, attrgetter
 from typing import Generic, TypeVar
 
 from sqlalchemy import SQLColumnExpression
@@ -81,7 +81,8 @@ def compute_total_cents(
     extra_charges: Iterable[Charge[Operand]] = (),
 ) -> Operand:
     charges = [*compute_package_charges(counts, prices).values(), *extra_charges]
-    return reduce(add, [charge.amount_cents for charge in charges])
+    total_cents: Operand = reduce(add, map(attrgetter("amount_cents"), charges))
+    return total_cents
 
 
 def divide_rounding_up(dividend: int, divisor: int) -> int:
