@@ -5,7 +5,7 @@ from datetime import date, timedelta
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.demo.dates import ITALIAN_HOLIDAYS, SALES_PERIOD_DAYS, get_weekday, list_following_dates
+from dev.demo.dates import SALES_PERIOD_DAYS, get_weekday, is_holiday, list_following_dates
 from dev.demo.pictures import PictureIds
 from dev.demo.schemas import DemoCatalogue, DemoExperience
 from salpa.discovery.models import Experience, ExperienceDate
@@ -19,7 +19,7 @@ PEAK_PRICE_FACTOR = 1.12
 
 def build_calendar_entry(experience: DemoExperience, day: date) -> ExperienceDateInput:
     weekday = get_weekday(day)
-    is_peak = day.month in PEAK_MONTHS or weekday in PEAK_WEEKDAYS or day in ITALIAN_HOLIDAYS
+    is_peak = day.month in PEAK_MONTHS or weekday in PEAK_WEEKDAYS or is_holiday(day)
     is_closed = day.month in experience.closed_months or weekday in experience.closed_weekdays
     price_euros = round(experience.adult_price_euros * (PEAK_PRICE_FACTOR if is_peak else 1))
     return ExperienceDateInput(
