@@ -1,0 +1,3 @@
+import type { Translations } from '../it';
+
+export const documents: Translations['documents'] = {};

@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
+import { loadAsync } from 'expo-font';
+
+import { fontFamilies } from './tokens';
+
+export function loadFonts(): Promise<void> {
+  return loadAsync({
+    ...Ionicons.font,
+    [fontFamilies.medium]: PlusJakartaSans_500Medium,
+    [fontFamilies.semibold]: PlusJakartaSans_600SemiBold,
+    [fontFamilies.bold]: PlusJakartaSans_700Bold,
+    [fontFamilies.extrabold]: PlusJakartaSans_800ExtraBold,
+  });
+}

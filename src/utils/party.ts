@@ -1,0 +1,4 @@
+/** The travellers of one room. Ages are those on the return date. */
+export type Party = { adultCount: number; childAges: number[] };
+
+export const DEFAULT_PARTY: Party = { adultCount: 2, childAges: [] };
