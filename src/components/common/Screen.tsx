@@ -1,0 +1,60 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { createThemedStyles, useTheme } from '../../theme';
+import { BottomBar, Column } from '../ui';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader, type HeaderMode } from './ScreenHeader';
+import { ToastHost } from './ToastHost';
+
+type Props = {
+  /** Without a title the screen has no header and no Back button. */
+  title?: string;
+  subtitle?: string;
+  headerAction?: ReactNode;
+  headerMode?: HeaderMode;
+  /** The content of the bottom bar. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** The frame of every screen: header, keyboard avoidance, toast, offline banner and bottom bar. */
+export function Screen({
+  title,
+  subtitle,
+  headerAction,
+  headerMode = 'inline',
+  footer,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { isDark } = useTheme();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const insets = useSafeAreaInsets();
+  const bottomInset = footer ? 0 : insets.bottom;
+
+  return (
+    // Android needs "padding" too: an edge-to-edge window is not resized for the keyboard.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {isFocused && <StatusBar style={isDark || headerMode === 'transparent' ? 'light' : 'dark'} />}
+      {title !== undefined && (
+        <ScreenHeader mode={headerMode} title={title} subtitle={subtitle} action={headerAction} />
+      )}
+      <Column flex={1}>
+        {children}
+        {isFocused && <ToastHost bottomInset={isOnline ? bottomInset : 0} />}
+      </Column>
+      {!isOnline && <OfflineBanner bottomInset={bottomInset} />}
+      {footer ? <BottomBar>{footer}</BottomBar> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

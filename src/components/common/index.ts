@@ -1,0 +1,6 @@
+export * from './QueryFallback';
+export * from './RemotePicture';
+export * from './Screen';
+export * from './ScrollContent';
+export * from './usePictureHeader';
+export * from './useRefreshControl';

@@ -1,0 +1,130 @@
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Easing, ScrollView, View } from 'react-native';
+import RawBottomSheet from 'react-native-raw-bottom-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BottomBar } from './BottomBar';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { createThemedStyles, radii, spacing, useReducedMotion } from '../../theme';
+
+const SLIDE_DISTANCE = 320;
+const SLIDE_DURATION_MS = 240;
+
+type Props = {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet. It must set `isOpen` to false. */
+  onClose: () => void;
+  title: string;
+  children: ReactNode;
+  footer?: ReactNode;
+  /** Fills the screen instead of fitting the content, for content whose height changes. */
+  isFullHeight?: boolean;
+};
+
+/** `children` and `footer` are mounted only while the sheet is open. */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  children,
+  footer,
+  isFullHeight = false,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const slideOffset = useSlideOffset(isOpen && !isMotionReduced);
+  const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
+
+  // The library's drag handler keeps the first `onClose`, and it also reports our own `close()`.
+  const dismissHandlerRef = useRef<(() => void) | null>(null);
+  useEffect(() => {
+    dismissHandlerRef.current = isOpen ? onClose : null;
+  });
+
+  useEffect(() => {
+    if (!isOpen) {
+      return;
+    }
+    const sheet = sheetRef.current;
+    sheet?.open();
+    return () => {
+      dismissHandlerRef.current = null;
+      sheet?.close();
+    };
+  }, [isOpen]);
+
+  return (
+    <RawBottomSheet
+      ref={sheetRef}
+      draggable
+      closeOnPressBack
+      openDuration={0}
+      closeDuration={0}
+      onClose={() => dismissHandlerRef.current?.()}
+      customModalProps={{
+        'aria-label': title,
+        animationType: isMotionReduced ? 'none' : 'fade',
+        statusBarTranslucent: true,
+        navigationBarTranslucent: true,
+      }}
+      customAvoidingViewProps={{ behavior: 'padding' }}
+      customStyles={{
+        wrapper: [styles.backdrop, { paddingTop: insets.top + spacing.md }],
+        container: [styles.sheet, isFullHeight && styles.fullHeight, { top: slideOffset }],
+        draggableIcon: styles.handle,
+      }}
+    >
+      <Row justify="space-between" style={styles.header}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <IconButton variant="plain" icon="close" label={t('common.close')} onPress={onClose} />
+      </Row>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <BottomBar>{footer}</BottomBar> : <View style={{ height: insets.bottom }} />}
+    </RawBottomSheet>
+  );
+}
+
+/** The library animates a fixed height. The sheet fits its content, so it slides instead. */
+function useSlideOffset(shouldSlideIn: boolean): Animated.Value {
+  const [offset] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    if (shouldSlideIn) {
+      offset.setValue(SLIDE_DISTANCE);
+      Animated.timing(offset, {
+        toValue: 0,
+        duration: SLIDE_DURATION_MS,
+        easing: Easing.out(Easing.cubic),
+        useNativeDriver: false,
+      }).start();
+    }
+  }, [shouldSlideIn, offset]);
+  return offset;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  sheet: {
+    height: 'auto',
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  fullHeight: { height: '100%' },
+  handle: { width: 44, backgroundColor: colors.border },
+  header: { paddingLeft: spacing.gutter, paddingRight: spacing.sm },
+  content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.sm },
+}));
