@@ -1,0 +1,28 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { Services } from './src/services';
+import { AppProviders } from './src/startup/AppProviders';
+import { BackgroundSync } from './src/startup/BackgroundSync';
+import { initializeApp } from './src/startup/initializeApp';
+
+type Props = { services: Services };
+
+export function App({ services }: Props): ReactNode {
+  const [isInitialized, setIsInitialized] = useState(false);
+
+  useEffect(() => {
+    void initializeApp(services).then(() => setIsInitialized(true));
+  }, [services]);
+
+  if (!isInitialized) {
+    return null;
+  }
+  return (
+    <AppProviders>
+      <BackgroundSync />
+      <RootNavigator onReady={hideSplashScreen} />
+    </AppProviders>
+  );
+}

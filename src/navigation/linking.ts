@@ -1,0 +1,25 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+
+import type { RootStackParamList } from './routes';
+
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ['salpa://'],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      Home: '',
+      Search: 'search',
+      Assistant: 'assistant',
+      Property: { path: 'departures/:departureId', parse: { departureId: Number } },
+      Favourites: 'favourites',
+      Destination: 'destinations/:region/:destinationId?',
+      Experience: 'experiences/:experienceId',
+      Tour: 'tours/:tourId',
+      PersonalArea: 'account',
+      BookingDetail: 'bookings/:bookingId',
+      Support: 'support',
+    },
+  },
+  // Query parameters would arrive as untyped strings, so a link carries path parameters only.
+  getStateFromPath: (path, config) => getStateFromPath(path.replace(/\?.*/, ''), config),
+};

@@ -1,0 +1,63 @@
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { Board, Offer, Region } from '../../api/generated';
+import type { Party } from '../utils/party';
+
+export type RootStackParamList = {
+  Home: undefined;
+  Search: undefined;
+  Results: undefined;
+  Assistant: undefined;
+  Property: {
+    departureId: number;
+    party?: Party;
+    roomCode?: string;
+    board?: Board;
+    /** The card that was tapped, shown until the departure has loaded. */
+    offer?: Offer;
+    shouldOpenDates?: boolean;
+  };
+  Gallery: { propertyId: string; initialIndex: number };
+  Reviews: { propertyId: string };
+  Favourites: undefined;
+  Comparison: { departureIds: number[] };
+  /** Without `destinationId`, the page of the whole `region`. */
+  Destination: { region: Region; destinationId?: string };
+  Experiences: { countryCode: string; countryName: string };
+  Experience: { experienceId: string };
+  Tours: { countryCode: string; countryName: string };
+  Tour: { tourId: string };
+  /** After sign-in, `nextRoute` replaces this screen. Without it, the previous screen returns. */
+  SignIn: { nextRoute?: 'CheckoutTravellers' } | undefined;
+  CheckoutTravellers: undefined;
+  CheckoutExtras: undefined;
+  CheckoutPlan: undefined;
+  CheckoutMethod: undefined;
+  Terms: { version: number; countryCode: string };
+  Confirmation: { bookingId: string };
+  BookingDetail: { bookingId: string };
+  Document: { bookingId: string; documentId: string };
+  PersonalArea: undefined;
+  Profile: undefined;
+  /** Without `travellerIndex`, a new traveller. */
+  SavedTraveller: { travellerIndex?: number };
+  Support: { bookingId?: string; initialText?: string } | undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+/** For `useNavigation<StackNavigation>()`, where `push`, `replace` or `popTo` is needed. */
+export type StackNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootStackParamList {}
+  }
+}

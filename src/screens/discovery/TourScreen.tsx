@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '../../components/common';
+
+export function TourScreen(): ReactNode {
+  return <Screen title="Tour">{null}</Screen>;
+}

@@ -1,0 +1,3 @@
+export type DocumentFiles = {
+  deleteAllFiles: () => Promise<void>;
+};

@@ -1,0 +1,3 @@
+import type { MapComponent } from '../map';
+
+export const MapView: MapComponent | null = null;

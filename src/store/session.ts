@@ -1,0 +1,63 @@
+import { create } from 'zustand';
+
+import type { UserProfile } from '../../api/generated';
+import { getServices } from '../services';
+import { createPersistedStore, resetAccountStores } from './createPersistedStore';
+import { ACCOUNT_QUERY_KEY, queryClient } from './queryCache';
+
+export const TOKEN_STORAGE_KEY = 'salpa.token';
+
+/** The account whose data is on the phone. It outlives an expired token. */
+export const useAccountStore = createPersistedStore<{ user: UserProfile | null }>({
+  name: 'account',
+  version: 1,
+  scope: 'account',
+  initialState: { user: null },
+});
+
+/** The in-memory copy of the token in secure storage. */
+export const useSessionStore = create<{ token: string | null }>(() => ({ token: null }));
+
+export function getToken(): string | null {
+  return useSessionStore.getState().token;
+}
+
+export function useIsSignedIn(): boolean {
+  return useSessionStore((state) => state.token !== null);
+}
+
+export async function restoreSession(): Promise<void> {
+  // The iOS keychain survives an uninstall, so a token counts only beside its account.
+  const hasAccount = useAccountStore.getState().user !== null;
+  const token = hasAccount ? await getServices().secureStorage.getItem(TOKEN_STORAGE_KEY) : null;
+  useSessionStore.setState({ token });
+}
+
+async function clearAccountData(): Promise<void> {
+  await resetAccountStores();
+  // Unlike removeQueries, resetQueries also clears what mounted screens show.
+  await queryClient.resetQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
+  await getServices().documentFiles.deleteAllFiles();
+}
+
+export async function startSession(token: string, user: UserProfile): Promise<void> {
+  const previousUser = useAccountStore.getState().user;
+  if (previousUser && previousUser.id !== user.id) {
+    await clearAccountData();
+  }
+  await getServices().secureStorage.setItem(TOKEN_STORAGE_KEY, token);
+  await useAccountStore.setState({ user });
+  useSessionStore.setState({ token });
+}
+
+/** Drops the token and keeps the account's bookings, documents and draft readable. */
+export async function expireSession(): Promise<void> {
+  useSessionStore.setState({ token: null });
+  await getServices().secureStorage.removeItem(TOKEN_STORAGE_KEY);
+}
+
+/** Removes the token and all of the account's data from the phone. */
+export async function endSession(): Promise<void> {
+  await expireSession();
+  await clearAccountData();
+}

@@ -1,0 +1,3 @@
+export function createMemoryDocumentFiles() {
+  return { deleteAllFiles: jest.fn(async () => {}) };
+}
