@@ -1,0 +1,3 @@
+import type { MapComponent } from '../../src/services/map';
+
+export const MapView: MapComponent | null = null;

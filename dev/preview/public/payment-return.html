@@ -1,0 +1,5 @@
+<!doctype html>
+<title>Salpa</title>
+<script>
+  parent.postMessage('payment-return', location.origin);
+</script>
