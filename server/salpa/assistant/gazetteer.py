@@ -25,6 +25,8 @@ class Place:
     region: Region
     path: tuple[str, ...] = ()
     """Destination ids from the country down to this place. Empty for a whole region."""
+    island_ids: tuple[str, ...] | None = None
+    """For an archipelago, the localities of the region that belong to it."""
 
     def get_criteria(self) -> DestinationCriteria:
         if self.path:
@@ -90,6 +92,11 @@ class Gazetteer:
         for region, names in terms.NAMES_BY_REGION.items():
             for name in names:
                 self.add_place(Place(region), name)
+        for names, island_names in terms.ISLANDS_BY_ARCHIPELAGO_NAMES.items():
+            entries = (self.entry_by_key.get(create_key(name)) for name in island_names)
+            island_ids = tuple(entry.place.path[-1] for entry in entries if entry and entry.place)
+            for name in names:
+                self.add_place(Place(terms.ARCHIPELAGO_REGION, island_ids=island_ids), name)
 
     def add_resort(self, place: Place, name: str) -> None:
         full_name = normalize_description(name)
@@ -114,6 +121,8 @@ class Gazetteer:
         """Return the fewest destination ids that cover `place`, which may be a whole region."""
         if place.path:
             return [place.path[-1]]
+        if place.island_ids is not None:
+            return list(place.island_ids)
         shared_country_ids = {
             other.path[0] for other in self.destinations if other.region != place.region
         }
@@ -122,6 +131,17 @@ class Gazetteer:
             for other in self.destinations
             if other.region == place.region
             and len(other.path) == (2 if other.path[0] in shared_country_ids else 1)
+        ]
+
+    def list_other_island_ids(self, archipelago: Place) -> list[str]:
+        """Return the localities to exclude from the region so that `archipelago` remains."""
+        if archipelago.island_ids is None:
+            return []
+        return [
+            locality_id
+            for other in self.destinations
+            for locality_id in other.path[1:]
+            if other.region == archipelago.region and locality_id not in archipelago.island_ids
         ]
 
 

@@ -3,11 +3,13 @@
 from dataclasses import dataclass
 from datetime import date
 
-from salpa.assistant.extractors.budget import extract_budget, get_price_limits
-from salpa.assistant.extractors.dates import extract_travel_dates
-from salpa.assistant.extractors.filters import extract_filters
-from salpa.assistant.extractors.party import extract_party
-from salpa.assistant.extractors.places import extract_places
+from pydantic import ValidationError
+
+from salpa.assistant.extractors.budget import Budget, extract_budget, get_price_limits
+from salpa.assistant.extractors.dates import TravelDates, extract_travel_dates
+from salpa.assistant.extractors.filters import OfferFilters, extract_filters
+from salpa.assistant.extractors.party import ExtractedParty, extract_party
+from salpa.assistant.extractors.places import ExtractedPlaces, extract_places
 from salpa.assistant.gazetteer import Gazetteer
 from salpa.assistant.normalization import normalize_description
 from salpa.assistant.scanner import Scanner
@@ -18,25 +20,39 @@ from salpa.search.criteria import DEFAULT_ADULT_COUNT, OfferSort, SearchCriteria
 
 
 @dataclass(frozen=True)
+class Extraction:
+    places: ExtractedPlaces
+    filters: OfferFilters
+    budget: Budget
+    party: ExtractedParty
+    dates: TravelDates
+
+
+@dataclass(frozen=True)
 class ParsedDescription:
     criteria: SearchCriteria
     assumed_fields: list[AssumedField]
 
 
-def parse_description(text: str, gazetteer: Gazetteer, today: date) -> ParsedDescription:
-    """Return the criteria of `text`, or raise `text_not_understood` or `invalid_party`."""
+def run_extractors(text: str, gazetteer: Gazetteer, today: date) -> Extraction:
     scanner = Scanner(normalize_description(text))
     # Each extractor consumes tokens that a later one would misread: "Mar Rosso" is not March,
     # "kids club" is not a child, and "bimbi di 3 e 9" is not a date.
-    places = extract_places(scanner, gazetteer)
-    filters = extract_filters(scanner)
-    budget = extract_budget(scanner)
-    travellers = extract_party(scanner)
-    dates = extract_travel_dates(scanner, today)
+    return Extraction(
+        places=extract_places(scanner, gazetteer),
+        filters=extract_filters(scanner),
+        budget=extract_budget(scanner),
+        party=extract_party(scanner),
+        dates=extract_travel_dates(scanner, today),
+    )
 
-    party = create_party(travellers.adult_count or DEFAULT_ADULT_COUNT, travellers.child_ages)
-    min_price_cents, max_price_cents = get_price_limits(budget, party, travellers.is_stated)
-    criteria = SearchCriteria(
+
+def build_criteria(extraction: Extraction) -> SearchCriteria:
+    places, filters, dates = extraction.places, extraction.filters, extraction.dates
+    adult_count = extraction.party.adult_count or DEFAULT_ADULT_COUNT
+    party = create_party(adult_count, extraction.party.child_ages)
+    min_cents, max_cents = get_price_limits(extraction.budget, party, extraction.party.is_stated)
+    return SearchCriteria(
         destination_id=places.destination.destination_id,
         region=places.destination.region,
         excluded_destination_ids=places.excluded_destination_ids,
@@ -46,8 +62,8 @@ def parse_description(text: str, gazetteer: Gazetteer, today: date) -> ParsedDes
         nights=dates.nights,
         adult_count=party.adult_count,
         child_ages=list(party.child_ages),
-        min_price_per_person_cents=min_price_cents,
-        max_price_per_person_cents=max_price_cents,
+        min_price_per_person_cents=min_cents,
+        max_price_per_person_cents=max_cents,
         boards=filters.boards,
         amenities=filters.amenities,
         tags=filters.tags,
@@ -57,21 +73,34 @@ def parse_description(text: str, gazetteer: Gazetteer, today: date) -> ParsedDes
         italian_resort=filters.italian_resort,
         sort=filters.sort or OfferSort.PRICE,
     )
-    if criteria == SearchCriteria() and not (travellers.is_stated or filters.sort):
-        raise ApiError(ErrorCode.TEXT_NOT_UNDERSTOOD, "text states no search criterion")
 
+
+def list_assumed_fields(extraction: Extraction) -> list[AssumedField]:
+    places, filters, budget = extraction.places, extraction.filters, extraction.budget
     is_assumed_by_field = {
-        AssumedField.DESTINATION_ID: criteria.destination_id and places.has_alternatives,
-        AssumedField.REGION: criteria.region and places.has_alternatives,
-        AssumedField.NIGHTS: dates.has_default_nights,
-        AssumedField.ADULT_COUNT: travellers.adult_count is None,
-        AssumedField.CHILD_AGES: travellers.has_default_ages,
-        AssumedField.MIN_PRICE: min_price_cents and budget.scope is None,
-        AssumedField.MAX_PRICE: max_price_cents and budget.scope is None,
+        AssumedField.DESTINATION_ID: places.destination.destination_id and places.has_alternatives,
+        AssumedField.REGION: places.destination.region and places.has_alternatives,
+        AssumedField.EXCLUDED_DESTINATION_IDS: places.has_implied_exclusions,
+        AssumedField.NIGHTS: extraction.dates.has_default_nights,
+        AssumedField.ADULT_COUNT: extraction.party.adult_count is None,
+        AssumedField.CHILD_AGES: extraction.party.has_default_ages,
+        AssumedField.MIN_PRICE: budget.min_euros and budget.scope is None,
+        AssumedField.MAX_PRICE: budget.max_euros and budget.scope is None,
         AssumedField.MIN_RATING: filters.min_rating.is_assumed,
         AssumedField.MIN_STARS: filters.min_stars.is_assumed,
         AssumedField.IS_SEASIDE: filters.is_seaside.is_assumed,
     }
-    return ParsedDescription(
-        criteria, [field for field, is_assumed in is_assumed_by_field.items() if is_assumed]
-    )
+    return [field for field, is_assumed in is_assumed_by_field.items() if is_assumed]
+
+
+def parse_description(text: str, gazetteer: Gazetteer, today: date) -> ParsedDescription:
+    """Return the criteria of `text`, or raise `text_not_understood` or `invalid_party`."""
+    extraction = run_extractors(text, gazetteer, today)
+    try:
+        criteria = build_criteria(extraction)
+    except ValidationError as error:
+        message = f"text exceeds the limit of the criterion {error.errors()[0]['loc'][0]}"
+        raise ApiError(ErrorCode.TEXT_NOT_UNDERSTOOD, message) from error
+    if criteria == SearchCriteria() and not (extraction.party.is_stated or extraction.filters.sort):
+        raise ApiError(ErrorCode.TEXT_NOT_UNDERSTOOD, "text states no search criterion")
+    return ParsedDescription(criteria, list_assumed_fields(extraction))

@@ -40,9 +40,10 @@ class Scanner:
     def consume_span(self, start: int, end: int) -> None:
         self.text = self.text[:start] + CONSUMED_CHARACTER * (end - start) + self.text[end:]
 
-    def replace_phrase(self, phrase: re.Pattern[str], replacement: str) -> None:
+    def apply_rewrites(self, replacement_by_term: Mapping[str, str]) -> None:
         """Rewrite the text, which invalidates the offsets of earlier matches."""
-        self.text = phrase.sub(replacement, self.text)
+        for term, replacement in replacement_by_term.items():
+            self.text = compile_phrase(term).sub(replacement, self.text)
 
     def find_matches(self, phrase: re.Pattern[str]) -> list[re.Match[str]]:
         return list(phrase.finditer(self.text))

@@ -18,6 +18,7 @@ class AssumedField(StrEnum):
 
     DESTINATION_ID = "destinationId"
     REGION = "region"
+    EXCLUDED_DESTINATION_IDS = "excludedDestinationIds"
     NIGHTS = "nights"
     ADULT_COUNT = "adultCount"
     CHILD_AGES = "childAges"

@@ -11,7 +11,7 @@ DESTINATIONS = [
     (Region.MEDITERRANEAN, "greece/crete", "Creta, Crete"),
     (Region.MEDITERRANEAN, "greece/rhodes", "Rodi, Rhodes"),
     (Region.CANARIES_BALEARICS, "spain", "Spagna, Spain"),
-    (Region.CANARIES_BALEARICS, "spain/canary-islands", "Canarie, Canaries"),
+    (Region.CANARIES_BALEARICS, "spain/tenerife", "Tenerife"),
     (Region.CANARIES_BALEARICS, "spain/majorca", "Maiorca"),
     (Region.INDIAN_OCEAN, "maldives", "Maldive, Maldives"),
     (Region.INDIAN_OCEAN, "tanzania", "Tanzania"),
@@ -46,3 +46,12 @@ def gazetteer():
     resort = Place(Region.RED_SEA_EGYPT, ("egypt", "sharm-el-sheikh", "coral-bay"))
     gazetteer.add_resort(resort, "Coral Bay Resort")
     return gazetteer
+
+
+@pytest.fixture
+def search_offers(client):
+    async def search_offers(criteria):
+        parameters = {name: value for name, value in criteria.items() if value is not None}
+        return (await client.get("/departures", params=parameters)).raise_for_status().json()
+
+    return search_offers

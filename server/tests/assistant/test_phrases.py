@@ -1,22 +1,9 @@
-"""Each line of phrases/*.txt is `text => name=value ...` and lists every criterion of the text."""
-
-from pathlib import Path
-
 import pytest
 
 from salpa.assistant.parser import parse_description
 from salpa.assistant.schemas import AssumedField
+from tests.assistant.phrase_files import load_phrases
 from tests.fixtures.application import TODAY
-
-PHRASE_DIRECTORY = Path(__file__).parent / "phrases"
-
-
-def load_cases(pattern):
-    for path in sorted(PHRASE_DIRECTORY.glob(pattern)):
-        for line in path.read_text(encoding="utf-8").splitlines():
-            text, summary = line.split(" => ")
-            expected = dict(field.split("=") for field in summary.split())
-            yield pytest.param(text, expected, id=f"{path.stem}: {text}")
 
 
 def format_euros(cents):
@@ -48,6 +35,6 @@ def summarize_criteria(parsed):
     return {name: str(value) for name, value in summary.items() if value}
 
 
-@pytest.mark.parametrize(("text", "expected"), list(load_cases("*.txt")))
-def test_phrase_gives_exactly_its_criteria(gazetteer, text, expected):
-    assert summarize_criteria(parse_description(text, gazetteer, TODAY)) == expected
+@pytest.mark.parametrize("phrase", load_phrases("*"), ids=str)
+def test_phrase_gives_exactly_its_criteria(gazetteer, phrase):
+    assert summarize_criteria(parse_description(phrase.text, gazetteer, TODAY)) == phrase.expected

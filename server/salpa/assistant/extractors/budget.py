@@ -26,6 +26,7 @@ NEGATED_MINIMUM_PREFIX = compile_prefix(
 MINIMUM_SUFFIX = compile_phrase(terms.MINIMUM_SUFFIX)
 PER_PERSON = compile_phrase(terms.PER_PERSON)
 TOTAL = compile_phrase(terms.TOTAL)
+QUANTITY_PREFIX = compile_prefix(terms.NON_MONETARY_QUANTITY)
 TOTAL_SUFFIX = compile_phrase(terms.TOTAL_SUFFIX)
 
 
@@ -55,7 +56,10 @@ def is_year(scanner: Scanner, amount: re.Match[str]) -> bool:
 def extract_scope(scanner: Scanner, amount_end: int) -> BudgetScope | None:
     if scanner.consume_phrase(PER_PERSON):
         return BudgetScope.PER_PERSON
-    if scanner.is_followed_by(TOTAL_SUFFIX, amount_end) or scanner.has_phrase(TOTAL):
+    if scanner.is_followed_by(TOTAL_SUFFIX, amount_end) or any(
+        match.start() > amount_end or not scanner.is_preceded_by(QUANTITY_PREFIX, match.start())
+        for match in scanner.find_matches(TOTAL)
+    ):
         return BudgetScope.TOTAL
     return None
 

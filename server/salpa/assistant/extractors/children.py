@@ -27,7 +27,7 @@ AGES_WITH_UNIT = compile_phrase(
     r"(?! (?:fa|ago|di matrimonio|insieme|anniversary|together) )"
 )
 AGES_WITHOUT_UNIT = compile_phrase(
-    rf"(?:, )?(?:(?:di eta|di|eta|anni|di anni|aged?|ages|of|(?:who |they )?are|is|hanno|-) )?"
+    rf"(?:, )?(?:(?:di eta|di|eta|anni|di anni|aged?|ages|of|are|is|hanno|-) )?"
     rf"(?!\d\d? (?:{MONTH}|/) ){BARE_AGE}"
     rf"(?: (?!, \d\d? (?:{MONTH}|/) ){AGE_SEPARATOR}{BARE_AGE}){{0,7}}"
 )
@@ -36,7 +36,8 @@ TIME_SPAN_PREFIX = compile_prefix("tra|fra|in|entro|within|dopo|after|prossimi|n
 AGE_PREFIX = compile_prefix(r"di|ha|\+|e")
 PARTY_SIZE_PREFIX = compile_prefix(r"in|per|siamo|famiglia di|family of|\d \+")
 CHILDREN = compile_phrase(
-    rf"(?:(?P<count>{COUNT}) )?(?:{terms.CHILD_ADJECTIVE} )?(?:{terms.CHILD} )?"
+    rf"(?:(?<!family of )(?<!famiglia di )(?<! in )(?P<count>{COUNT}) )?"
+    rf"(?:{terms.CHILD_ADJECTIVE} )?(?:{terms.CHILD} )?"
     rf"(?P<noun>{terms.CHILD})(?: {terms.CHILD_ADJECTIVE})?"
 )
 
@@ -54,9 +55,9 @@ def parse_age(match: re.Match[str]) -> int:
     return parse_count(match[1]) // 12 if match[2] else parse_count(match[1])
 
 
-def extract_ages_with_unit(scanner: Scanner) -> list[int]:
+def extract_ages_with_unit(scanner: Scanner) -> list[re.Match[str]]:
     has_children = scanner.has_phrase(CHILDREN)
-    ages: list[int] = []
+    ages: list[re.Match[str]] = []
     for match in scanner.find_matches(AGES_WITH_UNIT):
         age_matches = list(AGE.finditer(scanner.text, *match.span()))
         if len(age_matches) > 1 and scanner.is_preceded_by(PARTY_SIZE_PREFIX, match.start()):
@@ -68,12 +69,12 @@ def extract_ages_with_unit(scanner: Scanner) -> list[int]:
         if is_month_count or scanner.is_preceded_by(TIME_SPAN_PREFIX, start):
             continue
         if min(values) <= MAX_CHILD_AGE or (has_children and max(values) <= MAX_GROWN_CHILD_AGE):
-            ages += values
+            ages += age_matches
         scanner.consume_span(start, match.end())
     return ages
 
 
-def extract_ages_without_unit(scanner: Scanner, mention: re.Match[str]) -> list[int]:
+def extract_ages_without_unit(scanner: Scanner, mention: re.Match[str]) -> list[re.Match[str]]:
     """Read the numbers after `mention`, at most as many as the children that it counts."""
     match = AGES_WITHOUT_UNIT.match(scanner.text, mention.end() + 1)
     if not match:
@@ -82,7 +83,7 @@ def extract_ages_without_unit(scanner: Scanner, mention: re.Match[str]) -> list[
     if mention["count"]:
         age_matches = age_matches[: max(1, parse_count(mention["count"]))]
     scanner.consume_span(match.start(), age_matches[-1].end())
-    return [parse_age(age_match) for age_match in age_matches]
+    return age_matches
 
 
 def get_default_ages(mention: re.Match[str]) -> list[int]:
@@ -104,7 +105,7 @@ def remove_closest_age(default_ages: list[int], stated_age: int) -> None:
 
 def extract_children(scanner: Scanner, shorthand: re.Match[str] | None) -> Children:
     """`shorthand` is a consumed "2+2", whose group `count` is the number of children."""
-    stated_ages = extract_ages_with_unit(scanner)
+    age_matches = extract_ages_with_unit(scanner)
     mentions = scanner.consume_matches(CHILDREN)
     counted_mentions = [mention for mention in mentions if mention["count"]]
     default_ages = [age for mention in counted_mentions for age in get_default_ages(mention)]
@@ -117,7 +118,8 @@ def extract_children(scanner: Scanner, shorthand: re.Match[str] | None) -> Child
         mentions.append(shorthand)
         default_ages += [terms.DEFAULT_CHILD_AGE] * (int(shorthand["count"]) - len(default_ages))
     for mention in mentions:
-        stated_ages += extract_ages_without_unit(scanner, mention)
+        age_matches += extract_ages_without_unit(scanner, mention)
+    stated_ages = [parse_age(match) for match in sorted(age_matches, key=re.Match.start)]
     if len(stated_ages) == 1 and len(counted_mentions or mentions) == 1:
         # One age for several children applies to each of them: "due gemelli di 5 anni".
         stated_ages *= max(1, default_ages.count(terms.DEFAULT_CHILD_AGE))

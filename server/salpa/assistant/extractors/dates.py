@@ -17,7 +17,6 @@ DEFAULT_TOLERANCE_DAYS = 3
 OPEN_WINDOW_DAYS = 30
 
 ARTICLE = r"(?: (?:il|l|la|al|all|a|di|del|dell|della|the))?"
-MONTH_HOMONYMS = compile_phrase(terms.MONTH_HOMONYMS)
 TOLERANCE = compile_phrase(
     r"(?:\+ (?:/ |o )?-|plus or minus|piu o meno(?= [1-3] )|give or take"
     r"|flessibil\w+ di|flexible by)"
@@ -26,6 +25,7 @@ TOLERANCE = compile_phrase(
 )
 APPROXIMATE_PREFIX = compile_prefix(terms.APPROXIMATELY + ARTICLE)
 APPROXIMATE_SUFFIX = compile_phrase("circa|piu o meno|or so|ish")
+WEEK_OF_PREFIX = compile_prefix(rf"{WEEK} (?:del|dell|of|of the)")
 WEEK_AFTER_PREFIX = compile_prefix(rf"(?:la|the) {WEEK} (?:dopo|after){ARTICLE}")
 WEEK_BEFORE_PREFIX = compile_prefix(rf"(?:la|the) {WEEK} (?:prima|before){ARTICLE}")
 AFTER_PREFIX = compile_prefix(rf"(?:dopo|after|non prima|not before){ARTICLE}")
@@ -65,11 +65,13 @@ def apply_qualifiers(
     if scanner.is_followed_by(ONWARDS_SUFFIX, match.end):
         return DateWindow(window.start, window.end + timedelta(OPEN_WINDOW_DAYS))
     if scanner.is_preceded_by(BEFORE_PREFIX, match.start):
-        return DateWindow(today, window.start - timedelta(1))
+        return create_window(window.start - timedelta(1), days_before=OPEN_WINDOW_DAYS - 1)
     if scanner.is_preceded_by(DEADLINE_PREFIX, match.start):
         return DateWindow(today, window.end)
     if window.start != window.end:
         return window
+    if not match.is_stay and scanner.is_preceded_by(WEEK_OF_PREFIX, match.start):
+        return create_window(window.start, days_after=6)
     if scanner.is_preceded_by(APPROXIMATE_PREFIX, match.start) or scanner.is_followed_by(
         APPROXIMATE_SUFFIX, match.end
     ):
@@ -87,7 +89,7 @@ def get_departure_window(match: DateMatch, nights: list[int], is_weekend: bool) 
 
 
 def extract_travel_dates(scanner: Scanner, today: date) -> TravelDates:
-    scanner.consume_phrase(MONTH_HOMONYMS)
+    scanner.apply_rewrites(terms.DATE_REWRITES)
     tolerance_days = extract_tolerance_days(scanner)
     is_weekend = scanner.has_phrase(ANY_WEEKEND)
     match = (

@@ -15,7 +15,6 @@ SHORTHAND = compile_phrase(
     rf"(?: [bc])?(?! (?:{UNIT}|{terms.PEERS}|{terms.ADULT}|{terms.RELATIVE_PAIR}) )"
 )
 ADULTS = compile_phrase(rf"({COUNT}) (?:persone )?{terms.ADULT}")
-REWRITES = {compile_phrase(term): text for term, text in terms.PARTY_REWRITES.items()}
 GROUP_SIZE = compile_phrase(
     rf"(\d\d?|una) (?:sola )?(?:{terms.PERSON}|{terms.PEERS}|of us)"
     r"|(?:siamo|saremo|saremmo|in|per|x|for|we are|we re|were"
@@ -54,9 +53,8 @@ class ExtractedParty:
         return bool(self.adult_count or self.child_ages)
 
 
-def extract_named_adult_count(scanner: Scanner) -> int | None:
+def extract_named_adult_count(scanner: Scanner, has_speaker: bool) -> int | None:
     """Count the speaker and the companions named by relationship: "io, mia moglie e i nonni"."""
-    has_speaker = scanner.has_phrase(SPEAKER)
     is_couple = bool(scanner.consume_phrase(COUPLE) or scanner.consume_phrase(PARTNER))
     if not has_speaker and scanner.consume_phrase(PARENTS):
         is_couple = True
@@ -82,16 +80,16 @@ def extract_group_size(scanner: Scanner) -> int | None:
 
 
 def extract_party(scanner: Scanner) -> ExtractedParty:
-    for phrase, replacement in REWRITES.items():
-        scanner.replace_phrase(phrase, replacement)
+    scanner.apply_rewrites(terms.PARTY_REWRITES)
     is_family = not scanner.consume_phrase(NO_CHILDREN) and scanner.has_phrase(FAMILY)
+    has_speaker = scanner.has_phrase(SPEAKER)
     shorthand = scanner.consume_phrase(SHORTHAND)
     children = extract_children(scanner, shorthand)
     minor_ages = [age for age in children.stated_ages if age <= MAX_CHILD_AGE]
     default_ages = children.default_ages
 
     adult_count = int(shorthand["adults"]) if shorthand else extract_numeric_adult_count(scanner)
-    named_adult_count = extract_named_adult_count(scanner)
+    named_adult_count = extract_named_adult_count(scanner, has_speaker)
     if grown_child_count := len(children.stated_ages) - len(minor_ages):
         named_adult_count = (named_adult_count or DEFAULT_ADULT_COUNT) + grown_child_count
         adult_count = adult_count and adult_count + grown_child_count

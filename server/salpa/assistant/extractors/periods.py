@@ -35,7 +35,7 @@ MONTH_WEEKEND = compile_phrase(
 MONTH = compile_phrase(
     rf"(?:(?:(?P<first_part>{terms.MONTH_PART}|{WEEK_ORDINAL}(?= or? )) "
     r"(?:(?:o|e|a|or|to|-|/) (?:la )?)?)??"
-    rf"(?<!week )(?P<part>{terms.MONTH_PART}) {OF})?(?P<month>{terms.MONTH}){YEAR}"
+    rf"(?P<part>{terms.MONTH_PART}) {OF})?(?P<month>{terms.MONTH}){YEAR}"
 )
 HOLIDAY = compile_phrase(rf"(?P<holiday>{terms.HOLIDAY}){YEAR}")
 SEASON = compile_phrase(

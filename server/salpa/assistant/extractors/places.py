@@ -3,10 +3,11 @@
 import re
 from collections import defaultdict
 from dataclasses import dataclass
+from itertools import chain
 
 from salpa.assistant.extractors.negation import consume_affirmed_phrase, is_negated
 from salpa.assistant.extractors.place_mentions import PlaceMention, find_place_mentions
-from salpa.assistant.gazetteer import Gazetteer, Place, find_common_ancestor
+from salpa.assistant.gazetteer import Entry, Gazetteer, Place, find_common_ancestor
 from salpa.assistant.scanner import Scanner, compile_phrase, compile_prefix
 from salpa.assistant.vocabulary import places as terms
 from salpa.catalogue.enums import Region
@@ -16,7 +17,8 @@ ORIGIN_PREFIX = compile_prefix(terms.ORIGIN_CUE)
 ARRIVAL_PREFIX = compile_prefix(terms.ARRIVAL_CUE)
 LIST_SEPARATOR = re.compile(f" {terms.LIST_SEPARATOR}")
 ABROAD = compile_phrase(terms.ABROAD)
-NEGATION_SUFFIX = compile_phrase(r"(?:no|no grazie|esclus[oaie]|excluded)(?= ,| $)")
+NEGATION_SUFFIX = compile_phrase(terms.NEGATION_SUFFIX)
+AIRPORT_SUFFIX = compile_phrase("airport")
 
 
 @dataclass(frozen=True)
@@ -31,6 +33,7 @@ class ExtractedPlaces:
     has_alternatives: bool
     """The text names several destinations, and a search takes one."""
     excluded_destination_ids: list[str]
+    has_implied_exclusions: bool
     airport_codes: list[str]
 
 
@@ -39,6 +42,7 @@ def assign_roles(scanner: Scanner, mentions: list[PlaceMention]) -> list[Role]:
     roles: list[Role] = []
     for index, mention in enumerate(mentions):
         is_origin = scanner.is_preceded_by(ORIGIN_PREFIX, mention.start)
+        is_origin |= scanner.is_followed_by(AIRPORT_SUFFIX, mention.end)
         is_arrival = not is_origin and scanner.is_preceded_by(ARRIVAL_PREFIX, mention.start)
         is_listed = index > 0 and bool(
             LIST_SEPARATOR.fullmatch(scanner.text, mentions[index - 1].end, mention.start)
@@ -56,8 +60,16 @@ def assign_roles(scanner: Scanner, mentions: list[PlaceMention]) -> list[Role]:
 
 def is_ancestor(place: Place, other: Place) -> bool:
     if not place.path:
-        return place != other and place.region == other.region
-    return place != other and other.path[: len(place.path)] == place.path
+        return bool(other.path) and place.region == other.region
+    return place.path[-1] in other.path[:-1]
+
+
+def list_places(entries: list[Entry]) -> list[Place]:
+    return list(dict.fromkeys(entry.place for entry in entries if entry.place))
+
+
+def list_airport_codes(entries: list[Entry]) -> list[str]:
+    return list(dict.fromkeys(code for entry in entries for code in entry.airport_codes))
 
 
 def merge_destinations(alternatives: list[Place]) -> DestinationCriteria:
@@ -66,37 +78,33 @@ def merge_destinations(alternatives: list[Place]) -> DestinationCriteria:
     return (find_common_ancestor(alternatives) or alternatives[0]).get_criteria()
 
 
-def extract_places(scanner: Scanner, gazetteer: Gazetteer) -> ExtractedPlaces:
+def group_entries(scanner: Scanner, gazetteer: Gazetteer) -> dict[Role, list[Entry]]:
     mentions = find_place_mentions(scanner, gazetteer)
     entries_by_role = defaultdict(list)
     for mention, role in zip(mentions, assign_roles(scanner, mentions), strict=True):
         entries_by_role[role].append(mention.entry)
         scanner.consume_span(mention.start, mention.end)
+    return entries_by_role
 
-    def list_places(is_excluded: bool) -> list[Place]:
-        entries = entries_by_role[Role(is_origin=False, is_excluded=is_excluded)]
-        return list(dict.fromkeys(entry.place for entry in entries if entry.place))
 
-    def list_airport_codes(is_excluded: bool) -> list[str]:
-        entries = entries_by_role[Role(is_origin=True, is_excluded=is_excluded)]
-        return list(dict.fromkeys(code for entry in entries for code in entry.airport_codes))
+def extract_places(scanner: Scanner, gazetteer: Gazetteer) -> ExtractedPlaces:
+    entries_by_role = group_entries(scanner, gazetteer)
+    places = list_places(entries_by_role[Role(is_origin=False, is_excluded=False)])
+    excluded_places = list_places(entries_by_role[Role(is_origin=False, is_excluded=True)])
+    codes = list_airport_codes(entries_by_role[Role(is_origin=True, is_excluded=False)])
+    excluded_codes = list_airport_codes(entries_by_role[Role(is_origin=True, is_excluded=True)])
+    if consume_affirmed_phrase(scanner, ABROAD):
+        excluded_places.append(Place(Region.ITALY))
 
-    places = list_places(is_excluded=False)
     alternatives = [
         place for place in places if not any(is_ancestor(place, other) for other in places)
     ]
-    home_places = [Place(Region.ITALY)] if consume_affirmed_phrase(scanner, ABROAD) else []
-    excluded_ids = (
-        destination_id
-        for place in list_places(is_excluded=True) + home_places
-        for destination_id in gazetteer.list_destination_ids(place)
-    )
-    excluded_codes = list_airport_codes(is_excluded=True)
+    implied_ids = gazetteer.list_other_island_ids(alternatives[0]) if len(alternatives) == 1 else []
+    excluded_ids = chain(*map(gazetteer.list_destination_ids, excluded_places), implied_ids)
     return ExtractedPlaces(
         destination=merge_destinations(alternatives),
         has_alternatives=len(alternatives) > 1,
         excluded_destination_ids=list(dict.fromkeys(excluded_ids)),
-        airport_codes=[
-            code for code in list_airport_codes(is_excluded=False) if code not in excluded_codes
-        ],
+        has_implied_exclusions=bool(implied_ids),
+        airport_codes=[code for code in codes if code not in excluded_codes],
     )

@@ -1,6 +1,6 @@
 """Terms that qualify an amount of money."""
 
-from salpa.assistant.vocabulary.numbers import UNIT
+from salpa.assistant.vocabulary.numbers import DAY, NIGHT, UNIT, WEEK
 
 DISTANCE_UNIT = r"(?:m|mt|metri|km|meters|metres|recensioni|reviews)"
 EXCEEDING = r"piu di|oltre|sopra|superiore|more than|over|above"
@@ -18,4 +18,9 @@ TOTAL = (
     r"|altogether|overall|combined|for (?:all|both|everyone|everything|the (?:whole|family|lot))"
     r"|per couple|between us"
 )
-TOTAL_SUFFIX = rf"(?:max |massimo )?(?:(?:in|per|x|for|for the) \d(?! {UNIT} )|all in)"
+TOTAL_SUFFIX = (
+    r"(?:max |massimo )?"
+    rf"(?:(?:in|per|x|for|for the|for a family of|per una famiglia di) \d(?! {UNIT} )|all in)"
+)
+# "In tutto" after these terms totals something other than money.
+NON_MONETARY_QUANTITY = rf"siamo (?:in )?\d|{DAY}|{NIGHT}|{WEEK}"

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from salpa.assistant.vocabulary.numbers import WEEK
+from salpa.assistant.vocabulary.numbers import UNIT, WEEK, WEEKEND
 
 ITALIAN_MONTHS = (
     "genn?aio|genn?",
@@ -146,3 +146,19 @@ WEEKDAY_INDEX_BY_TERM = {
     "domenica|sunday": 6,
 }
 WEEKDAY = f"(?:{'|'.join(WEEKDAY_INDEX_BY_TERM)})"
+
+# Equivalent wordings, rewritten into the form that the extractors read.
+DATE_REWRITES = {
+    MONTH_HOMONYMS: ",",
+    WEEKEND: "weekend",
+    "interested in|(?:early|late) (?:check\\w*|booking|flights?|deals?)": ",",
+    rf"(\d)\.(\d)(?! {UNIT} )": r"\1 / \2",
+    rf"(?<!\d )({MONTH}) (?:, )?((?:dall?|[tf]ra (?:il|l)|from|between)(?: the)? \d\d? "
+    rf"(?:all?|e (?:il|l)|to|and)(?: the)? \d\d?)(?! (?:{MONTH}|{UNIT}|/) )": r"\2 \1",
+    "in a fortnight": "in 2 weeks",
+    rf"a cavallo (?:tra|fra|di) ({MONTH}) e ({MONTH})": r"tra 25 \1 e 7 \2",
+    rf"(?<!\d )({MONTH}) (?:, )?(?:(?:preferibilmente|meglio|ideally|preferably|verso) )?"
+    rf"(?:(?:la|le|nella|a|the|in the) )?({MONTH_PART})"
+    rf"(?! (?:di |d |of |- )?(?:{MONTH}|{SEASON}) |(?<=meta)(?<!a meta) [_a-z])": r"\2 \1",
+    rf"(?<!/ )(0?[1-9]|1[0-2]) / (1[3-9]|[23]\d)(?! (?:{MONTH}|{UNIT}) | / \d\d? )": r"\2 / \1",
+}

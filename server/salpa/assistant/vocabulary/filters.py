@@ -4,8 +4,8 @@ from salpa.catalogue.enums import Amenity, Board, Tag
 from salpa.search.criteria import OfferSort
 
 BOARD_BY_TERM = {
-    r"all? (?:- )?in[ck]l\w*|allinclusive|tutto (?:incluso|compreso)|(?:formula|trattamento) ai"
-    r"|everything included": Board.AI,
+    r"all? (?:- )?in(?:[ck]l\w*|c)|allinclusive|tutto (?:incluso|compreso)"
+    r"|(?:formula|trattamento) ai|everything included": Board.AI,
     "pens(?:ione)? completa|(?<=pensione o )completa"
     "|full (?:- )?board|fb|tutti i pasti|all meals": Board.FB,
     "mezza pens(?:ione)?|mezzapensione|1 / 2 pensione|half (?:- )?board|halfboard|hb"
@@ -45,15 +45,15 @@ TAG_BY_TERM = {
 
 SORT_BY_TERM = {
     "meglio recensit[oaie]|migliori recensioni|best (?:- )?(?:rated|reviewed)": OfferSort.RATING,
-    r"economic\w+|low (?:- )?(?:cost|budget)|lowcost|spend\w+ poco|cost[ai] poco"
+    r"economic\w+|low (?:- )?(?:cost|budget)|lowcost|(?:spend\w+|cost[ai]) poco"
     "|cheap(?:est)?": (OfferSort.PRICE),
 }
 
 ITALIAN_RESORT = (
     r"(?:villagg?io?|resort|club|hotel|struttura|gestione|cucina|cuoco|staff|assistenza|formula"
-    r"|animazione) (?:all |in )?italian[oaie]|gestit[oai] da italiani"
-    r"|italian (?:- )?(?:run|managed|owned|style|speaking|management|resorts?|villages?|clubs?|staff"
-    r"|holiday village)"
+    r"|chef) (?:all |in )?italian[oaie]|(?<=animazione )(?:in )?italian[oa]|gestit[oai] da italiani"
+    r"|italian (?:- )?(?:run|managed|owned|style|speaking|management|resorts?|villages?|clubs?"
+    r"|staff|holiday village)"
 )
 SEASIDE = (
     r"mare|spiagg(?:ia|ie|e)|balneare|ombrellone|sea|seaside|seafront|beach(?:es|front|y)?|coast"

@@ -1,6 +1,6 @@
 """Terms for the people who travel."""
 
-from salpa.assistant.vocabulary.numbers import UNIT
+from salpa.assistant.vocabulary.numbers import UNIT, YEAR_UNIT
 
 DEFAULT_CHILD_AGE = 8
 DEFAULT_AGE_BY_CHILD_TERM = {
@@ -35,7 +35,9 @@ RELATIVE = (
 )
 RELATIVE_PAIR = r"(?:genitori|suoceri|nonni|parents|grandparents|in (?:- )?laws)"
 SPEAKER = (
-    r"(?:io|me|myself) (?:e|ed|con|and|with|plus|n|piu|mi[oa]|my|\+|,)|(?:e|ed|and) (?:io|me|i)"
+    r"(?:io|me|myself) (?:e|ed|con|and|with|plus|n|piu|\+|(?:, )?(?:mi[oa]|my))"
+    rf"|{CHILD} (?:e|ed|and) (?:io|me|myself|i(?! want| have| d | would| need))"
+    r"|con mi[oa] (?:figli[oa]|nipote)|with my (?:\d\d? [a-z -]{2,14} )?(?:son|daughter)"
 )
 SOLO = (
     r"da sol[oa]|solo (?:io|per me)|io sol[oa]|in solitaria|single|alone|by myself|on my own"
@@ -46,6 +48,7 @@ SOLO = (
 COUPLE = (
     r"coppia|coppietta|noi 2|fidanzati|sposi|luna di miele|viaggio di nozze|marito e moglie"
     r"|moglie e marito|io e (?:lui|lei|te)|husband and wife|couples?(?! of)|honeymoon|both of us"
+    r"|camera (?:doppia|matrimoniale)|double room"
 )
 FAMILY = r"famigli[ae]|famigliola|famil(?:y|ies)"
 NO_CHILDREN = rf"(?:senza|no|niente|without|nessun|0) (?:i |the |our )?{CHILD}(?! club)"
@@ -57,6 +60,24 @@ PARTY_REWRITES = {
         r"\1 adulti \2 bambini"
     ),
     rf"(?<!\d )(?:adulti|adults) (\d)(?! {UNIT} )": r"\1 adulti",
-    r"(?:1|una|l ?altr[oa]|the other) (?:di|ha|is|aged) (\d\d?)": r"di \1",
+    r"(?:1|una|l ?altr[oa]|the (?:other|[oe]ldest|youngest)"
+    r"|(?:il|la) (?:piu )?(?:grande|piccol[oa])) (?:di|ha|is|aged) (\d\d?)": r"di \1",
+    r"(anni (?:e|,)) (?:il|la|l) (?:piu )?(?:grande|piccol[oa]|second[oa]|altr[oa]) (\d\d?)": (
+        r"\1 \2 anni"
+    ),
+    r"(?:she|he|they|who) (?:s|is|re|are) (\d\d?)": r"aged \1",
+    rf"(?:under|sotto i|meno di) (?:the age of )?2(?: anni| years)?(?! {UNIT} )": "1 anno",
+    rf"(\d)\.5 ({YEAR_UNIT})": r"\1 \2",
+    r"((?:bimb|bambin|figli)[oa] di \d)(?: , |,)5 anni": r"\1 anni",
+    r"(?:me|io) (?:plus|piu|\+) (\d)(?= ,| $| in | to )": r"me and \1 friends",
+    rf"(con|e|portare) i miei(?! (?:\d|{CHILD}|{PEERS}|{RELATIVE_PAIR}) )": r"\1 i genitori",
+    "un ?altra coppia|another couple|(?:con|e) una coppia di amici": "2 coppie",
+    r"twin (?:boys|girls|sons|daughters)": "twins",
+    r"((?:our|my) (?:\d )?)(?:boys|girls)": r"\1kids",
+    r"(?:our|my) (?:boy|girl)|(?:nostr|mi)[oa] piccol[oa](?= di)": "child",
+    r"(\d) (\d\d? (?:- )?year (?:- )?olds)": r"\1 kids \2",
+    rf"(io e altr[ie] \d)(?: {PERSON})?": r"\1 amici",
+    r"(?<!i )(?<!e )(?<!\d )(?:nonni|grandparents) (?:con|with|e|and)": "coppia con",
+    r"(?:kids?|child|family) (?:- )?friendly|child (?:- )?free": ",",
     r"(?:(?:un|a) )?(?:maschi\w+|boy) (?:e|and) (?:una|a) (?:femmin\w+|girl)": ",",
 }

@@ -8,14 +8,6 @@ NAMES_BY_REGION = {
     Region.INDIAN_OCEAN: ("oceano indiano", "indian ocean"),
     Region.CARIBBEAN: ("caraibi", "antille", "caribbean", "carribean"),
     Region.CAPE_VERDE: ("capo verde", "cape verde", "cabo verde"),
-    Region.CANARIES_BALEARICS: (
-        "canarie",
-        "canaries",
-        "canary islands",
-        "baleari",
-        "balearics",
-        "balearic islands",
-    ),
     Region.MEDITERRANEAN: ("mediterraneo", "mediterranean", "the med"),
     Region.MOROCCO: ("marocco", "morocco"),
     Region.TUNISIA: ("tunisia",),
@@ -23,18 +15,25 @@ NAMES_BY_REGION = {
     Region.DUBAI: ("dubai", "emirati", "emirates", "uae"),
     Region.ITALY: ("italia", "italy"),
 }
-# Other ways to write a name, which apply when the catalogue has that name.
+# The catalogue has no level between the two archipelagos' shared region and their islands.
+ARCHIPELAGO_REGION = Region.CANARIES_BALEARICS
+ISLANDS_BY_ARCHIPELAGO_NAMES = {
+    ("canarie", "canaries", "canary islands", "canarias"): (
+        "tenerife",
+        "gran canaria",
+        "lanzarote",
+        "fuerteventura",
+        "la palma",
+        "la gomera",
+        "el hierro",
+    ),
+    ("baleari", "balearics", "balearic islands"): ("maiorca", "minorca", "ibiza", "formentera"),
+}
+# Short forms and misspellings of more than one edit, for names that the catalogue has.
 SYNONYMS_BY_NAME = {
     "grecia": ("isole greche", "isola greca", "greek islands", "greek island", "greek isles"),
     "sharm el sheikh": ("sharm",),
     "maiorca": ("mallorca", "majorca"),
-    "minorca": ("menorca",),
-    "kenya": ("kenia",),
-    "djerba": ("gerba", "jerba"),
-    "marrakech": ("marrakesh",),
-    "mykonos": ("mikonos",),
-    "repubblica dominicana": ("santo domingo", "dominicana", "dominican"),
-    "fuerteventura": ("fuerte",),
     "morocco": ("morroco",),
 }
 
@@ -44,7 +43,7 @@ PROPERTY_TYPE = r"hotel|resort|club|village|villaggio|suites?|lodge|retreat|and 
 # Everyday words that equal a place name. They denote the place only after a preposition.
 HOMONYMS = (
     r"male|nice|split|side|sale|reunion|nap|cia|goa|bath|porto|costa|marche|turkey|palma"
-    r"|sol|mia|lima|faro|bar|mare|sole|isola|sud|nord"
+    r"|sol|mia|lima|faro|bar|mare|sole|isola|sud|nord|caselle|bellemare|mareitalia|costacalma"
 )
 # Everyday words one edit away from a place name. They are never corrected.
 NEAR_HOMONYMS = (
@@ -65,3 +64,7 @@ ORIGIN_CUE = (
 )
 ARRIVAL_CUE = r"(?<!vicino )a|to|in|per|visit|visitare"
 LIST_SEPARATOR = r"(?:(?:,|/|e|ed|o|and|or) ){0,2}(?:(?:in|a|alle|ai|to|the|l|il|la|le|i) ){0,2}"
+NEGATION_SUFFIX = (
+    r"(?:no|no grazie|esclus[oaie]|excluded|is out)(?= ,| $)|non (?:mi|ci) (?:interessa|piace|va)"
+    r"|(?:ci |l |la |lo )?(?:sono |siamo |ho |abbiamo )?gia (?:stat|vist|fatt)[oaie]"
+)
