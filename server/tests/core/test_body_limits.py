@@ -1,6 +1,7 @@
 import pytest
 
 from salpa.core.body_limits import MEGABYTE
+from tests.fixtures.payments import PDF_CONTENT
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 CHUNK = b" " * (MEGABYTE // 4)
@@ -51,3 +52,9 @@ async def test_oversized_body_is_not_read_to_its_end(client, length_header, expe
         "message": "The request body exceeds 1 MB",
     }
     assert body.chunk_count == expected_chunk_count
+
+
+async def test_upload_of_twenty_megabytes_is_accepted(booking):
+    response = await booking.upload_document(PDF_CONTENT.ljust(20 * MEGABYTE))
+
+    assert response.status_code == 201

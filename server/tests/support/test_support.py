@@ -160,3 +160,15 @@ async def test_resent_reply_is_emailed_once(user_client, staff_client, deliver_e
     await send_reply(staff_client, user_client, id=reply["id"])
 
     assert len(await deliver_emails()) == 1
+
+
+async def test_message_can_refer_to_an_own_booking(user_client, booking):
+    await send_message(user_client, bookingId=booking.id)
+
+    assert (await get_thread(user_client))["items"][0]["bookingId"] == booking.id
+
+
+async def test_booking_of_another_account_answers_404(create_user_client, booking):
+    response = await send_message(await create_user_client(), bookingId=booking.id)
+
+    assert response.status_code == 404
