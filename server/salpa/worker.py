@@ -11,6 +11,7 @@ from salpa.jobs import JOBS, Job
 from salpa.services import create_services
 
 JOBS_BY_NAME = {job.name: job for job in JOBS}
+JOB_TIMEOUT_SECONDS = 600
 
 settings = load_settings(WorkerSettings)
 app = Celery("salpa", broker=settings.redis_url)
@@ -31,7 +32,7 @@ async def run_with_new_context(job: Job) -> None:
         await context.engine.dispose()
 
 
-@app.task(ignore_result=True)
+@app.task(ignore_result=True, time_limit=JOB_TIMEOUT_SECONDS)
 def run_job(job_name: str) -> None:
     asyncio.run(run_with_new_context(JOBS_BY_NAME[job_name]))
 

@@ -1,6 +1,7 @@
 """The WebSocket that sends an account its live events."""
 
 import asyncio
+from contextlib import suppress
 from http import HTTPStatus
 from uuid import UUID
 
@@ -45,10 +46,11 @@ async def serve_session(websocket: WebSocket, context: ServerContext, token: str
         return
     except Exception as exception:
         error_code = convert_exception(exception).code
-        if error_code is ErrorCode.UNAUTHORIZED:
-            await websocket.close(UNAUTHORIZED_CLOSE_CODE, error_code)
-        else:
-            await websocket.close(status.WS_1011_INTERNAL_ERROR, error_code)
+        is_unauthorized = error_code is ErrorCode.UNAUTHORIZED
+        close_code = UNAUTHORIZED_CLOSE_CODE if is_unauthorized else status.WS_1011_INTERNAL_ERROR
+        # A client that signs out closes its side at the same moment.
+        with suppress(WebSocketDisconnect):
+            await websocket.close(close_code, error_code)
 
 
 async def wait_for_disconnect(websocket: WebSocket) -> None:

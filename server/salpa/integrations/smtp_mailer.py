@@ -7,7 +7,7 @@ from email.utils import formatdate, make_msgid
 import aiosmtplib
 
 from salpa.core.settings import SmtpSecurity, SmtpSettings
-from salpa.integrations.mailer import Email, MailDeliveryError
+from salpa.integrations.mailer import Email, MailDeliveryError, MailTimeoutError
 
 # Below the app's 15-second timeout, so that a sign-in request gets `mail_unavailable` instead.
 TIMEOUT_SECONDS = 10
@@ -48,6 +48,7 @@ class SmtpMailer:
                 timeout=TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError) as exception:
-            raise MailDeliveryError(
-                f"SMTP server {settings.smtp_host}:{settings.smtp_port}: {exception}"
-            ) from exception
+            message = f"SMTP server {settings.smtp_host}:{settings.smtp_port}: {exception}"
+            if isinstance(exception, TimeoutError):
+                raise MailTimeoutError(message) from exception
+            raise MailDeliveryError(message) from exception

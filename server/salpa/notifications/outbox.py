@@ -1,7 +1,7 @@
 """A transactional outbox: an email is stored with the change it reports, and sent afterwards."""
 
 import logging
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Protocol
 
 from sqlalchemy import delete, select
@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.context import ServerContext
 from salpa.core.language import Language
-from salpa.integrations.mailer import Email
+from salpa.integrations.mailer import Email, MailTimeoutError
 from salpa.notifications.content import EmailContent
 from salpa.notifications.models import OutboxEmail
 from salpa.notifications.rendering import render_email
@@ -52,23 +52,10 @@ def get_retry_delay(attempt_count: int) -> timedelta:
     return timedelta(seconds=min(delay_seconds, MAX_RETRY_DELAY_SECONDS))
 
 
-async def attempt_delivery(session: AsyncSession, context: ServerContext, row: OutboxEmail) -> None:
-    email = Email(recipient=row.recipient, subject=row.subject, text=row.text, html=row.html)
-    try:
-        await context.services.mailer.send_email(email)
-    except Exception as exception:
-        # Whatever one message raises, the following ones must still be sent.
-        row.attempt_count += 1
-        row.retry_at = context.get_now() + get_retry_delay(row.attempt_count)
-        logger.error(
-            "Outbox email %d failed attempt %d of %d: %r",
-            row.id,
-            row.attempt_count,
-            MAX_ATTEMPT_COUNT,
-            exception,
-        )
-    else:
-        await session.delete(row)
+def schedule_retry(row: OutboxEmail, exception: Exception, now: datetime) -> None:
+    row.attempt_count += 1
+    row.retry_at = now + get_retry_delay(row.attempt_count)
+    logger.error("Outbox email %d failed attempt %d: %r", row.id, row.attempt_count, exception)
 
 
 async def send_pending_emails(context: ServerContext) -> None:
@@ -88,4 +75,14 @@ async def send_pending_emails(context: ServerContext) -> None:
             row = await session.scalar(next_email_statement)
             if row is None:
                 return
-            await attempt_delivery(session, context, row)
+            email = Email(row.recipient, row.subject, row.text, row.html)
+            try:
+                await context.services.mailer.send_email(email)
+            except MailTimeoutError as exception:
+                schedule_retry(row, exception, context.get_now())
+                # One timeout per queued email would keep the workers from the payment jobs.
+                return
+            except Exception as exception:
+                schedule_retry(row, exception, context.get_now())
+            else:
+                await session.delete(row)

@@ -7,6 +7,7 @@ import pytest
 from sqlalchemy import update
 
 from salpa.core.language import Language
+from salpa.integrations.mailer import MailTimeoutError
 from salpa.notifications.content import EmailContent
 from salpa.notifications.models import OutboxEmail
 from salpa.notifications.outbox import MAX_ATTEMPT_COUNT, enqueue_email, get_retry_delay
@@ -74,6 +75,16 @@ async def test_failing_email_does_not_block_the_next(session, deliver_emails, ma
     await deliver_emails()
 
     assert mailer.send_email.await_args.args[0].subject == "valid"
+
+
+async def test_timeout_defers_the_next_email_to_the_next_run(session, deliver_emails, mailer):
+    await commit_emails(session, "first", "second")
+    mailer.send_email = AsyncMock(side_effect=[MailTimeoutError(), None])
+
+    await deliver_emails()
+    assert mailer.send_email.await_count == 1
+    await deliver_emails()
+    assert mailer.send_email.await_args.args[0].subject == "second"
 
 
 async def test_retries_stop_at_the_attempt_limit(session, deliver_emails):

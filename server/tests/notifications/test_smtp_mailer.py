@@ -1,3 +1,4 @@
+import asyncio
 import ssl
 import subprocess
 
@@ -5,7 +6,8 @@ import pytest
 from aiosmtpd.smtp import AuthResult
 
 from salpa.core.settings import SmtpSettings
-from salpa.integrations.mailer import Email, MailDeliveryError
+from salpa.integrations import smtp_mailer
+from salpa.integrations.mailer import Email, MailDeliveryError, MailTimeoutError
 from salpa.integrations.smtp_mailer import SmtpMailer
 from tests.fixtures.smtp import run_smtp_server
 
@@ -84,6 +86,14 @@ async def test_default_refuses_an_untrusted_certificate(untrusted_tls_context):
     async with run_smtp_server(tls_context=untrusted_tls_context) as server:
         with pytest.raises(MailDeliveryError, match="certificate"):
             await create_mailer(server).send_email(EMAIL)
+
+
+async def test_unresponsive_server_raises_a_timeout_error(smtp_server, monkeypatch):
+    monkeypatch.setattr(smtp_mailer, "TIMEOUT_SECONDS", 0.1)
+    smtp_server.handle_DATA = lambda *_arguments: asyncio.Event().wait()
+
+    with pytest.raises(MailTimeoutError):
+        await create_mailer(smtp_server, smtp_security="none").send_email(EMAIL)
 
 
 async def test_stopped_server_raises_a_delivery_error():

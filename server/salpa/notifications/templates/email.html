@@ -37,11 +37,11 @@
           {% for row in block.rows %}
           <tr valign="top" {% if row.is_total %}style="font-size:18px"{% endif %}>
             {% if row.is_total %}
-            <th scope="row" align="left" width="40%" class="cell" style="padding:10px 12px 10px 0;border-top:1px solid #E1E7EF">{{ row.label }}</th>
+            <th scope="row" align="left" class="cell" style="padding:10px 12px 10px 0;overflow-wrap:normal;border-top:1px solid #E1E7EF">{{ row.label }}</th>
             {% else %}
-            <th scope="row" align="left" width="40%" class="cell secondary" style="padding:10px 12px 10px 0;border-top:1px solid #E1E7EF;color:#5A687D;font-weight:500">{{ row.label }}</th>
+            <th scope="row" align="left" class="cell secondary" style="padding:10px 12px 10px 0;overflow-wrap:normal;border-top:1px solid #E1E7EF;color:#5A687D;font-weight:500">{{ row.label }}</th>
             {% endif %}
-            <td align="right" class="cell" style="padding:10px 0;border-top:1px solid #E1E7EF;font-weight:700">{{ row.value }}</td>
+            <td align="right" class="cell" style="min-width:112px;padding:10px 0;border-top:1px solid #E1E7EF;font-weight:700">{{ row.value }}</td>
           </tr>
           {% endfor %}
         </table>
