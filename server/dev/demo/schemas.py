@@ -59,6 +59,8 @@ class DemoTour(DemoRecord):
 
 
 class WeeklyFlight(BaseModel, extra="forbid"):
+    """A round trip. Each time is local to the airport that the flight leaves from."""
+
     airport_iata: str
     weekday: Weekday
     out_time: time
