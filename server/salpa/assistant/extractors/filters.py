@@ -22,7 +22,9 @@ BOARD_BY_PHRASE = {compile_phrase(term): board for term, board in terms.BOARD_BY
 AMENITY_BY_PHRASE = {compile_phrase(term): value for term, value in terms.AMENITY_BY_TERM.items()}
 TAG_BY_PHRASE = {compile_phrase(term): tag for term, tag in terms.TAG_BY_TERM.items()}
 SORT_BY_PHRASE = {compile_phrase(term): sort for term, sort in terms.SORT_BY_TERM.items()}
-STARS = compile_phrase(rf"([1-5])(?:(?<=[34]) (?:{RANGE_SEPARATOR} )?[45])? (?:[-+] )?{STAR}")
+STARS = compile_phrase(
+    rf"([1-5])(?:(?<=[34])(?: {RANGE_SEPARATOR}|(?<!in .)(?<!di .)) [45])? (?:[-+] )?{STAR}"
+)
 SCORE = r"(?:[5-9](?:[.,]\d)?|10)"
 LOWER_BOUND = (
     r"(?:di|da|dall|dell|all|a|l|il|del|almeno|minim[oa]|min|medi[oa]|sopra|superior[ei]|oltre"

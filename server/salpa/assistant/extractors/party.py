@@ -92,7 +92,9 @@ def extract_party(scanner: Scanner) -> ExtractedParty:
     named_adult_count = extract_named_adult_count(scanner, has_speaker)
     if grown_child_count := len(children.stated_ages) - len(minor_ages):
         named_adult_count = (named_adult_count or DEFAULT_ADULT_COUNT) + grown_child_count
-        adult_count = adult_count and adult_count + grown_child_count
+        # More adults than two parents already include the grown-up children.
+        if adult_count and adult_count <= DEFAULT_ADULT_COUNT:
+            adult_count += grown_child_count
 
     if group_size := extract_group_size(scanner):
         if (is_family or default_ages) and not children.is_count_stated:

@@ -18,6 +18,7 @@ ARRIVAL_PREFIX = compile_prefix(terms.ARRIVAL_CUE)
 LIST_SEPARATOR = re.compile(f" {terms.LIST_SEPARATOR}")
 ABROAD = compile_phrase(terms.ABROAD)
 NEGATION_SUFFIX = compile_phrase(terms.NEGATION_SUFFIX)
+AFFIRMATION_SUFFIX = compile_phrase(terms.AFFIRMATION_SUFFIX)
 AIRPORT_SUFFIX = compile_phrase("airport")
 
 
@@ -53,7 +54,7 @@ def assign_roles(scanner: Scanner, mentions: list[PlaceMention]) -> list[Role]:
             is_negated(scanner, mention.start)
             or scanner.is_followed_by(NEGATION_SUFFIX, mention.end)
             or (is_listed and roles[-1] == Role(is_origin, is_excluded=True))
-        )
+        ) and not scanner.is_followed_by(AFFIRMATION_SUFFIX, mention.end)
         roles.append(Role(is_origin, is_excluded))
     return roles
 

@@ -16,11 +16,11 @@ PER_PERSON = (
 TOTAL = (
     r"in tutto|total[ei]?|tot|complessiv\w+|per tutt[ia]|per entrambi|(?:a|per|la) coppia"
     r"|altogether|overall|combined|for (?:all|both|everyone|everything|the (?:whole|family|lot))"
-    r"|per couple|between us"
+    r"|(?:per|for the) couple|between us"
 )
 TOTAL_SUFFIX = (
     r"(?:max |massimo )?"
-    rf"(?:(?:in|per|x|for|for the|for a family of|per una famiglia di) \d(?! {UNIT} )|all in)"
+    rf"(?:(?:in|per|x|for|for the|for a family of|per una famiglia di) \d(?! {UNIT} )|all in|together)"
 )
 # "In tutto" after these terms totals something other than money.
 NON_MONETARY_QUANTITY = rf"siamo (?:in )?\d|{DAY}|{NIGHT}|{WEEK}"

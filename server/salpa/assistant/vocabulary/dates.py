@@ -132,7 +132,7 @@ NEXT_YEAR = rf"{NEXT} (?:anno|year)|l?anno (?:prossimo|venturo)"
 THIS = r"(?:quest[ao]?|this|sto|sta)"
 APPROXIMATELY = r"(?:intorno|attorno|verso|circa|a cavallo|piu o meno|around|about|roughly)"
 IMMINENT = (
-    r"subito|prima possibile"
+    r"subito|partenza immediata|prima possibile"
     r"|al piu presto|a breve|prossimi giorni|asap|as soon as possible|soon|right away|next few days"
 )
 
@@ -155,6 +155,7 @@ DATE_REWRITES = {
     rf"(\d)\.(\d)(?! {UNIT} )": r"\1 / \2",
     rf"(?<!\d )({MONTH}) (?:, )?((?:dall?|[tf]ra (?:il|l)|from|between)(?: the)? \d\d? "
     rf"(?:all?|e (?:il|l)|to|and)(?: the)? \d\d?)(?! (?:{MONTH}|{UNIT}|/) )": r"\2 \1",
+    rf"((?:la|l) {ORDINAL}) (di? {MONTH})": r"\1 settimana \2",
     "in a fortnight": "in 2 weeks",
     rf"a cavallo (?:tra|fra|di) ({MONTH}) e ({MONTH})": r"tra 25 \1 e 7 \2",
     rf"(?<!\d )({MONTH}) (?:, )?(?:(?:preferibilmente|meglio|ideally|preferably|verso) )?"

@@ -1,5 +1,6 @@
 """Terms for the people who travel."""
 
+from salpa.assistant.vocabulary.dates import ENGLISH_MONTH
 from salpa.assistant.vocabulary.numbers import UNIT, YEAR_UNIT
 
 DEFAULT_CHILD_AGE = 8
@@ -72,6 +73,8 @@ PARTY_REWRITES = {
     r"(?:me|io) (?:plus|piu|\+) (\d)(?= ,| $| in | to )": r"me and \1 friends",
     rf"(con|e|portare) i miei(?! (?:\d|{CHILD}|{PEERS}|{RELATIVE_PAIR}) )": r"\1 i genitori",
     "un ?altra coppia|another couple|(?:con|e) una coppia di amici": "2 coppie",
+    r"(per tutt[ie]) e (\d)": r"\1 \2 persone",
+    rf"(for \d) ({ENGLISH_MONTH} \d\d?)(?! (?:{UNIT}|{ADULT}|{PERSON}) )": r"\1 people \2",
     r"twin (?:boys|girls|sons|daughters)": "twins",
     r"((?:our|my) (?:\d )?)(?:boys|girls)": r"\1kids",
     r"(?:our|my) (?:boy|girl)|(?:nostr|mi)[oa] piccol[oa](?= di)": "child",

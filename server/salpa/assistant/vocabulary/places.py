@@ -47,9 +47,14 @@ HOMONYMS = (
 )
 # Everyday words one edit away from a place name. They are never corrected.
 NEAR_HOMONYMS = (
-    r"cert[ae]|crea|create|crest[ae]|crem[ae]|crep[ae]|molta|multa|matta|malata|manta|marta|torno"
-    r"|troppa|italian[aeio]?|italica|mediterrane[aei]|paglia|spugna|stagna|copro|stain|spin"
-    r"|marce|marchi|march|palme|canari\w+"
+    r"canari[on]\w*|cert[ae]|copro|cre(?:a|at[ae]|st[ae]|[dmp][ae])|croati|dubbi|durai|editto"
+    r"|emigrat\w+|garba|gerla|grec[ai]|italian[aeio]?|italica?|lindo|mal[av]|malva|malata"
+    r"|ma[nr]cate|ma[nrt]ta|marc[aeh]|marchi|mar[ei]a|massa|medico|mediterrane[aei]|mila|minora"
+    r"|mirano|molano|m[ou]lta|morsa|negri|p[ai]glia|palme|salato|salendo|sanai|sardina|scalato"
+    r"|slento|spa(?:lm|r|rl)ato|spanna|spugna|stagna|tira|tirino|torn(?:o|io|ino)|tosino|trino"
+    r"|troppa|turn?i|veni[rt]e|vernice|veruna"
+    r"|cancan|crate|dalmatian|emirate|lingos|malts?|marsh?|napes|rodeos|roo?ds|sham|shar[dekp]"
+    r"|sickly|s(?:l|t|w|pr)ain|span|spawn|spin|swarm|teemed|theme[ds]?|third|tropes?|turn"
 )
 
 ARTICLE = r"(?: (?:the|l|il|la|le|isole|isola di|island of))?"
@@ -68,3 +73,4 @@ NEGATION_SUFFIX = (
     r"(?:no|no grazie|esclus[oaie]|excluded|is out)(?= ,| $)|non (?:mi|ci) (?:interessa|piace|va)"
     r"|(?:ci |l |la |lo )?(?:sono |siamo |ho |abbiamo )?gia (?:stat|vist|fatt)[oaie]"
 )
+AFFIRMATION_SUFFIX = r"(?:si|ok|va(?:nno)? bene|is (?:fine|ok)|instead)(?= ,| $)"
