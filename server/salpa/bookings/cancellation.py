@@ -64,6 +64,9 @@ async def revert_cancellation(transaction: BookingTransaction) -> None:
     booking = transaction.booking
     if booking.cancelled_at is None:
         return
+    if not booking.travellers:
+        message = f"The account of booking {booking.code} was deleted, with its travellers"
+        raise ApiError(ErrorCode.STATE_CONFLICT, message)
     if booking.departure_date <= transaction.context.get_today():
         message = f"Sales are closed for the departure on {booking.departure_date}"
         raise ApiError(ErrorCode.SALES_CLOSED, message)

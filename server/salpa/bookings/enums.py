@@ -76,3 +76,4 @@ class BookingAction(StrEnum):
     FLIGHTS_CHANGED = auto()
     DOCUMENT_ADDED = auto()
     DOCUMENT_REMOVED = auto()
+    ANONYMIZED = auto()

@@ -6,7 +6,11 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from salpa.bookings.actors import Actor
+from salpa.bookings.enums import ActorRole, BookingAction
 from salpa.bookings.models import Booking, IdempotencyRecord
+from salpa.bookings.transactions import BookingTransaction, record_change
+from salpa.context import ServerContext
 
 
 async def lock_account_bookings(session: AsyncSession, user_id: UUID) -> Sequence[Booking]:
@@ -15,11 +19,14 @@ async def lock_account_bookings(session: AsyncSession, user_id: UUID) -> Sequenc
 
 
 async def anonymize_bookings(
-    session: AsyncSession, user_id: UUID, bookings: Sequence[Booking]
+    context: ServerContext, session: AsyncSession, user_id: UUID, bookings: Sequence[Booking]
 ) -> None:
     # A request hash is derived from the travellers' data.
     await session.execute(delete(IdempotencyRecord).where(IdempotencyRecord.user_id == user_id))
+    actor = Actor(ActorRole.TRAVELLER, user_id)
     for booking in bookings:
         booking.travellers = []
         booking.contact_phone = None
         booking.documents = []
+        transaction = BookingTransaction(context, session, booking, actor)
+        await record_change(transaction, BookingAction.ANONYMIZED, f"userId={user_id}")

@@ -32,6 +32,10 @@ def find_pending_payment(booking: Booking) -> Payment | None:
     return next((item for item in booking.payments if item.status is PaymentStatus.PENDING), None)
 
 
+def has_open_card_session(booking: Booking) -> bool:
+    return any(payment.is_session_open for payment in booking.payments)
+
+
 def list_succeeded_payments(booking: Booking) -> list[Payment]:
     """Return the succeeded payments in the order in which their money arrived."""
     payments = [item for item in booking.payments if item.status is PaymentStatus.SUCCEEDED]

@@ -7,10 +7,9 @@ from uuid import UUID
 from fastapi import APIRouter, Form, UploadFile
 
 from salpa.bookings.actors import StaffActor
-from salpa.bookings.enums import DocumentKind
 from salpa.bookings.schemas import BookingDocument
 from salpa.context import Context
-from salpa.core.schemas import ShortText
+from salpa.documents.schemas import DocumentUpload
 from salpa.documents.service import build_document, delete_document, read_document, store_document
 
 router = APIRouter(tags=["staff: documents"])
@@ -19,15 +18,12 @@ router = APIRouter(tags=["staff: documents"])
 @router.post("/bookings/{id}/documents", status_code=HTTPStatus.CREATED)
 async def upload_document(
     id: UUID,
-    file: UploadFile,
-    name: Annotated[ShortText, Form()],
+    form: Annotated[DocumentUpload, Form(media_type="multipart/form-data")],
     actor: StaffActor,
     context: Context,
-    kind: Annotated[DocumentKind, Form()] = DocumentKind.TRAVEL,
 ) -> BookingDocument:
-    """Add a PDF, JPEG, PNG or WebP file. The traveller sees it under `name`."""
-    content = await file.read()
-    document = build_document(context, id, name, kind, content)
+    content = await form.file.read()
+    document = build_document(context, id, form.name, form.kind, content)
     await store_document(context, document, content, actor)
     return BookingDocument.model_validate(document)
 

@@ -15,7 +15,7 @@ from salpa.bookings.enums import (
     PaymentMethod,
     PaymentStatus,
 )
-from salpa.bookings.ledger import get_payment, is_unpaid
+from salpa.bookings.ledger import get_payment, has_open_card_session, is_unpaid
 from salpa.bookings.models import Booking, Payment
 from salpa.bookings.payment_records import (
     fail_payment,
@@ -76,7 +76,7 @@ async def open_card_session(
 ) -> Booking:
     """Open the payment's page and return the updated booking, or raise `gateway_unavailable`."""
     try:
-        if any(payment.is_session_open for payment in booking.payments):
+        if has_open_card_session(booking):
             raise GatewayUnavailableError("A replaced session is not voided and can still charge")
         payment_url = await get_gateway(context).create_session(request)
     except GatewayUnavailableError as error:

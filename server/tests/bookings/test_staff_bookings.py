@@ -1,0 +1,140 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.fixtures.catalogue import build_batch, build_departure_input, build_flight
+from tests.fixtures.payments import assert_fields, get_body, get_error
+
+OTHER_TRAVELLER = {"firstName": "Omar", "lastName": "Verdi", "birthDate": "1975-01-20"}
+CORRECTED_NAME = {"firstName": "Nicola", "lastName": "De Rossi"}
+LATER_FLIGHTS = [
+    build_flight("out", "2027-05-30T21:45", "2027-05-31T02:55"),
+    build_flight("back", "2027-06-06T14:10", "2027-06-06T17:40"),
+]
+
+
+@pytest.fixture
+async def find_codes(staff_client, create_booking, create_user_client, catalogue):
+    """Search among the test's bookings and an unrelated one."""
+    await create_booking(
+        await create_user_client(),
+        await catalogue.add_departure(nights=14),
+        travellers=[OTHER_TRAVELLER],
+    )
+
+    async def find_booking_codes(**filters):
+        page = get_body(await staff_client.get("/staff/bookings", params=filters))
+        assert page["totalCount"] == len(page["items"])
+        return [item["code"] for item in page["items"]]
+
+    return find_booking_codes
+
+
+async def publish_departure(staff_client, **overrides):
+    batch = build_batch(build_departure_input(**overrides))
+    return get_body(await staff_client.put("/staff/departures", json=batch))
+
+
+async def test_booking_is_found_by_each_identifier(booking, find_codes, departure_id):
+    assert await find_codes(code=booking.code.lower()) == [booking.code]
+    assert await find_codes(email=" Giulia@Example.com") == [booking.code]
+    assert await find_codes(departureId=departure_id) == [booking.code]
+
+
+async def test_name_search_ignores_order_case_accents_and_apostrophes(booking, find_codes):
+    assert await find_codes(name="ROSSI niccolo") == [booking.code]
+    assert await find_codes(name="d'angelo") == [booking.code]
+
+
+async def test_search_without_filters_lists_every_booking(booking, find_codes):
+    assert len(await find_codes()) == 2
+
+
+async def test_overdue_booking_is_found_from_the_day_after_its_due_date(booking, find_codes, clock):
+    await booking.confirm_transfer()
+
+    clock.advance_time(timedelta(days=60))
+    assert await find_codes(isOverdue=True) == []
+    clock.advance_time(timedelta(days=1))
+    assert await find_codes(isOverdue=True) == [booking.code]
+
+
+async def test_refund_due_is_found_until_it_is_refunded(booking, find_codes):
+    await booking.confirm_transfer(160_500)
+
+    assert await find_codes(hasRefundDue=True) == [booking.code]
+    await booking.record_refund(500)
+    assert await find_codes(hasRefundDue=True) == []
+
+
+async def test_paid_booking_is_found_until_it_has_documents(booking, find_codes):
+    await booking.confirm_transfer(160_000)
+
+    assert await find_codes(status="paid") == [booking.code]
+    await booking.upload_document()
+    assert await find_codes(status="paid") == []
+
+
+async def test_history_names_the_actor_of_each_transition(booking):
+    await booking.pay_by_card()
+    await booking.cancel_as_staff()
+
+    history = (await booking.get_staff_detail())["history"]
+
+    fields = ("action", "status", "actorRole", "actorEmail")
+    assert [tuple(entry[name] for name in fields) for entry in history] == [
+        ("created", "pending_payment", "traveller", "giulia@example.com"),
+        ("payment_started", "pending_payment", "traveller", "giulia@example.com"),
+        ("payment_succeeded", "confirmed", "gateway", None),
+        ("cancelled", "cancelled", "staff", "staff@example.com"),
+    ]
+
+
+async def test_staff_correct_one_name(booking, staff_client):
+    await staff_client.put(f"/staff{booking.path}/travellers/1/name", json=CORRECTED_NAME)
+
+    first, second = (await booking.get_detail())["travellers"]
+    assert_fields(first, firstName="Giulia")
+    assert_fields(second, birthDate="1988-11-02", **CORRECTED_NAME)
+
+
+async def test_unknown_traveller_index_is_not_found(booking, staff_client):
+    path = f"/staff{booking.path}/travellers/2/name"
+
+    assert get_error(await staff_client.put(path, json=CORRECTED_NAME)) == (404, "not_found")
+
+
+async def test_republishing_keeps_the_booking_and_its_inventory(
+    booking, staff_client, get_sold_counts
+):
+    expected_detail = await booking.get_detail()
+
+    report = await publish_departure(staff_client, adult_cents=99_000)
+
+    assert report["notifiedBookingCount"] == 0
+    assert await booking.get_detail() == expected_detail
+    assert await get_sold_counts() == {"seats": 2, "rooms": 1}
+
+
+async def test_changed_flights_reach_the_booking_with_one_email(
+    booking, staff_client, deliver_emails
+):
+    for _ in range(2):
+        await publish_departure(staff_client, flights=LATER_FLIGHTS)
+
+    [email] = await deliver_emails()
+    assert "21:45 – 02:55 +1" in email.text
+    assert (await booking.get_detail())["flights"][0]["depart"] == "2027-05-30T21:45:00"
+
+
+async def test_withdrawal_lists_the_bookings_that_hold_seats(
+    booking, create_booking, staff_client, departure_id
+):
+    await (await create_booking()).cancel_as_traveller()
+
+    response = await staff_client.put(
+        f"/staff/departures/{departure_id}/withdrawal", json={"reason": "Charter cancelled"}
+    )
+
+    [listed] = get_body(response)["bookings"]
+    assert_fields(listed, code=booking.code, status="pending_payment", email="giulia@example.com")
