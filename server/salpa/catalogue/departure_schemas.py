@@ -6,8 +6,8 @@ from pydantic import Field
 
 from salpa.catalogue.enums import Tag
 from salpa.catalogue.field_types import (
+    AdultRateCents,
     IataCode,
-    PositiveUnitCents,
     RoomCode,
     ShortList,
     StaffInput,
@@ -25,7 +25,7 @@ class RoomPriceInput(StaffInput):
 class PriceChangeInput(StaffInput):
     """The prices to change. Whatever is omitted stays."""
 
-    adult_cents: PositiveUnitCents | None = None
+    adult_cents: AdultRateCents | None = None
     child_cents: UnitCents | None = None
     infant_cents: UnitCents | None = None
     boards: ShortList[BoardInput] = Field(default_factory=list)

@@ -8,6 +8,7 @@ from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
 
 from salpa.core.schemas import LongText, Schema, ShortText
 from salpa.pricing.party import MAX_CHILD_AGE, MAX_PARTY_SIZE
+from salpa.pricing.plans import MIN_TOTAL_CENTS
 
 MAX_BATCH_SIZE = 1_000
 MAX_LIST_LENGTH = 50
@@ -58,4 +59,4 @@ RoomCode = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,40}$")]
 Score = Annotated[float, Field(ge=0, le=10)]
 TimeZoneName = Annotated[ShortText, AfterValidator(validate_time_zone)]
 UnitCents = Annotated[int, Field(ge=0, le=MAX_UNIT_PRICE_CENTS)]
-PositiveUnitCents = Annotated[int, Field(ge=1, le=MAX_UNIT_PRICE_CENTS)]
+AdultRateCents = Annotated[int, Field(ge=MIN_TOTAL_CENTS, le=MAX_UNIT_PRICE_CENTS)]

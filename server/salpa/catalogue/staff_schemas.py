@@ -7,6 +7,7 @@ from pydantic import Field, NaiveDatetime
 
 from salpa.catalogue.enums import Amenity, Board, DestinationLevel, FlightDirection, Region, Tag
 from salpa.catalogue.field_types import (
+    AdultRateCents,
     Allotment,
     BatchItems,
     CountryCode,
@@ -17,7 +18,6 @@ from salpa.catalogue.field_types import (
     Longitude,
     NightCount,
     PictureId,
-    PositiveUnitCents,
     RequiredShortList,
     RoomCode,
     Score,
@@ -159,7 +159,7 @@ class DepartureInput(StaffInput):
     arrival_airport_iata: IataCode
     date: BoundedDate
     nights: NightCount
-    adult_cents: PositiveUnitCents
+    adult_cents: AdultRateCents
     child_cents: UnitCents
     infant_cents: UnitCents
     seat_allotment: Allotment

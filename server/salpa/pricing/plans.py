@@ -8,6 +8,8 @@ from salpa.pricing.totals import divide_rounding_up
 
 CENTS_PER_EURO = 100
 DEPOSIT_PERCENT = 25
+# The deposit is at least one euro, so a lower total would leave no balance.
+MIN_TOTAL_CENTS = CENTS_PER_EURO + 1
 BALANCE_DAYS_BEFORE_DEPARTURE = 30
 INSTALMENT_COUNT = 3
 INSTALMENTS_MIN_TOTAL_CENTS = 100_000
@@ -70,8 +72,7 @@ def list_unavailable_plans(
 
 def build_deposit_schedule(total_cents: int, today: date, last_date: date) -> list[ScheduleEntry]:
     deposit_euros = divide_rounding_up(total_cents * DEPOSIT_PERCENT, 100 * CENTS_PER_EURO)
-    # Rounding up to the euro would exceed a total of less than one euro.
-    deposit_cents = min(deposit_euros * CENTS_PER_EURO, total_cents)
+    deposit_cents = deposit_euros * CENTS_PER_EURO
     return [
         ScheduleEntry(amount_cents=deposit_cents, due_date=today),
         ScheduleEntry(amount_cents=total_cents - deposit_cents, due_date=last_date),

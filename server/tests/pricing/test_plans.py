@@ -5,11 +5,16 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from salpa.core.schemas import MAX_CENTS
-from salpa.pricing.plans import PaymentPlan, list_plan_offers, list_unavailable_plans
+from salpa.pricing.plans import (
+    MIN_TOTAL_CENTS,
+    PaymentPlan,
+    list_plan_offers,
+    list_unavailable_plans,
+)
 
 TODAY = date(2027, 3, 1)
 
-totals = st.integers(min_value=1, max_value=MAX_CENTS)
+totals = st.integers(min_value=MIN_TOTAL_CENTS, max_value=MAX_CENTS)
 day_counts = st.integers(min_value=1, max_value=730)
 seeded = settings(derandomize=True, max_examples=300, deadline=None)
 
@@ -60,7 +65,7 @@ def test_every_schedule_sums_to_its_total(total_cents, day_count):
     for schedule in get_schedules(total_cents, day_count).values():
         amounts = [amount for amount, _ in schedule]
         assert sum(amounts) == total_cents
-        assert min(amounts) >= 0
+        assert min(amounts) > 0
 
 
 @seeded
@@ -81,7 +86,7 @@ def test_each_plan_is_either_offered_or_explained(total_cents, day_count):
 
 
 @seeded
-@given(st.integers(min_value=100, max_value=MAX_CENTS))
+@given(totals)
 def test_deposit_is_a_quarter_rounded_up_to_the_euro(total_cents):
     deposit_cents, _ = get_schedules(total_cents, 45)["deposit"][0]
 
