@@ -24,6 +24,8 @@ MAX_HEIGHT_TO_WIDTH_RATIO = 2
 MAX_PIXEL_COUNT = 52_000_000
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP")
 WEBP_QUALITY = 82
+# Encodes about twice as fast as the default method, 4, for slightly larger files.
+WEBP_METHOD = 2
 
 
 def get_picture_key(picture_id: str, size: PictureSize) -> str:
@@ -62,7 +64,9 @@ def render_sizes(content: bytes) -> dict[PictureSize, bytes]:
     for size, width in WIDTH_BY_SIZE.items():
         image.thumbnail((width, width * MAX_HEIGHT_TO_WIDTH_RATIO), Image.Resampling.LANCZOS)
         output = BytesIO()
-        image.save(output, "WEBP", quality=WEBP_QUALITY, icc_profile=icc_profile)
+        image.save(
+            output, "WEBP", quality=WEBP_QUALITY, method=WEBP_METHOD, icc_profile=icc_profile
+        )
         files[size] = output.getvalue()
     return files
 
