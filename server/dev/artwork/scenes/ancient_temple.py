@@ -15,7 +15,7 @@ from dev.artwork.elements.plants import (
 from dev.artwork.elements.terrain import draw_boulder, draw_cliff, draw_ground
 from dev.artwork.elements.water import draw_deep_seascape
 from dev.artwork.filters import build_relief
-from dev.artwork.palettes import AMBER_SUNSET, NOON
+from dev.artwork.palettes import NOON, SUNSET
 from dev.artwork.variant import Variant
 
 MARBLE_COLOUR = "#f4dfb8"
@@ -92,4 +92,4 @@ def draw_clifftop_ruin(canvas: Canvas) -> None:
     draw_hedge(canvas, [(320, 655), (1240, 650)], 40, 0.15, PINE_TONES)
 
 
-VARIANTS = (Variant(draw_temple_front, NOON), Variant(draw_clifftop_ruin, AMBER_SUNSET, sun_x=290))
+VARIANTS = (Variant(draw_temple_front, NOON), Variant(draw_clifftop_ruin, SUNSET, sun_x=290))

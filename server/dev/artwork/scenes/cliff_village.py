@@ -18,7 +18,7 @@ from dev.artwork.elements.water import (
     draw_seascape,
 )
 from dev.artwork.geometry import WIDTH
-from dev.artwork.palettes import DUSK, GOLDEN_HOUR, NOON
+from dev.artwork.palettes import DAWN, GOLDEN_HOUR, NOON
 from dev.artwork.variant import Variant
 
 ROCK_COLOUR = "#a8927c"
@@ -72,5 +72,5 @@ def draw_harbour_front(canvas: Canvas) -> None:
 VARIANTS = (
     Variant(draw_promontory, GOLDEN_HOUR, sun_x=240),
     Variant(draw_bay, NOON),
-    Variant(draw_harbour_front, DUSK),
+    Variant(draw_harbour_front, DAWN, is_mirrored=True),
 )

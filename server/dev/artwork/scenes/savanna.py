@@ -7,7 +7,7 @@ from dev.artwork.elements.sky import draw_birds, draw_sky
 from dev.artwork.elements.terrain import draw_ground, draw_mountains
 from dev.artwork.filters import build_displacement
 from dev.artwork.geometry import build_leaf
-from dev.artwork.palettes import AMBER_SUNSET
+from dev.artwork.palettes import GOLDEN_HOUR
 from dev.artwork.variant import Variant
 
 GIRAFFE_OUTLINE = (
@@ -80,4 +80,4 @@ def draw_plain(canvas: Canvas) -> None:
     draw_birds(canvas, 430, 180)
 
 
-VARIANTS = (Variant(draw_plain, AMBER_SUNSET, sun_x=280),)
+VARIANTS = (Variant(draw_plain, GOLDEN_HOUR, sun_x=280),)
