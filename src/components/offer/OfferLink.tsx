@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { Offer } from '../../../api/generated';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import type { Party } from '../../utils/party';
+import { Row, Touchable } from '../ui';
+
+/** `party` is the party that `offer` was priced for. */
+export type OfferProps = { offer: Offer; party: Party };
+type LinkProps = OfferProps & { style?: StyleProp<ViewStyle>; children: ReactNode };
+type BadgeRowProps = { children: ReactNode };
+
+/** The frame of every offer card: opens Property on the same departure, room and board. */
+export function OfferLink({ offer, party, style, children }: LinkProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+
+  function openProperty(): void {
+    const { departureId, roomCode, board } = offer;
+    navigation.navigate('Property', { departureId, party, roomCode, board, offer });
+  }
+
+  return (
+    <View style={style}>
+      <Touchable role="button" testID="offer-card" onPress={openProperty} style={styles.card}>
+        {children}
+      </Touchable>
+    </View>
+  );
+}
+
+/** The badges at the top of a card's picture, clear of the favourite button. */
+export function OfferBadgeRow({ children }: BadgeRowProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Row wrap gap="xs" style={styles.badges}>
+      {children}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  badges: { padding: spacing.md, paddingRight: sizes.touchTarget + spacing.md },
+}));
