@@ -44,6 +44,7 @@ QUANTITY_REWRITES = {
     r"(hundred|thousand|mila|mille) (?:and|e) (?=[a-z]{3,7}(?:ty\b| hundred|cento))": r"\1 ",
     rf"\b({ENGLISH_UNITS}) grand\b": r"\1 thousand",
     r"\b(twenty|thirty)-": r"\1 ",
+    r"\b(\d) ?[-/] ?(\d) ?(k|mila)\b": r"\1\3 - \2\3",
     r"(?<=dic)enn[ei]\b": "i anni",
     # "2 sett" is two weeks, whereas "il 2 sett" and "27 ago - 2 sett" are in September.
     r"(?<!l )(?<!ago - )(?<![\w/-])([123]|una|due) ?sett\b": r"\1 settimane",

@@ -1,15 +1,14 @@
 """Loads the catalogue's places, both to recognise their names and to label criteria."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from functools import lru_cache
-from typing import Any
 
-from sqlalchemy import Row, select
+from sqlalchemy import any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.assistant.gazetteer import Gazetteer, Place
 from salpa.assistant.schemas import LabelledCriteria
-from salpa.catalogue.models import Airport
+from salpa.catalogue.models import Airport, Property
 from salpa.catalogue.serializers import build_airport_summary
 from salpa.core.language import Language
 from salpa.search.criteria import SearchCriteria
@@ -23,27 +22,34 @@ from salpa.search.directory import (
     list_localities,
     load_directory,
 )
+from salpa.search.filters import bind_text_array
 
-SELECT_RESORTS = select(*RESORT_COLUMNS)
+# One text is several times faster to read than a row for each property. Names contain no
+# control characters.
+SELECT_RESORT_LISTING = select(
+    func.string_agg(func.concat_ws("\t", Property.id, Property.locality_id, Property.name), "\n")
+)
+SELECT_RESORTS = select(*RESORT_COLUMNS).where(Property.id == any_(bind_text_array("ids")))
 SELECT_AIRPORTS = select(Airport).where(Airport.is_origin).order_by(Airport.iata)
 
 Names = tuple[str, ...]
-ResortRows = tuple[Row[*tuple[Any, ...]], ...]
 
 
 @dataclass(frozen=True)
 class PlaceCatalogue:
     directory: Directory
-    resorts: ResortRows
     airports: list[Airport]
+    resort_by_id: dict[str, DirectoryEntry] = field(default_factory=dict)
+
+    async def load_resorts(self, session: AsyncSession, criteria: SearchCriteria) -> None:
+        """Make the resorts that `criteria` refers to available to `find_entry`."""
+        referenced_ids = {criteria.destination_id, *criteria.excluded_destination_ids}
+        if resort_ids := referenced_ids - {None, *self.directory}:
+            for row in await session.execute(SELECT_RESORTS, {"ids": list(resort_ids)}):
+                self.resort_by_id[row.id] = build_resort_entry(row, self.directory)
 
     def find_entry(self, destination_id: str) -> DirectoryEntry | None:
-        resorts = (
-            build_resort_entry(row, self.directory)
-            for row in self.resorts
-            if row.id == destination_id
-        )
-        return self.directory.get(destination_id) or next(resorts, None)
+        return self.directory.get(destination_id) or self.resort_by_id.get(destination_id)
 
     def find_destination(self, criteria: SearchCriteria) -> DirectoryEntry | None:
         if criteria.destination_id:
@@ -56,10 +62,13 @@ class PlaceCatalogue:
         )
 
 
+async def load_resort_listing(session: AsyncSession) -> str:
+    return await session.scalar(SELECT_RESORT_LISTING) or ""
+
+
 async def load_place_catalogue(session: AsyncSession) -> PlaceCatalogue:
     return PlaceCatalogue(
         directory=await load_directory(session),
-        resorts=tuple((await session.execute(SELECT_RESORTS)).all()),
         airports=list(await session.scalars(SELECT_AIRPORTS)),
     )
 
@@ -82,7 +91,7 @@ def list_airport_names(airport: Airport) -> Names:
 def build_gazetteer(
     destinations: tuple[tuple[Place, Names], ...],
     airports: tuple[tuple[str, Names], ...],
-    resorts: ResortRows,
+    resort_listing: str,
 ) -> Gazetteer:
     gazetteer = Gazetteer()
     for place, names in destinations:
@@ -91,19 +100,20 @@ def build_gazetteer(
     for iata, names in airports:
         gazetteer.add_airport(iata, names)
     place_by_id = {place.path[-1]: place for place, _ in destinations}
-    for resort in resorts:
-        locality = place_by_id[resort.locality_id]
-        gazetteer.add_resort(Place(locality.region, (*locality.path, resort.id)), resort.name)
+    for line in filter(None, resort_listing.split("\n")):
+        resort_id, locality_id, name = line.split("\t")
+        locality = place_by_id[locality_id]
+        gazetteer.add_resort(Place(locality.region, (*locality.path, resort_id)), name)
     return gazetteer
 
 
-def get_gazetteer(catalogue: PlaceCatalogue) -> Gazetteer:
+def get_gazetteer(catalogue: PlaceCatalogue, resort_listing: str) -> Gazetteer:
     destinations = tuple(
         (create_place(entry), (*entry.name.values(), *entry.aliases))
         for entry in catalogue.directory.values()
     )
     airports = tuple((airport.iata, list_airport_names(airport)) for airport in catalogue.airports)
-    return build_gazetteer(destinations, airports, catalogue.resorts)
+    return build_gazetteer(destinations, airports, resort_listing)
 
 
 def label_criteria(

@@ -1,8 +1,6 @@
 from fastapi import APIRouter
 
-from salpa.assistant.match_probe import MatchProbe
-from salpa.assistant.parser import parse_description
-from salpa.assistant.place_catalogue import get_gazetteer, label_criteria, load_place_catalogue
+from salpa.assistant.interpretation import interpret_text
 from salpa.assistant.schemas import HolidayDescription, Interpretation, SuggestionResponse
 from salpa.assistant.suggestions import find_suggestion
 from salpa.context import Context, ReadSession
@@ -20,12 +18,7 @@ async def interpret_description(
     language: RequestLanguage,
 ) -> Interpretation:
     """Return the search criteria that an Italian or English holiday description states."""
-    catalogue = await load_place_catalogue(session)
-    parsed = parse_description(description.text, get_gazetteer(catalogue), context.get_today())
-    return Interpretation(
-        **dict(label_criteria(parsed.criteria, catalogue, language)),
-        assumed_fields=parsed.assumed_fields,
-    )
+    return await interpret_text(session, description.text, context.get_today(), language)
 
 
 @router.post("/assistant/suggestion")
@@ -33,5 +26,5 @@ async def suggest_criteria(
     criteria: SearchCriteria, session: ReadSession, context: Context, language: RequestLanguage
 ) -> SuggestionResponse:
     """Return the smallest change that gives a match to criteria that have none."""
-    probe = MatchProbe(session, await load_place_catalogue(session), context.get_today())
-    return SuggestionResponse(suggestion=await find_suggestion(probe, criteria, language))
+    suggestion = await find_suggestion(session, criteria, context.get_today(), language)
+    return SuggestionResponse(suggestion=suggestion)

@@ -2,11 +2,14 @@
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
+from datetime import date
+
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.assistant import adjustments
 from salpa.assistant.adjustments import Adjustment
 from salpa.assistant.match_probe import MatchProbe
-from salpa.assistant.place_catalogue import label_criteria
+from salpa.assistant.place_catalogue import label_criteria, load_place_catalogue
 from salpa.assistant.schemas import ChangedField, CriteriaSuggestion
 from salpa.catalogue.models import Property
 from salpa.core.language import Language
@@ -95,8 +98,11 @@ async def find_combined_change(probe: MatchProbe, criteria: SearchCriteria) -> C
 
 
 async def find_suggestion(
-    probe: MatchProbe, criteria: SearchCriteria, language: Language
+    session: AsyncSession, criteria: SearchCriteria, today: date, language: Language
 ) -> CriteriaSuggestion | None:
+    catalogue = await load_place_catalogue(session)
+    await catalogue.load_resorts(session, criteria)
+    probe = MatchProbe(session, catalogue, today)
     if await probe.has_match(criteria):
         return None
     change = await find_single_change(probe, criteria) or await find_combined_change(
@@ -105,7 +111,7 @@ async def find_suggestion(
     if not change:
         return None
     return CriteriaSuggestion(
-        **dict(label_criteria(change.criteria, probe.catalogue, language)),
+        **dict(label_criteria(change.criteria, catalogue, language)),
         changed_fields=change.changed_fields,
         match_count=len(await probe.list_property_values(Property.key, change.criteria)),
     )

@@ -20,7 +20,8 @@ TOTAL = (
 )
 TOTAL_SUFFIX = (
     r"(?:max |massimo )?"
-    rf"(?:(?:in|per|x|for|for the|for a family of|per una famiglia di) \d(?! {UNIT} )|all in|together)"
+    rf"(?:(?:in|per|x|for|for the|for a family of|per una famiglia di) \d(?! {UNIT} )"
+    r"|all in|together)"
 )
 # "In tutto" after these terms totals something other than money.
 NON_MONETARY_QUANTITY = rf"siamo (?:in )?\d|{DAY}|{NIGHT}|{WEEK}"

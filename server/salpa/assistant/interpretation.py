@@ -1,0 +1,29 @@
+"""Interprets a holiday description against the current catalogue."""
+
+from datetime import date
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from salpa.assistant.parser import parse_description
+from salpa.assistant.place_catalogue import (
+    get_gazetteer,
+    label_criteria,
+    load_place_catalogue,
+    load_resort_listing,
+)
+from salpa.assistant.schemas import Interpretation
+from salpa.core.language import Language
+
+
+async def interpret_text(
+    session: AsyncSession, text: str, today: date, language: Language
+) -> Interpretation:
+    # In this order, a concurrent publication cannot list a resort whose locality is missing.
+    resort_listing = await load_resort_listing(session)
+    catalogue = await load_place_catalogue(session)
+    parsed = parse_description(text, get_gazetteer(catalogue, resort_listing), today)
+    await catalogue.load_resorts(session, parsed.criteria)
+    return Interpretation(
+        **dict(label_criteria(parsed.criteria, catalogue, language)),
+        assumed_fields=parsed.assumed_fields,
+    )
