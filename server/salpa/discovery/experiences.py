@@ -61,10 +61,10 @@ async def load_calendar(
 
 
 def build_experience_summary(
-    experience: Experience, country_name: str, lowest_prices: dict[str, int], language: Language
+    experience: Experience, lowest_prices: dict[str, int], language: Language
 ) -> ExperienceSummary:
     return ExperienceSummary(
-        **dict(build_listing_summary(experience, country_name, language)),
+        **dict(build_listing_summary(experience, language)),
         duration_minutes=experience.duration_minutes,
         price_from_cents=lowest_prices.get(experience.id),
     )
@@ -73,13 +73,12 @@ def build_experience_summary(
 async def load_experience_page(
     session: AsyncSession, filters: ListingFilter, today: date, language: Language
 ) -> ExperiencePage:
-    page, rows = await load_listing_page(session, Experience, filters, language)
-    prices = await load_lowest_prices(session, [experience.id for experience, _ in rows], today)
+    page, experiences = await load_listing_page(session, Experience, filters, language)
+    prices = await load_lowest_prices(session, [experience.id for experience in experiences], today)
     return ExperiencePage(
         **dict(page),
         items=[
-            build_experience_summary(experience, country_name, prices, language)
-            for experience, country_name in rows
+            build_experience_summary(experience, prices, language) for experience in experiences
         ],
     )
 
@@ -87,10 +86,10 @@ async def load_experience_page(
 async def load_experience_detail(
     session: AsyncSession, experience_id: str, today: date, language: Language
 ) -> ExperienceDetail:
-    experience, country_name = await load_listing(session, Experience, experience_id, language)
+    experience = await load_listing(session, Experience, experience_id)
     prices = await load_lowest_prices(session, [experience_id], today)
     return ExperienceDetail(
-        **dict(build_experience_summary(experience, country_name, prices, language)),
+        **dict(build_experience_summary(experience, prices, language)),
         today=today,
         dates=await load_calendar(session, experience_id, today),
     )

@@ -8,9 +8,9 @@ from salpa.discovery.models import Tour
 from salpa.discovery.schemas import ListingFilter, TourDay, TourDetail, TourPage, TourSummary
 
 
-def build_tour_summary(tour: Tour, country_name: str, language: Language) -> TourSummary:
+def build_tour_summary(tour: Tour, language: Language) -> TourSummary:
     return TourSummary(
-        **dict(build_listing_summary(tour, country_name, language)),
+        **dict(build_listing_summary(tour, language)),
         price_from_cents=tour.price_from_cents,
         day_count=len(tour.itinerary),
     )
@@ -19,15 +19,15 @@ def build_tour_summary(tour: Tour, country_name: str, language: Language) -> Tou
 async def load_tour_page(
     session: AsyncSession, filters: ListingFilter, language: Language
 ) -> TourPage:
-    page, rows = await load_listing_page(session, Tour, filters, language)
-    items = [build_tour_summary(tour, country_name, language) for tour, country_name in rows]
+    page, tours = await load_listing_page(session, Tour, filters, language)
+    items = [build_tour_summary(tour, language) for tour in tours]
     return TourPage(**dict(page), items=items)
 
 
 async def load_tour_detail(session: AsyncSession, tour_id: str, language: Language) -> TourDetail:
-    tour, country_name = await load_listing(session, Tour, tour_id, language)
+    tour = await load_listing(session, Tour, tour_id)
     return TourDetail(
-        **dict(build_tour_summary(tour, country_name, language)),
+        **dict(build_tour_summary(tour, language)),
         itinerary=[
             TourDay(
                 day_number=day_number,

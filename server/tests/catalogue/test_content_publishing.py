@@ -45,7 +45,10 @@ async def test_locality_may_precede_its_country_in_a_batch(publish_items, client
         ({"entry_requirements": build_text("Visto.")}, "entryRequirements"),
         ({"level": "country", "entry_requirements": None}, "entryRequirements"),
         ({"level": "country", "parent_id": "africa"}, "parentId"),
-        ({"level": "country", "id": "egitto"}, "countryCode"),
+        (
+            {"level": "country", "id": "sinai", "entry_requirements": build_text("Visto.")},
+            "entryRequirements",
+        ),
         ({"level": "country", "country_code": "GR"}, "countryCode"),
     ],
 )

@@ -34,3 +34,11 @@ async def test_unknown_version_or_country_is_not_found(client, catalogue, params
 
 async def test_empty_catalogue_has_no_terms(client):
     assert (await client.get("/terms")).json()["code"] == "terms_unavailable"
+
+
+async def test_destinations_that_share_a_country_code_share_its_requirements(client, catalogue):
+    await catalogue.add_destination(level="country", id="sinai")
+
+    terms = (await client.get("/terms?countryCode=EG")).json()
+
+    assert terms["entryRequirements"] == "Serve il passaporto."

@@ -18,11 +18,8 @@ NILE_TOUR = {
 
 @pytest.fixture(autouse=True)
 async def published_tours(staff_client, catalogue):
-    spain = {"country_code": "ES", "name": build_text("Spagna", "Spain")}
-    await catalogue.add_destination(level="country", id="spain", region="mediterranean", **spain)
-    await catalogue.add_destination(
-        id="tenerife", parent_id="spain", country_code="ES", region="canaries_balearics"
-    )
+    for name, region in [("costa-del-sol", "mediterranean"), ("canaries", "canaries_balearics")]:
+        await catalogue.add_destination(level="country", id=name, region=region, country_code="ES")
     items = [NILE_TOUR | {"id": "andalusia", "countryCode": "ES"}, NILE_TOUR]
     (await staff_client.put("/staff/tours", json={"items": items})).raise_for_status()
 

@@ -21,6 +21,24 @@ from salpa.catalogue.staff_schemas import DestinationInput
 DestinationsById = Mapping[str, Destination | DestinationInput]
 
 
+def find_conflicting_requirements(
+    item: DestinationInput, destinations: DestinationsById
+) -> str | None:
+    """Return the id of a country with the code of `item` and other entry requirements.
+
+    Country-level destinations may share a code, as the Canaries and the Balearics do, and the
+    terms find their entry requirements by that code.
+    """
+    for other in destinations.values():
+        if (
+            other.level is DestinationLevel.COUNTRY
+            and other.country_code == item.country_code
+            and dict(other.entry_requirements or {}) != dict(item.entry_requirements or {})
+        ):
+            return other.id
+    return None
+
+
 def check_country(
     item: DestinationInput, destinations: DestinationsById
 ) -> Iterator[tuple[str, str]]:
@@ -28,11 +46,11 @@ def check_country(
         yield "parentId", "A country has no parent"
     if not item.entry_requirements:
         yield "entryRequirements", "Required for a country"
+    elif other_id := find_conflicting_requirements(item, destinations):
+        yield "entryRequirements", f"Must equal those of {other_id!r}, which has the same code"
     for other in destinations.values():
-        has_same_code = other.country_code == item.country_code
-        if other.level is DestinationLevel.COUNTRY and other.id != item.id and has_same_code:
-            yield "countryCode", f"{item.country_code} is already the code of {other.id!r}"
-        if other.parent_id == item.id and isinstance(other, Destination) and not has_same_code:
+        has_other_code = other.country_code != item.country_code
+        if other.parent_id == item.id and isinstance(other, Destination) and has_other_code:
             yield "countryCode", f"Locality {other.id!r} has the code {other.country_code}"
 
 
