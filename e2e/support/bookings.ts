@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+
+import type { FrameLocator, Page } from '@playwright/test';
+
+import type { Account, Backend } from './backend';
+import { findReferenceOffer } from './catalogue';
+import {
+  confirmTransfer,
+  createBooking,
+  createQuote,
+  type BookingDetail,
+  type Offer,
+  type PaymentPlan,
+} from '../../api/generated';
+
+const TRAVELLERS = [
+  { firstName: 'Giulia', lastName: 'Rossi', birthDate: '1990-03-14' },
+  { firstName: 'Marco', lastName: 'D’Angelo', birthDate: '1988-11-02' },
+];
+
+/** Books `offer` for two adults and pays nothing. The default is 1,600.00, 90 days out. */
+export async function bookOffer(
+  backend: Backend,
+  { client }: Account,
+  { plan = 'deposit', offer }: { plan?: PaymentPlan; offer?: Offer } = {},
+): Promise<BookingDetail> {
+  const { departureId, roomCode, board } = offer ?? (await findReferenceOffer(backend, 90));
+  const selection = { departureId, roomCode, board };
+  const { data: quote } = await createQuote({ client, body: { ...selection, adultCount: 2 } });
+  const { data: booking } = await createBooking({
+    client,
+    headers: { 'Idempotency-Key': randomUUID() },
+    body: {
+      ...selection,
+      travellers: TRAVELLERS,
+      plan,
+      expectedTotalCents: quote.totalCents,
+      expectedSchedule: quote.plans.find((planOffer) => planOffer.plan === plan)!.schedule,
+      termsVersion: quote.termsVersion,
+    },
+  });
+  return booking;
+}
+
+/** Has staff confirm a transfer of `amountCents`, by default the booking's next amount. */
+export async function receiveTransfer(
+  backend: Backend,
+  booking: BookingDetail,
+  amountCents = booking.nextDueCents,
+): Promise<void> {
+  await confirmTransfer({
+    client: await backend.getStaffClient(),
+    body: { reference: booking.code, amountCents, bankTransactionId: randomUUID() },
+  });
+}
+
+export function getCardPage(page: Page): FrameLocator {
+  return page.frameLocator('iframe[title="payment"]');
+}
+
+/** Presses a button of the open card page. `return` leaves it without paying. */
+export async function submitCardPage(
+  page: Page,
+  action: 'approve' | 'decline' | 'return',
+): Promise<void> {
+  await getCardPage(page).getByTestId(`card-${action}`).click();
+}

@@ -1,0 +1,2 @@
+export * from './PaymentMethodOptions';
+export * from './ScheduleTimeline';

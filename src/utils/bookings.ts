@@ -1,0 +1,33 @@
+import type { BookingDetail } from '../../api/generated';
+
+export type TripPhase = 'upcoming' | 'tomorrow' | 'today' | 'inProgress' | 'completed';
+
+export type BookingGroups = {
+  /** Not cancelled and not over, soonest first. */
+  upcoming: BookingDetail[];
+  /** Cancelled or over, in the order given. */
+  past: BookingDetail[];
+};
+
+export function getTripPhase(daysUntilDeparture: number, nightCount: number): TripPhase {
+  if (daysUntilDeparture > 1) {
+    return 'upcoming';
+  }
+  if (daysUntilDeparture >= 0) {
+    return daysUntilDeparture === 1 ? 'tomorrow' : 'today';
+  }
+  return -daysUntilDeparture <= nightCount ? 'inProgress' : 'completed';
+}
+
+export function isBookingActive(booking: BookingDetail): boolean {
+  return booking.status !== 'cancelled' && !booking.isPast;
+}
+
+export function groupBookings(bookings: BookingDetail[]): BookingGroups {
+  return {
+    upcoming: bookings
+      .filter(isBookingActive)
+      .sort((first, second) => first.daysUntilDeparture - second.daysUntilDeparture),
+    past: bookings.filter((booking) => !isBookingActive(booking)),
+  };
+}

@@ -1,0 +1,28 @@
+import type { BookingDetail, PaymentPlan, PaymentRequest } from '../../api/generated';
+
+const ENTRY_NAMES_BY_PLAN = {
+  full: ['full'],
+  deposit: ['deposit', 'balance'],
+  instalments: ['firstInstalment', 'secondInstalment', 'thirdInstalment'],
+} as const;
+
+export type ScheduleEntryName = (typeof ENTRY_NAMES_BY_PLAN)[PaymentPlan][number];
+
+export function getEntryName(plan: PaymentPlan, entryIndex: number): ScheduleEntryName {
+  return ENTRY_NAMES_BY_PLAN[plan][entryIndex] ?? 'balance';
+}
+
+export function getNextEntryName({ plan, schedule }: BookingDetail): ScheduleEntryName {
+  const entryIndex = schedule.findIndex(({ remainingCents }) => remainingCents > 0);
+  return getEntryName(plan, entryIndex);
+}
+
+/**
+ * Derives the idempotency key from the stored booking, so it survives a restart and changes only
+ * when the phone has seen a payment settle. Instalments can be equal: with a random key, a retry
+ * after an unreported success would start paying the following one.
+ */
+export function derivePaymentKey(booking: BookingDetail, request: PaymentRequest): string {
+  const settledCount = booking.payments.filter(({ status }) => status !== 'pending').length;
+  return [booking.id, settledCount, ...Object.values(request)].join('_');
+}
