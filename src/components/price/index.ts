@@ -1,0 +1,3 @@
+export * from './ExtraOptions';
+export * from './PriceLines';
+export * from './TotalBar';
