@@ -18,6 +18,7 @@ const DATE_FORMATS = {
   longWithTime: 'D MMMM, HH:mm',
   month: 'MMMM',
   monthWithYear: 'MMMM YYYY',
+  day: 'D',
   weekday: 'ddd',
   weekdayWithDay: 'ddd D',
   numeric: 'DD/MM/YYYY',

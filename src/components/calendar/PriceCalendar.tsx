@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+
+import { CalendarDayCell } from './CalendarDayCell';
+import { CalendarLegend } from './CalendarLegend';
+import { MonthGrid } from './MonthGrid';
+import { MonthHeader } from './MonthHeader';
+import { useTheme } from '../../theme';
+import { listCalendarDays, type CalendarOptions } from '../../utils/calendarDays';
+import type { IsoDate } from '../../utils/dates';
+import { getMonthStart } from '../../utils/dateWindows';
+import { Column, Row } from '../ui';
+
+type Props = CalendarOptions & {
+  onSelectDate: (date: IsoDate) => void;
+  /** Renders a control beside the legend. `month` is the first day of the visible month. */
+  renderMonthAction?: (month: IsoDate) => ReactNode;
+};
+
+export function PriceCalendar({ onSelectDate, renderMonthAction, ...options }: Props): ReactNode {
+  const { isLargeText } = useTheme();
+  const [month, setMonth] = useState(() => getInitialMonth(options));
+  const days = listCalendarDays(month, options);
+
+  return (
+    <Column gap="xs">
+      <MonthHeader
+        month={month}
+        minDate={options.minDate}
+        maxDate={options.maxDate}
+        onChange={setMonth}
+      />
+      {isLargeText ? (
+        // Seven columns cannot hold large prices, so the days that have content form a list.
+        days
+          .filter((day) => day.priceCents !== null || day.isUnavailable || day.isSelected)
+          .map((day) => <CalendarDayCell key={day.date} day={day} onSelect={onSelectDate} />)
+      ) : (
+        <MonthGrid month={month} days={days} onSelectDate={onSelectDate} />
+      )}
+      <Row wrap justify="space-between">
+        <CalendarLegend days={days} />
+        {renderMonthAction?.(month)}
+      </Row>
+    </Column>
+  );
+}
+
+function getInitialMonth({
+  selectedDate,
+  highlightedRange,
+  prices,
+  minDate,
+}: CalendarOptions): IsoDate {
+  const firstPricedDate = prices.find(({ priceCents }) => priceCents !== null)?.date;
+  const candidateDates = [selectedDate, highlightedRange?.dateFrom, firstPricedDate];
+  return getMonthStart(candidateDates.find((date) => date && date >= minDate) ?? minDate);
+}

@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FlexibilityChips } from './FlexibilityChips';
+import { applyAndClose, type EditorSheetProps } from './sheetProps';
+import type { PriceCalendar as PriceCalendarData, SearchCriteria } from '../../../api/generated';
+import { usePriceCalendar } from '../../hooks/search/usePriceCalendar';
+import { useCriteriaFormatters } from '../../hooks/search/useSearchSummary';
+import { useSheetDraft } from '../../hooks/search/useSheetDraft';
+import { spacing } from '../../theme';
+import type { CalendarOptions } from '../../utils/calendarDays';
+import { addDays } from '../../utils/dates';
+import {
+  createFlexibleWindow,
+  createMonthWindow,
+  getCentreDate,
+  getDateWindow,
+  getFlexibility,
+  OPEN_DATES,
+  type DateCriteria,
+  type Flexibility,
+} from '../../utils/dateWindows';
+import { CalendarSkeleton } from '../calendar/CalendarSkeleton';
+import { PriceCalendar } from '../calendar/PriceCalendar';
+import { QueryFallback } from '../common';
+import { Button, Sheet, TextButton } from '../ui';
+
+const MIN_CALENDAR_DAY_COUNT = 365;
+
+type Props = EditorSheetProps<DateCriteria> & { criteria: SearchCriteria };
+
+export function DateSheet({ criteria, ...sheet }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatDates } = useCriteriaFormatters();
+  const calendarQuery = usePriceCalendar(criteria, sheet.isOpen);
+  const [dateWindow, setDateWindow] = useSheetDraft(getDateWindow(criteria), sheet.isOpen);
+  const [chosenFlexibility, setChosenFlexibility] = useSheetDraft<Flexibility>(0, sheet.isOpen);
+  const flexibility = dateWindow ? getFlexibility(dateWindow) : chosenFlexibility;
+  const selectedDate = dateWindow && flexibility !== undefined ? getCentreDate(dateWindow) : null;
+
+  function changeFlexibility(newFlexibility: Flexibility): void {
+    setChosenFlexibility(newFlexibility);
+    setDateWindow(selectedDate ? createFlexibleWindow(selectedDate, newFlexibility) : null);
+  }
+
+  const footer = (
+    <>
+      <Button
+        label={
+          dateWindow
+            ? t('search.dates.confirm', { dates: formatDates(dateWindow) })
+            : t('search.dates.keepOpen')
+        }
+        variant={dateWindow ? 'primary' : 'secondary'}
+        onPress={() => applyAndClose(sheet, dateWindow ?? OPEN_DATES)}
+      />
+    </>
+  );
+
+  return (
+    <Sheet {...sheet} isFullHeight title={t('search.dates.title')} footer={footer}>
+      <FlexibilityChips flexibility={flexibility} onChange={changeFlexibility} />
+      {calendarQuery.data && !calendarQuery.isPlaceholderData ? (
+        <View style={styles.calendar}>
+          <PriceCalendar
+            {...getCalendarOptions(calendarQuery.data)}
+            canSelectEmptyDays
+            selectedDate={selectedDate}
+            highlightedRange={dateWindow}
+            onSelectDate={(date) =>
+              setDateWindow(createFlexibleWindow(date, flexibility ?? chosenFlexibility))
+            }
+            renderMonthAction={(month) => (
+              <TextButton
+                label={t('search.dates.wholeMonth')}
+                onPress={() => setDateWindow(createMonthWindow(month))}
+              />
+            )}
+          />
+        </View>
+      ) : (
+        <QueryFallback isCompact query={calendarQuery} skeleton={<CalendarSkeleton />} />
+      )}
+      {dateWindow && (
+        <TextButton
+          icon="infinite"
+          label={t('search.dates.keepOpen')}
+          onPress={() => applyAndClose(sheet, OPEN_DATES)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+function getCalendarOptions({
+  today,
+  items,
+}: PriceCalendarData): Pick<CalendarOptions, 'prices' | 'minDate' | 'maxDate'> {
+  const yearEndDate = addDays(today, MIN_CALENDAR_DAY_COUNT);
+  const lastDate = items.at(-1)?.date ?? yearEndDate;
+  return {
+    prices: items.map(({ date, pricePerPersonCents }) => ({
+      date,
+      priceCents: pricePerPersonCents,
+    })),
+    minDate: addDays(today, 1),
+    maxDate: lastDate > yearEndDate ? lastDate : yearEndDate,
+  };
+}
+
+// The grid extends into the gutters, so that seven prices fit at 320 points.
+const styles = StyleSheet.create({ calendar: { marginHorizontal: -spacing.sm } });

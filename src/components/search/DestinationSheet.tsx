@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DestinationSuggestions } from './DestinationSuggestions';
+import { applyAndClose, type EditorSheetProps } from './sheetProps';
+import type { DestinationSummary } from '../../../api/generated';
+import { useSheetDraft } from '../../hooks/search/useSheetDraft';
+import { spacing } from '../../theme';
+import { IconButton, Sheet, TextField } from '../ui';
+
+const MAX_QUERY_LENGTH = 100;
+
+type Props = EditorSheetProps<DestinationSummary | null> & {
+  recentDestinations?: DestinationSummary[];
+};
+
+export function DestinationSheet({ recentDestinations = [], ...sheet }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useSheetDraft('', sheet.isOpen);
+
+  const clearButton = (
+    <View style={styles.clearButton}>
+      <IconButton
+        variant="plain"
+        icon="close-circle"
+        color="textSecondary"
+        label={t('search.destination.clear')}
+        onPress={() => setText('')}
+      />
+    </View>
+  );
+
+  return (
+    <Sheet {...sheet} isFullHeight title={t('search.destination.title')}>
+      <TextField
+        isLabelHidden
+        label={t('search.destination.input')}
+        placeholder={t('search.destination.input')}
+        icon="search"
+        value={text}
+        onChangeText={setText}
+        maxLength={MAX_QUERY_LENGTH}
+        autoFocus
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="search"
+        trailing={text !== '' && clearButton}
+      />
+      <DestinationSuggestions
+        query={text.trim()}
+        recentDestinations={recentDestinations}
+        onSelect={(destination) => applyAndClose(sheet, destination)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ clearButton: { marginRight: -spacing.md } });

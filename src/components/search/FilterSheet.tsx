@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { FilterOptions } from './FilterOptions';
+import { PriceRangeField } from './PriceRangeField';
+import { applyAndClose, type EditorSheetProps } from './sheetProps';
+import type { SearchCriteria } from '../../../api/generated';
+import { useFilterDraft } from '../../hooks/search/useFilterDraft';
+import { spacing } from '../../theme';
+import type { Filters } from '../../utils/searchCriteria';
+import { Button, Row, Sheet, TextButton, useAnnouncement } from '../ui';
+
+type Props = EditorSheetProps<Filters> & { criteria: SearchCriteria; areas?: string[] };
+
+export function FilterSheet({ criteria, areas = [], ...sheet }: Props): ReactNode {
+  const { t } = useTranslation();
+  const draft = useFilterDraft(criteria, sheet.isOpen);
+  const { changes, offerCount } = draft;
+
+  function getSubmitLabel(): string {
+    if (!changes) {
+      return t('results.filters.checkPrice');
+    }
+    if (offerCount === undefined) {
+      return t('results.filters.apply');
+    }
+    return offerCount > 0
+      ? t('results.filters.show', { count: offerCount })
+      : t('results.noProperties');
+  }
+
+  const submitLabel = getSubmitLabel();
+  useAnnouncement(sheet.isOpen && offerCount !== undefined ? submitLabel : undefined);
+
+  const footer = (
+    <Row wrap gap="none" justify="center" style={styles.footer}>
+      <TextButton label={t('results.filters.clear')} onPress={draft.clearFilters} />
+      <Button
+        label={submitLabel}
+        onPress={changes ? () => applyAndClose(sheet, changes) : draft.showPriceErrors}
+        style={styles.submitButton}
+      />
+    </Row>
+  );
+
+  return (
+    <Sheet {...sheet} isFullHeight title={t('results.filters.title')} footer={footer}>
+      <PriceRangeField
+        text={draft.priceText}
+        errors={draft.priceErrors}
+        onChange={draft.updatePriceText}
+        onBlur={draft.showPriceErrors}
+      />
+      <FilterOptions filters={draft.filters} areas={areas} onChange={draft.updateFilters} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { columnGap: spacing.gutter },
+  submitButton: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,119 @@
+import { RangeSlider } from '@react-native-assets/slider';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
+import {
+  formatPriceInput,
+  parsePriceCents,
+  type PriceRangeErrors,
+  type PriceRangeText,
+} from '../../utils/priceRange';
+import { Column, Text, TextField, type TextFieldProps } from '../ui';
+
+const SLIDER_MAX_CENTS = 400_000;
+const SLIDER_STEP_CENTS = 5_000;
+const THUMB_SIZE = 28;
+
+type Props = {
+  text: PriceRangeText;
+  errors: PriceRangeErrors;
+  onChange: (text: PriceRangeText) => void;
+  onBlur: () => void;
+};
+
+export function PriceRangeField({ text, errors, onChange, onBlur }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const maxInputRef = useRef<TextInput>(null);
+
+  function getFieldProps(bound: keyof PriceRangeText): TextFieldProps {
+    const error = errors[bound];
+    return {
+      label: t(`results.price.${bound}.label`),
+      placeholder: t(`results.price.${bound}.placeholder`),
+      value: text[bound],
+      errorMessage: error && t(`results.price.${error}`),
+      inputMode: 'decimal',
+      trailing: (
+        <Text aria-hidden color="textSecondary">
+          €
+        </Text>
+      ),
+      onChangeText: (value) => onChange({ ...text, [bound]: value }),
+      onBlur,
+    };
+  }
+
+  return (
+    <Column gap="xs">
+      <Text role="heading" variant="heading">
+        {t('results.price.title')}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {t('results.price.hint')}
+      </Text>
+      <PriceSlider text={text} onChange={onChange} />
+      <Column gap="md" style={styles.fields}>
+        <Column style={styles.field}>
+          <TextField
+            {...getFieldProps('min')}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => maxInputRef.current?.focus()}
+          />
+        </Column>
+        <Column style={styles.field}>
+          <TextField {...getFieldProps('max')} ref={maxInputRef} returnKeyType="done" />
+        </Column>
+      </Column>
+    </Column>
+  );
+}
+
+/** A thumb at its end of the track means no limit. */
+function PriceSlider({ text, onChange }: Pick<Props, 'text' | 'onChange'>): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { language } = useFormatters();
+  const minCents = Math.min(parsePriceCents(text.min) ?? 0, SLIDER_MAX_CENTS);
+  const maxCents = Math.min(parsePriceCents(text.max) ?? SLIDER_MAX_CENTS, SLIDER_MAX_CENTS);
+
+  function changeRange([newMinCents, newMaxCents]: [number, number]): void {
+    onChange({
+      min: newMinCents > 0 ? formatPriceInput(newMinCents, language) : '',
+      max: newMaxCents < SLIDER_MAX_CENTS ? formatPriceInput(newMaxCents, language) : '',
+    });
+  }
+
+  return (
+    <RangeSlider
+      // The library's thumb labels cannot be translated, so screen readers use the text fields.
+      aria-hidden
+      range={[minCents, Math.max(minCents, maxCents)]}
+      minimumValue={0}
+      maximumValue={SLIDER_MAX_CENTS}
+      step={SLIDER_STEP_CENTS}
+      onValueChange={changeRange}
+      inboundColor={colors.primary}
+      outboundColor={colors.border}
+      thumbTintColor={colors.surface}
+      thumbSize={THUMB_SIZE}
+      thumbStyle={styles.thumb}
+      style={styles.slider}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
+  fields: { flexDirection: isLargeText ? 'column' : 'row' },
+  field: { flex: isLargeText ? undefined : 1 },
+  slider: {
+    height: sizes.touchTarget,
+    marginHorizontal: THUMB_SIZE / 2,
+    marginVertical: spacing.xs,
+  },
+  thumb: { borderWidth: 3, borderColor: colors.primary },
+}));

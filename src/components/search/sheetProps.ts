@@ -1,0 +1,11 @@
+/** The props of a sheet that edits one `Value`. It calls `onClose` after `onApply`. */
+export type EditorSheetProps<Value> = {
+  isOpen: boolean;
+  onClose: () => void;
+  onApply: (value: Value) => void;
+};
+
+export function applyAndClose<Value>(sheet: EditorSheetProps<Value>, value: Value): void {
+  sheet.onApply(value);
+  sheet.onClose();
+}

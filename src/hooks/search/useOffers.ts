@@ -1,0 +1,69 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { getResponseData } from '../../../api/client';
+import {
+  searchDepartures,
+  type Offer,
+  type OfferPage,
+  type SearchCriteria,
+} from '../../../api/generated';
+import type { Party } from '../../utils/party';
+import { getParty } from '../../utils/searchCriteria';
+
+const PAGE_SIZE = 20;
+
+type LoadedPage = OfferPage & { criteria: SearchCriteria };
+
+/** `criteria` and `party` are those of `offers`, which stay visible while a new search loads. */
+export type OfferResults = {
+  offers: Offer[];
+  totalCount: number;
+  criteria: SearchCriteria;
+  party: Party;
+};
+
+export type OffersQuery = UseInfiniteQueryResult<OfferResults>;
+
+function mergePages({ pages }: InfiniteData<LoadedPage>): OfferResults {
+  const { totalCount = 0, criteria = {} } = pages.at(-1) ?? {};
+  // A price that changes between two requests can move a property to a later page.
+  const offersByPropertyId = new Map(
+    pages.flatMap(({ items }) => items).map((offer) => [offer.property.id, offer]),
+  );
+  const offers = [...offersByPropertyId.values()];
+  return { offers, totalCount, criteria, party: getParty(criteria) };
+}
+
+export function useOffers(criteria: SearchCriteria): OffersQuery {
+  return useInfiniteQuery({
+    queryKey: ['offers', 'pages', criteria],
+    queryFn: async ({ pageParam: offset, signal }): Promise<LoadedPage> => {
+      const query = { ...criteria, limit: PAGE_SIZE, offset };
+      return { ...(await getResponseData(searchDepartures({ query, signal }))), criteria };
+    },
+    initialPageParam: 0,
+    getNextPageParam: ({ totalCount }, _pages, offset) =>
+      offset + PAGE_SIZE < totalCount ? offset + PAGE_SIZE : undefined,
+    select: mergePages,
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useOfferCount(criteria: SearchCriteria, isEnabled = true): UseQueryResult<number> {
+  return useQuery({
+    queryKey: ['offers', 'count', criteria],
+    queryFn: async ({ signal }) => {
+      const query = { ...criteria, limit: 1 };
+      return (await getResponseData(searchDepartures({ query, signal }))).totalCount;
+    },
+    enabled: isEnabled,
+    placeholderData: keepPreviousData,
+  });
+}

@@ -1,0 +1,42 @@
+import { DEFAULT_PARTY, type Party } from './party';
+import type { DestinationSummary, SearchCriteria } from '../../api/generated';
+
+/** The criteria, with the destination that their `destinationId` or `region` refers to. */
+export type Search = { criteria: SearchCriteria; destination: DestinationSummary | null };
+
+export const EMPTY_FILTERS = {
+  minPricePerPersonCents: null,
+  maxPricePerPersonCents: null,
+  boards: [],
+  amenities: [],
+  minRating: null,
+  minStars: null,
+  italianResort: null,
+  area: [],
+  isSeaside: null,
+  tags: [],
+  excludedDestinationIds: [],
+} satisfies SearchCriteria;
+
+export type FilterField = keyof typeof EMPTY_FILTERS;
+export type Filters = Pick<SearchCriteria, FilterField>;
+
+export function getParty({
+  adultCount = DEFAULT_PARTY.adultCount,
+  childAges = DEFAULT_PARTY.childAges,
+}: SearchCriteria): Party {
+  return { adultCount, childAges };
+}
+
+/** A region has no `destinationId`, and null stands for anywhere. */
+export function getDestinationCriteria(
+  destination: Pick<DestinationSummary, 'destinationId' | 'region'> | null,
+): Pick<SearchCriteria, 'destinationId' | 'region'> {
+  return destination?.destinationId
+    ? { destinationId: destination.destinationId, region: null }
+    : { destinationId: null, region: destination?.region ?? null };
+}
+
+export function getDestinationKey({ destinationId, region }: DestinationSummary): string {
+  return `${region}/${destinationId ?? ''}`;
+}
