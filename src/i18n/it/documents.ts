@@ -1,1 +1,20 @@
-export const documents = {};
+export const documents = {
+  title: 'Documenti',
+  availableOffline: 'Disponibile offline',
+  downloading: 'Download in corso',
+  notDownloaded: 'Da scaricare',
+  downloadFailed: 'Download non riuscito. Riprova tra un momento.',
+  downloadOffline: 'Sei offline. Lo scarichiamo appena torna la connessione.',
+  awaitedTitle: 'Biglietti e voucher',
+  afterBalance: 'Li trovi qui dopo il saldo, anche senza connessione.',
+  inPreparation: 'Li stiamo preparando. Ti avvisiamo per email appena sono pronti.',
+  share: 'Condividi',
+  shareFailed: 'Non siamo riusciti a condividere il documento.',
+  noViewerTitle: 'Serve un’altra app per aprirlo',
+  noViewerMessage:
+    'Il documento è salvato sul telefono. Installa un lettore di PDF e immagini, oppure invialo a un’altra app.',
+  sendToApp: 'Invia a un’altra app',
+  withdrawnTitle: 'Documento non più disponibile',
+  withdrawnMessage: 'È stato sostituito o ritirato. Nella prenotazione trovi quelli aggiornati.',
+  backToBooking: 'Torna alla prenotazione',
+};

@@ -1,3 +1,0 @@
-export function createMemoryDocumentFiles() {
-  return { deleteAllFiles: jest.fn(async () => {}) };
-}
