@@ -93,8 +93,8 @@ hr {
 }
 .card {
   display: grid;
-  gap: 24px;
-  padding: 24px;
+  gap: min(24px, 2vh);
+  padding: min(24px, 2.5vh) 24px;
   border-radius: 20px;
   background:
     radial-gradient(circle at 100% 0, #ffffff24 30%, transparent 30.3%),
@@ -110,7 +110,7 @@ hr {
   background: linear-gradient(135deg, #fbe3a6, #d9a441);
 }
 .card-number {
-  font-size: 1.25rem;
+  font-size: min(1.25rem, 5vw);
   font-weight: 700;
   letter-spacing: 0.06em;
 }

@@ -23,6 +23,7 @@
         <hr />
         <p class="description">{{ creation.description }}</p>
         <p class="caption">{{ texts.booking }} {{ creation.booking_code }}</p>
+      <p class="caption">{{ texts.total }} <span data-testid="card-total">{{ format_money(creation.booking_total_cents, language) }}</span></p>
       </section>
       {% endif %} {% if status == "open" %}
       <section class="card" aria-label="{{ texts.card }}">

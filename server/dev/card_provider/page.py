@@ -13,8 +13,9 @@ TEXTS = {
     Language.IT: {
         "title": "Pagamento con carta",
         "environment": "Ambiente di prova",
-        "amount": "Importo",
+        "amount": "Paghi ora",
         "booking": "Prenotazione",
+        "total": "Totale della vacanza",
         "card": "Carta di prova",
         "expiry": "Scadenza",
         "note": "Nessun addebito reale: scegli tu l’esito del pagamento.",
@@ -28,8 +29,9 @@ TEXTS = {
     Language.EN: {
         "title": "Card payment",
         "environment": "Test environment",
-        "amount": "Amount",
+        "amount": "You pay now",
         "booking": "Booking",
+        "total": "Holiday total",
         "card": "Test card",
         "expiry": "Expires",
         "note": "No real charge is made: you choose the outcome.",

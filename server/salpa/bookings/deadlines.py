@@ -3,8 +3,8 @@
 from datetime import UTC, date, datetime, time, timedelta
 
 from salpa.bookings.enums import BookingAction, BookingStatus
-from salpa.bookings.ledger import is_unpaid
-from salpa.bookings.models import Booking
+from salpa.bookings.ledger import find_pending_payment, is_unpaid
+from salpa.bookings.models import Booking, Payment
 from salpa.bookings.transactions import BookingTransaction, record_change
 from salpa.core.clock import BUSINESS_TIME_ZONE
 
@@ -23,6 +23,16 @@ def compute_deadline(start: datetime, timeout: timedelta, departure_date: date) 
 
 def is_past_deadline(booking: Booking, now: datetime) -> bool:
     return booking.status is BookingStatus.PENDING_PAYMENT and booking.payment_deadline <= now
+
+
+def is_session_expired(payment: Payment, now: datetime) -> bool:
+    return payment.session_expires_at is not None and payment.session_expires_at <= now
+
+
+def requires_expiry(booking: Booking, now: datetime) -> bool:
+    """Whether the time of `booking`, or of its pending card payment, has elapsed."""
+    payment = find_pending_payment(booking)
+    return is_past_deadline(booking, now) or bool(payment and is_session_expired(payment, now))
 
 
 async def set_deadline(transaction: BookingTransaction, deadline: datetime) -> None:

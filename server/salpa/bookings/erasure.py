@@ -3,19 +3,18 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.bookings.actors import Actor
 from salpa.bookings.enums import ActorRole, BookingAction
 from salpa.bookings.models import Booking, IdempotencyRecord
-from salpa.bookings.transactions import BookingTransaction, record_change
+from salpa.bookings.transactions import LOCK_BOOKINGS, BookingTransaction, record_change
 from salpa.context import ServerContext
 
 
 async def lock_account_bookings(session: AsyncSession, user_id: UUID) -> Sequence[Booking]:
-    statement = select(Booking).where(Booking.user_id == user_id).with_for_update(key_share=True)
-    return (await session.scalars(statement)).all()
+    return (await session.scalars(LOCK_BOOKINGS.where(Booking.user_id == user_id))).all()
 
 
 async def anonymize_bookings(

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.bookings.actors import Actor
@@ -11,7 +10,7 @@ from salpa.bookings.enums import PaymentMethod
 from salpa.bookings.models import Booking, Payment
 from salpa.bookings.schemas import BookingDetail
 from salpa.bookings.serializers import build_booking_detail
-from salpa.bookings.transactions import load_booking
+from salpa.bookings.transactions import SELECT_BOOKINGS, load_booking
 from salpa.catalogue.departures import load_departures
 from salpa.context import ServerContext
 from salpa.core.errors import ApiError, ErrorCode
@@ -32,9 +31,9 @@ async def load_account_bookings(
     context: ServerContext, session: AsyncSession, user_id: UUID, language: Language
 ) -> list[BookingDetail]:
     bookings = await session.scalars(
-        select(Booking).where(Booking.user_id == user_id).order_by(Booking.created_at.desc())
+        SELECT_BOOKINGS.where(Booking.user_id == user_id).order_by(Booking.created_at.desc())
     )
-    return await load_booking_details(context, session, bookings.all(), language)
+    return await load_booking_details(context, session, bookings.unique().all(), language)
 
 
 async def read_booking_detail(

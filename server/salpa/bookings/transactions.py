@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
 from salpa.bookings.actors import Actor
 from salpa.bookings.enums import ActorRole, BookingAction
@@ -20,6 +21,14 @@ from salpa.bookings.models import Booking, BookingEvent
 from salpa.context import ServerContext
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.notifications.events import BookingChangedEvent, publish_event
+
+# One statement reads one snapshot, so a booking's status agrees with its payments without a lock.
+SELECT_BOOKINGS = select(Booking).options(
+    joinedload(Booking.payments), joinedload(Booking.refunds), joinedload(Booking.documents)
+)
+# Without joins: the child rows must be read by later statements, once the lock is held.
+# FOR NO KEY UPDATE does not block inserts of rows that reference the booking.
+LOCK_BOOKINGS = select(Booking).with_for_update(key_share=True)
 
 
 @dataclass(frozen=True)
@@ -38,11 +47,9 @@ async def load_booking(
     session: AsyncSession, booking_id: UUID, actor: Actor, *, for_update: bool = False
 ) -> Booking:
     """Return the booking, or raise `not_found`, as for the booking of another traveller."""
-    statement = select(Booking).where(Booking.id == booking_id, build_access_condition(actor))
-    if for_update:
-        # FOR NO KEY UPDATE does not block inserts of rows that reference the booking.
-        statement = statement.with_for_update(key_share=True)
-    booking = await session.scalar(statement)
+    statement = LOCK_BOOKINGS if for_update else SELECT_BOOKINGS
+    statement = statement.where(Booking.id == booking_id, build_access_condition(actor))
+    booking = (await session.scalars(statement)).unique().one_or_none()
     if booking is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"Booking {booking_id} does not exist")
     return booking

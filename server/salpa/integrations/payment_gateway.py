@@ -19,6 +19,7 @@ class CardSessionRequest(Schema):
     """The payment's id. The server chooses it, so a repeated request opens no second session."""
     amount_cents: Cents
     booking_code: str
+    booking_total_cents: Cents
     description: str
     language: Language
     expires_at: datetime

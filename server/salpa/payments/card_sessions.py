@@ -7,7 +7,7 @@ from uuid import UUID
 
 from salpa.bookings.actors import GATEWAY_ACTOR, SYSTEM_ACTOR, Actor
 from salpa.bookings.cancellation import record_cancellation
-from salpa.bookings.deadlines import CARD_TIMEOUT, apply_transfer_deadline
+from salpa.bookings.deadlines import CARD_TIMEOUT, apply_transfer_deadline, is_session_expired
 from salpa.bookings.enums import (
     BookingStatus,
     CancellationReason,
@@ -64,6 +64,7 @@ async def build_session_request(
         session_id=payment.id,
         amount_cents=payment.amount_cents,
         booking_code=booking.code,
+        booking_total_cents=booking.total_cents,
         description=departure.property.name,
         language=language,
         expires_at=expires_at,
@@ -130,8 +131,8 @@ async def fetch_session_state(context: ServerContext, payment: Payment) -> CardS
     gateway = context.services.payment_gateway
     if gateway is None:
         raise GatewayUnavailableError("The card gateway is no longer configured")
-    expires_at = payment.session_expires_at
-    if payment.status is PaymentStatus.PENDING and expires_at and expires_at > context.get_now():
+    is_pending = payment.status is PaymentStatus.PENDING
+    if is_pending and not is_session_expired(payment, context.get_now()):
         return await gateway.query_session(payment.id)
     return await gateway.void_session(payment.id)
 

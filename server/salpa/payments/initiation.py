@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from salpa.bookings.actors import Actor
-from salpa.bookings.deadlines import apply_transfer_deadline, is_past_deadline
+from salpa.bookings.deadlines import apply_transfer_deadline, requires_expiry
 from salpa.bookings.emails import messages
 from salpa.bookings.emails.delivery import send_booking_email
 from salpa.bookings.enums import PaymentFailureReason, PaymentMethod, PaymentStatus
@@ -130,8 +130,8 @@ async def start_payment(
 ) -> PaymentDetail:
     booking = await read_booking(context, booking_id, actor)
     check_request(context, request)
-    # The expiry job may be late, and a payment must not revive a booking whose time is up.
-    if is_past_deadline(booking, context.get_now()):
+    # The job may be late, and the result must not depend on when it last ran.
+    if requires_expiry(booking, context.get_now()):
         await reconcile_booking(context, booking)
     booking, payment = await get_or_create_payment(context, booking, actor, key, request)
     if requires_card_session(payment):

@@ -18,7 +18,7 @@ logger = logging.getLogger(__name__)
 
 async def reconcile_booking(context: ServerContext, booking: Booking) -> bool:
     """Sync the card sessions, then expire the booking if due. Return whether the sync succeeded."""
-    # Read before the sync, which voids the session only once its time is up.
+    # Read first, so that the sync has voided the session of any booking that expires below.
     now = context.get_now()
     is_synced = await sync_card_sessions(context, booking)
     if is_past_deadline(booking, now):

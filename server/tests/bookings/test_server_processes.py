@@ -63,9 +63,9 @@ async def test_200_attempts_on_two_processes_sell_10_rooms_once(
 
 
 async def test_retry_after_a_killed_server_books_once(
-    start_api, context, session, departure_id, booking_request, get_sold_counts
+    start_api, user_client, context, session, departure_id, booking_request, get_sold_counts
 ):
-    (process, client), (_, other_client) = await asyncio.gather(start_api(), start_api())
+    process, client = await start_api()
     acknowledged = get_body(await post_booking(client, booking_request))
     # The lock stops the next request after its inserts and before its commit.
     await lock_departures(session, Departure.id == departure_id)
@@ -76,9 +76,9 @@ async def test_retry_after_a_killed_server_books_once(
     with pytest.raises(TransportError):
         await interrupted_request
     await session.rollback()
-    retried = get_body(await post_booking(other_client, booking_request, "key-1"))
+    retried = get_body(await post_booking(user_client, booking_request, "key-1"))
 
-    assert await list_booking_ids(other_client) == {acknowledged["id"], retried["id"]}
+    assert await list_booking_ids(user_client) == {acknowledged["id"], retried["id"]}
     assert await get_sold_counts() == {"seats": 4, "rooms": 2}
 
 

@@ -84,6 +84,16 @@ async def test_payment_after_the_deadline_is_refused_before_the_job_runs(booking
     assert get_error(await booking.post_payment("transfer")) == (409, "booking_cancelled")
 
 
+async def test_expired_card_page_is_replaced_before_the_job_runs(booking, clock):
+    await booking.pay_by_card()
+    await booking.start_payment("card", 120_000)
+    clock.advance_time(timedelta(minutes=31))
+
+    payment = await booking.start_payment("card", 120_000)
+
+    assert booking.get_card_state(payment).status == "open"
+
+
 @pytest.mark.parametrize("minutes", [1, 31])
 async def test_job_settles_a_payment_whose_callback_was_lost(booking, run_jobs_after, minutes):
     booking.finish_card_session(await booking.start_payment("card"))
