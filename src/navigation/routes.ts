@@ -32,7 +32,8 @@ export type RootStackParamList = {
   Tour: { tourId: string };
   /** After sign-in, `nextRoute` replaces this screen. Without it, the previous screen returns. */
   SignIn: { nextRoute?: 'CheckoutTravellers' } | undefined;
-  CheckoutTravellers: undefined;
+  /** `invalidFields` are the request fields that the server refused. */
+  CheckoutTravellers: { invalidFields: string[] } | undefined;
   CheckoutExtras: undefined;
   CheckoutPlan: undefined;
   CheckoutMethod: undefined;
