@@ -1,3 +1,37 @@
 import type { Translations } from '../it';
 
-export const signIn: Translations['signIn'] = {};
+export const signIn: Translations['signIn'] = {
+  title: 'Sign in',
+  purposes: {
+    account: {
+      heading: 'Come aboard',
+      message: 'All it takes is your email: we send you a code, with no password to remember.',
+    },
+    booking: {
+      heading: 'Sign in to book',
+      message:
+        'We need your email to send your confirmation and travel documents. You then carry on with the holiday you chose.',
+    },
+  },
+  benefits: {
+    bookings: 'Bookings and due dates at a glance',
+    documents: 'Travel documents, even offline',
+    support: 'Support in Italian, by chat',
+  },
+  emailLabel: 'Email',
+  emailPlaceholder: 'name@example.com',
+  emailHint: 'First time here? We create your account for you.',
+  sendCode: 'Send the code',
+  codeHeading: 'Check your inbox',
+  codeMessage: 'We sent a 6-digit code to {{email}}. It is valid for {{minutes}} minutes.',
+  codeLabel: '6-digit code',
+  spamHint: 'Can’t find it? Look in your spam folder too.',
+  resend: 'Send a new code',
+  resendCountdown: 'New code in {{seconds}} s',
+  resending: 'Sending…',
+  resent: 'New code sent. The previous one no longer works.',
+  changeEmail: 'Change address',
+  expiredTitle: 'Your session has expired',
+  expiredMessage: 'You can still read what is on your phone. Sign in to update it and to pay.',
+  signInAgain: 'Sign in again',
+};

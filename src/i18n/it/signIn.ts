@@ -1,1 +1,35 @@
-export const signIn = {};
+export const signIn = {
+  title: 'Accedi',
+  purposes: {
+    account: {
+      heading: 'Sali a bordo',
+      message: 'Basta la tua email: ti mandiamo un codice, senza password da ricordare.',
+    },
+    booking: {
+      heading: 'Accedi per prenotare',
+      message:
+        'Ci serve la tua email per mandarti conferma e documenti di viaggio. Subito dopo riprendi dalla vacanza che hai scelto.',
+    },
+  },
+  benefits: {
+    bookings: 'Prenotazioni e scadenze in vista',
+    documents: 'Documenti di viaggio anche offline',
+    support: 'Assistenza in italiano, in chat',
+  },
+  emailLabel: 'Email',
+  emailPlaceholder: 'nome@esempio.it',
+  emailHint: 'È la prima volta? L’account si crea da solo.',
+  sendCode: 'Invia il codice',
+  codeHeading: 'Controlla la posta',
+  codeMessage: 'Abbiamo inviato un codice di 6 cifre a {{email}}. Vale per {{minutes}} minuti.',
+  codeLabel: 'Codice di 6 cifre',
+  spamHint: 'Non lo trovi? Guarda anche nella posta indesiderata.',
+  resend: 'Invia un nuovo codice',
+  resendCountdown: 'Nuovo codice tra {{seconds}} s',
+  resending: 'Invio in corso…',
+  resent: 'Nuovo codice inviato. Il precedente non vale più.',
+  changeEmail: 'Cambia indirizzo',
+  expiredTitle: 'La sessione è scaduta',
+  expiredMessage: 'Quello che hai sul telefono resta leggibile. Accedi per aggiornarlo e pagare.',
+  signInAgain: 'Accedi di nuovo',
+};

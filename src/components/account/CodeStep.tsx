@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CodeInput } from './CodeInput';
+import { ResendCodeButton } from './ResendCodeButton';
+import { SignInLayout } from './SignInLayout';
+import { getErrorCode } from '../../../api/errors';
+import { useVerifyCode, type CodeRequest } from '../../hooks/account/useSignIn';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
+import { SIGN_IN_CODE_LENGTH } from '../../utils/signIn';
+import { Button, Column, Text, TextButton } from '../ui';
+
+type Props = {
+  request: CodeRequest;
+  onCodeSent: (request: CodeRequest) => void;
+  onChangeEmail: () => void;
+  onSignedIn: () => void;
+};
+
+export function CodeStep({ request, onCodeSent, onChangeEmail, onSignedIn }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const verification = useVerifyCode(request.email);
+  const errorMessage = useErrorMessage(verification.error);
+  const isComplete = code.length === SIGN_IN_CODE_LENGTH;
+  // A code is single-use, so the form stays locked while the screen closes.
+  const isLocked = verification.isPending || verification.isSuccess;
+
+  function submitCode(submittedCode: string): void {
+    verification.mutate(submittedCode, {
+      onSuccess: onSignedIn,
+      onError: (error) => setCode(getErrorCode(error) === 'invalid_code' ? '' : submittedCode),
+    });
+  }
+
+  function changeCode(newCode: string): void {
+    if (isLocked) {
+      return;
+    }
+    setCode(newCode);
+    if (newCode.length === SIGN_IN_CODE_LENGTH) {
+      submitCode(newCode);
+    } else {
+      verification.reset();
+    }
+  }
+
+  function restartEntry(newRequest: CodeRequest): void {
+    changeCode('');
+    onCodeSent(newRequest);
+  }
+
+  return (
+    <SignInLayout
+      heading={t('signIn.codeHeading')}
+      message={t('signIn.codeMessage', { email: request.email, minutes: request.lifetimeMinutes })}
+      footer={
+        <Button
+          label={t(isComplete && verification.isError ? 'common.retry' : 'common.continue')}
+          isDisabled={!isComplete}
+          isPending={isLocked}
+          onPress={() => submitCode(code)}
+        />
+      }
+    >
+      <CodeInput code={code} onChange={changeCode} errorMessage={errorMessage} />
+      <Column>
+        <Text variant="caption" color="textSecondary">
+          {t('signIn.spamHint')}
+        </Text>
+        <ResendCodeButton request={request} onCodeSent={restartEntry} />
+        <TextButton icon="pencil-outline" label={t('signIn.changeEmail')} onPress={onChangeEmail} />
+      </Column>
+    </SignInLayout>
+  );
+}
