@@ -10,6 +10,8 @@ import { useTheme } from '../../theme';
 /** Pull to refresh. The content stays visible, so a failure is reported in a toast. */
 export function useRefreshControl(
   refetch: () => Promise<{ error: unknown }>,
+  /** Moves the indicator down, for content that starts under the status bar. */
+  topOffset = 0,
 ): ReactElement<RefreshControlProps> {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -32,6 +34,7 @@ export function useRefreshControl(
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={refreshContent}
+      progressViewOffset={topOffset}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}
