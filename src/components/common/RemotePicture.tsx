@@ -11,6 +11,7 @@ import { Icon } from '../ui';
 type Props = {
   picture: Picture | null | undefined;
   size?: 'card' | 'gallery';
+  fit?: 'cover' | 'contain';
   /** Description for screen readers. Without it the picture is decorative. */
   label?: string;
   style?: StyleProp<ViewStyle>;
@@ -21,6 +22,7 @@ type Props = {
 export function RemotePicture({
   picture,
   size = 'card',
+  fit = 'cover',
   label = '',
   style,
   children,
@@ -41,7 +43,8 @@ export function RemotePicture({
           source={getServerUrl(path)}
           // The card size is usually cached by the list that led here.
           placeholder={size === 'gallery' ? getServerUrl(picture.cardPath) : undefined}
-          placeholderContentFit="cover"
+          contentFit={fit}
+          placeholderContentFit={fit}
           recyclingKey={path}
           cachePolicy="memory-disk"
           transition={120}
