@@ -1,7 +1,33 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/common';
+import { AssistantAction } from '../../components/assistant/AssistantAction';
+import { AssistantIntro } from '../../components/assistant/AssistantIntro';
+import { DescriptionField } from '../../components/assistant/DescriptionField';
+import {
+  InterpretationSkeleton,
+  InterpretationView,
+} from '../../components/assistant/InterpretationView';
+import { SamplePrompts } from '../../components/assistant/SamplePrompts';
+import { Screen, ScrollContent } from '../../components/common';
+import { useAssistant } from '../../hooks/assistant/useAssistant';
 
 export function AssistantScreen(): ReactNode {
-  return <Screen title="Assistant">{null}</Screen>;
+  const { t } = useTranslation();
+  const assistant = useAssistant();
+  const { interpretation, isPending, setInterpretation, submitText } = assistant;
+
+  return (
+    <Screen title={t('assistant.title')} footer={<AssistantAction assistant={assistant} />}>
+      <ScrollContent keyboardDismissMode="on-drag">
+        <AssistantIntro />
+        <DescriptionField assistant={assistant} />
+        {isPending && <InterpretationSkeleton />}
+        {interpretation && (
+          <InterpretationView interpretation={interpretation} onChange={setInterpretation} />
+        )}
+        {!isPending && !interpretation && <SamplePrompts onSelect={submitText} />}
+      </ScrollContent>
+    </Screen>
+  );
 }

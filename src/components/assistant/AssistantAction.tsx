@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Interpretation } from '../../../api/generated';
+import type { Assistant } from '../../hooks/assistant/useAssistant';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useOffers } from '../../hooks/search/useOffers';
+import { startSearch } from '../../store/search';
+import { Button } from '../ui';
+
+type Props = { assistant: Assistant };
+type ResultsButtonProps = { interpretation: Interpretation };
+
+export function AssistantAction({ assistant }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { text, interpretation, hasUnsubmittedText, isPending, submitText } = assistant;
+
+  if (interpretation && !hasUnsubmittedText) {
+    return <ResultsButton interpretation={interpretation} />;
+  }
+  return (
+    <Button
+      icon="sparkles"
+      label={t('assistant.submit')}
+      isPending={isPending}
+      isDisabled={!isOnline || text.trim() === ''}
+      onPress={() => submitText(text)}
+    />
+  );
+}
+
+function ResultsButton({ interpretation }: ResultsButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { criteria, destination, assumedFields } = interpretation;
+  const hasNoMatch = useOffers(criteria).data?.totalCount === 0;
+
+  function openResults(): void {
+    startSearch(criteria, destination, assumedFields);
+    navigation.navigate('Results');
+  }
+
+  return (
+    <Button
+      label={t(hasNoMatch ? 'assistant.noResults' : 'assistant.seeResults')}
+      isDisabled={!isOnline || hasNoMatch}
+      onPress={openResults}
+    />
+  );
+}

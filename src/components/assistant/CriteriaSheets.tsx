@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { InterpretationProps } from './CriteriaSection';
+import type { SearchCriteria } from '../../../api/generated';
+import type { EditorName } from '../../hooks/assistant/useLabelledCriteria';
+import { changeCriteria, changeDestination } from '../../utils/interpretation';
+import { getParty } from '../../utils/searchCriteria';
+import { AirportSheet } from '../search/AirportSheet';
+import { DateSheet } from '../search/DateSheet';
+import { DestinationSheet } from '../search/DestinationSheet';
+import { FilterSheet } from '../search/FilterSheet';
+import { NightChips } from '../search/NightChips';
+import { PartySheet } from '../search/PartySheet';
+import { Button, Sheet } from '../ui';
+
+type Props = InterpretationProps & { openEditor: EditorName | null; onClose: () => void };
+
+export function CriteriaSheets({
+  interpretation,
+  onChange,
+  openEditor,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { criteria } = interpretation;
+
+  function getSheetProps(editor: EditorName): { isOpen: boolean; onClose: () => void } {
+    return { isOpen: openEditor === editor, onClose };
+  }
+
+  function applyChanges(changes: SearchCriteria): void {
+    onChange(changeCriteria(interpretation, changes));
+  }
+
+  return (
+    <>
+      <DestinationSheet
+        {...getSheetProps('destination')}
+        onApply={(destination) => onChange(changeDestination(interpretation, destination))}
+      />
+      <DateSheet {...getSheetProps('dates')} criteria={criteria} onApply={applyChanges} />
+      <AirportSheet
+        {...getSheetProps('airports')}
+        criteria={criteria}
+        onApply={(airports) => applyChanges({ airports })}
+      />
+      <PartySheet {...getSheetProps('party')} party={getParty(criteria)} onApply={applyChanges} />
+      <FilterSheet {...getSheetProps('filters')} criteria={criteria} onApply={applyChanges} />
+      <Sheet
+        {...getSheetProps('nights')}
+        title={t('assistant.editors.nights')}
+        footer={<Button label={t('common.confirm')} onPress={onClose} />}
+      >
+        <NightChips criteria={criteria} onChange={(nights) => applyChanges({ nights })} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { getResponseData } from '../../../api/client';
+import { interpretDescription, type Interpretation } from '../../../api/generated';
+import { useIsOnline } from '../common/useIsOnline';
+
+export type Assistant = {
+  text: string;
+  /** The server's interpretation of the submitted text, with the user's later edits. */
+  interpretation: Interpretation | null;
+  hasUnsubmittedText: boolean;
+  isPending: boolean;
+  /** The failure of the submitted text, until the text changes. */
+  error: Error | null;
+  setText: (text: string) => void;
+  setInterpretation: (interpretation: Interpretation) => void;
+  submitText: (text: string) => void;
+  clearText: () => void;
+};
+
+export function useAssistant(): Assistant {
+  const isOnline = useIsOnline();
+  const [text, setText] = useState('');
+  const [interpretation, setInterpretation] = useState<Interpretation | null>(null);
+  const mutation = useMutation({
+    mutationFn: (submittedText: string) =>
+      getResponseData(interpretDescription({ body: { text: submittedText } })),
+  });
+  const hasUnsubmittedText = text.trim() !== mutation.variables;
+
+  function submitText(newText: string): void {
+    setText(newText);
+    if (!isOnline) {
+      return;
+    }
+    Keyboard.dismiss();
+    setInterpretation(null);
+    // A callback passed to `mutate` runs only for the latest call.
+    mutation.mutate(newText.trim(), { onSuccess: (result) => setInterpretation(result) });
+  }
+
+  function clearText(): void {
+    mutation.reset();
+    setText('');
+    setInterpretation(null);
+  }
+
+  return {
+    text,
+    interpretation,
+    hasUnsubmittedText,
+    isPending: mutation.isPending,
+    error: hasUnsubmittedText ? null : mutation.error,
+    setText,
+    setInterpretation,
+    submitText,
+    clearText,
+  };
+}

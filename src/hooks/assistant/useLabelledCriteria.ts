@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Interpretation, SearchCriteria } from '../../../api/generated';
+import { joinDetails } from '../../utils/lists';
+import { getDestinationCriteria, getParty } from '../../utils/searchCriteria';
+import { useActiveFilters } from '../search/useActiveFilters';
+import { useAirports } from '../search/useSearchOptions';
+import { useCriteriaFormatters } from '../search/useSearchSummary';
+
+export type EditorName = 'destination' | 'dates' | 'nights' | 'airports' | 'party' | 'filters';
+
+export type Criterion = {
+  key: string;
+  label: string;
+  editor: EditorName;
+  isAssumed: boolean;
+  /** The change that removes the criterion. The adult count has none. */
+  removal?: SearchCriteria;
+};
+
+/** Returns one labelled item for each criterion that `interpretation` sets. */
+export function useLabelledCriteria(interpretation: Interpretation): Criterion[] {
+  return [
+    ...useTripCriteria(interpretation),
+    ...usePartyCriteria(interpretation),
+    ...useFilterCriteria(interpretation),
+  ];
+}
+
+function useTripCriteria({
+  criteria,
+  destination,
+  airports,
+  assumedFields,
+}: Interpretation): Criterion[] {
+  const { formatDates, formatNights } = useCriteriaFormatters();
+  const knownAirports = useAirports().data ?? airports;
+  const { dateFrom, nights = [], airports: iataCodes = [] } = criteria;
+  const airportNames = iataCodes.map(
+    (iataCode) => knownAirports.find(({ iata }) => iata === iataCode)?.shortName ?? iataCode,
+  );
+
+  function createCriterion(editor: EditorName, label: string, removal: SearchCriteria): Criterion {
+    const isAssumed = assumedFields.some((field) => field in removal);
+    return { key: editor, editor, label, removal, isAssumed };
+  }
+
+  return [
+    destination && createCriterion('destination', destination.name, getDestinationCriteria(null)),
+    dateFrom && createCriterion('dates', formatDates(criteria), { dateFrom: null, dateTo: null }),
+    nights.length > 0 && createCriterion('nights', formatNights(nights), { nights: [] }),
+    iataCodes.length > 0 && createCriterion('airports', airportNames.join(', '), { airports: [] }),
+  ].filter((criterion) => !!criterion);
+}
+
+function usePartyCriteria({ criteria, assumedFields }: Interpretation): Criterion[] {
+  const { t } = useTranslation();
+  const { adultCount, childAges } = getParty(criteria);
+  const adults: Criterion = {
+    key: 'adults',
+    editor: 'party',
+    label: t('common.adultCount', { count: adultCount }),
+    isAssumed: assumedFields.includes('adultCount'),
+  };
+  if (childAges.length === 0) {
+    return [adults];
+  }
+  const children: Criterion = {
+    key: 'children',
+    editor: 'party',
+    label: joinDetails(
+      t('common.childCount', { count: childAges.length }),
+      t('assistant.childAges', { count: Math.max(...childAges), ages: childAges.join(', ') }),
+    ),
+    isAssumed: assumedFields.includes('childAges'),
+    removal: { childAges: [] },
+  };
+  return [adults, children];
+}
+
+function useFilterCriteria({
+  criteria,
+  excludedDestinations,
+  assumedFields,
+}: Interpretation): Criterion[] {
+  const { t } = useTranslation();
+  const names = excludedDestinations.map(({ name }) => name).join(', ');
+
+  return useActiveFilters(criteria).map(({ key, field, label, removal }) => ({
+    key,
+    editor: 'filters',
+    label: field === 'excludedDestinationIds' ? t('assistant.exclusions', { names }) : label,
+    isAssumed: assumedFields.some((assumedField) => assumedField === field),
+    removal,
+  }));
+}
