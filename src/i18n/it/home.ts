@@ -1,1 +1,51 @@
-export const home = {};
+import type { HomeSectionKind } from '../../../api/generated';
+import type { Holiday } from '../../utils/holidays';
+
+export const home = {
+  wordmark: 'salpa',
+  title: 'Il mare ti aspetta',
+  tagline: 'Volo, hotel e transfer in un solo prezzo',
+  favourites: 'Preferiti',
+  personalArea: 'Area personale',
+  personalAreaUnread_one: 'Area personale, {{count}} messaggio da leggere',
+  personalAreaUnread_other: 'Area personale, {{count}} messaggi da leggere',
+  search: 'Cerca una vacanza',
+  searchTitle: 'Dove vuoi andare?',
+  searchHint: 'Destinazione · Date · Viaggiatori',
+  assistant: 'Raccontaci la vacanza che sogni',
+  resumeSearch: 'Riprendi la ricerca',
+  pricedParty: 'Prezzi per {{party}}, tasse incluse',
+  updatedAt: 'Ultimo aggiornamento: {{time}}',
+  seeAll: 'Vedi tutto',
+  seeAllOf: 'Vedi tutto: {{title}}',
+  sections: {
+    deals: { title: 'Offerte del momento', subtitle: 'Il prezzo che vedi è quello che paghi' },
+    last_minute: { title: 'Last minute al mare', subtitle: 'Fai la valigia, si parte a breve' },
+    festive: { title: 'Feste e ponti', subtitle: 'Più vacanza con meno giorni di ferie' },
+    all_inclusive: { title: 'All inclusive', subtitle: 'Pasti e bevande già nel prezzo' },
+    italian_resorts: { title: 'Villaggi italiani', subtitle: 'Lontano, ma con gestione italiana' },
+  } satisfies Record<HomeSectionKind, { title: string; subtitle: string }>,
+  daysUntilDeparture_one: 'Domani',
+  daysUntilDeparture_other: 'Tra {{count}} giorni',
+  holidays: {
+    newYear: 'Capodanno',
+    epiphany: 'Epifania',
+    liberationDay: 'Ponte del 25 aprile',
+    labourDay: 'Ponte del 1° maggio',
+    republicDay: 'Ponte del 2 giugno',
+    assumption: 'Ferragosto',
+    allSaints: 'Ponte di Ognissanti',
+    immaculateConception: 'Ponte dell’Immacolata',
+    christmas: 'Natale',
+  } satisfies Record<Holiday, string>,
+  regionsTitle: 'Scegli la tua meta',
+  regionsSubtitle: 'Strutture, tour ed esperienze',
+  propertyCount_one: '{{count}} struttura',
+  propertyCount_other: '{{count}} strutture',
+  emptyTitle: 'Nuove partenze in arrivo',
+  emptyMessage: 'Stiamo preparando il catalogo. Torna a trovarci tra poco.',
+  refresh: 'Aggiorna',
+  noOffersTitle: 'Nessuna offerta in vetrina per {{party}}',
+  noOffersMessage:
+    'Cerca tra tutte le partenze. Se siete in tanti per una sola camera, dividetevi in due prenotazioni.',
+};

@@ -1,7 +1,37 @@
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen } from '../../components/common';
+import {
+  Screen,
+  ScrollContent,
+  usePictureHeader,
+  useRefreshControl,
+} from '../../components/common';
+import { AssistantButton } from '../../components/home/AssistantButton';
+import { HomeCatalogue } from '../../components/home/HomeCatalogue';
+import { HomeHeader } from '../../components/home/HomeHeader';
+import { HERO_HEIGHT, HomeHero } from '../../components/home/HomeHero';
+import { LastSearchCard } from '../../components/home/LastSearchCard';
+import { SearchBar } from '../../components/home/SearchBar';
+import { useHomePage } from '../../hooks/home/useHomePage';
+import { useSearchStore } from '../../store/search';
 
 export function HomeScreen(): ReactNode {
-  return <Screen title="Home">{null}</Screen>;
+  const query = useHomePage();
+  const lastSearch = useSearchStore((state) => state.lastSearch);
+  const { headerMode, onScroll } = usePictureHeader(HERO_HEIGHT);
+  const refreshControl = useRefreshControl(query.refetch, useSafeAreaInsets().top);
+
+  return (
+    <Screen headerMode={headerMode}>
+      <HomeHeader isOpaque={headerMode === 'opaque'} />
+      <ScrollContent testID="home-content" onScroll={onScroll} refreshControl={refreshControl}>
+        <HomeHero />
+        <SearchBar />
+        <AssistantButton />
+        {lastSearch && <LastSearchCard search={lastSearch} />}
+        <HomeCatalogue query={query} />
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import { useTheme } from '../../theme';
+import { joinDetails } from '../../utils/lists';
+import { RemotePicture } from '../common';
+import {
+  OfferBadgeRow,
+  OfferLink,
+  OfferPrice,
+  ScarcityBadge,
+  TagBadge,
+  type OfferProps,
+} from '../offer';
+import { PictureScrim, SplitRow, Text } from '../ui';
+
+export const DEAL_CARD_SIZE = { width: 316, height: 240 };
+
+export function DealCard({ offer, party }: OfferProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { isLargeText } = useTheme();
+  const priceAlignment = isLargeText ? 'left' : 'right';
+
+  return (
+    <OfferLink offer={offer} party={party} style={styles.card}>
+      <RemotePicture picture={offer.property.picture} style={styles.picture}>
+        <OfferBadgeRow>
+          <TagBadge tags={offer.tags} />
+          <ScarcityBadge availableRoomCount={offer.availableRoomCount} />
+        </OfferBadgeRow>
+        <PictureScrim>
+          <Text variant="heading" weight="extrabold" color="onPicture">
+            {offer.property.name}
+          </Text>
+          <SplitRow
+            align="flex-end"
+            trailing={
+              <OfferPrice offer={offer} variant="heading" align={priceAlignment} isOnPicture />
+            }
+          >
+            <Text variant="caption" color="onPicture">
+              {offer.property.localityName}
+            </Text>
+            <Text variant="caption" color="onPicture">
+              {joinDetails(
+                formatDate(offer.date, 'short'),
+                t('common.nightCount', { count: offer.nights }),
+              )}
+            </Text>
+          </SplitRow>
+        </PictureScrim>
+      </RemotePicture>
+    </OfferLink>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  picture: { flexGrow: 1, minHeight: DEAL_CARD_SIZE.height },
+});

@@ -1,0 +1,30 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HomeSections } from './HomeSections';
+import { HomeSkeleton } from './HomeSkeleton';
+import type { PricedHomePage } from '../../utils/homePage';
+import { QueryFallback } from '../common';
+import { EmptyState } from '../ui';
+
+type Props = { query: UseQueryResult<PricedHomePage> };
+
+export function HomeCatalogue({ query }: Props): ReactNode {
+  const { t } = useTranslation();
+
+  if (!query.data) {
+    return <QueryFallback query={query} skeleton={<HomeSkeleton />} />;
+  }
+  if (query.data.regions.length === 0) {
+    return (
+      <EmptyState
+        icon="sunny"
+        title={t('home.emptyTitle')}
+        message={t('home.emptyMessage')}
+        action={{ label: t('home.refresh'), onPress: query.refetch, isPending: query.isFetching }}
+      />
+    );
+  }
+  return <HomeSections page={query.data} isOutdated={query.isPaused || query.isError} />;
+}
