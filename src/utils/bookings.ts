@@ -31,3 +31,9 @@ export function groupBookings(bookings: BookingDetail[]): BookingGroups {
     past: bookings.filter((booking) => !isBookingActive(booking)),
   };
 }
+
+/** Sales close the day before departure. What staff cancelled, staff reinstate. */
+export function canBookAgain(booking: BookingDetail): boolean {
+  const { status, cancellationReason, daysUntilDeparture } = booking;
+  return status === 'cancelled' && cancellationReason !== 'by_staff' && daysUntilDeparture > 0;
+}

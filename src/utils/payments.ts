@@ -26,3 +26,19 @@ export function derivePaymentKey(booking: BookingDetail, request: PaymentRequest
   const settledCount = booking.payments.filter(({ status }) => status !== 'pending').length;
   return [booking.id, settledCount, ...Object.values(request)].join('_');
 }
+
+/** Whether the last money received covered only a part of the amount that was due. */
+export function hasShortfall({ schedule, payments, nextDueCents }: BookingDetail): boolean {
+  const nextEntry = schedule.find(({ remainingCents }) => remainingCents > 0);
+  const lastPayment = payments.filter(({ status }) => status === 'succeeded').at(-1);
+  if (nextDueCents === 0 || !nextEntry || !lastPayment) {
+    return false;
+  }
+  // A larger payment completed the previous entry, and only its excess reached this one.
+  return lastPayment.amountCents <= nextEntry.paidCents;
+}
+
+/** Splits an IBAN or an ISO 11649 reference into groups of four, as banks print them. */
+export function formatBankCode(code: string): string {
+  return code.replace(/.{4}(?=.)/g, '$& ');
+}

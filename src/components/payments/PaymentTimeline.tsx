@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Timeline from 'react-native-timeline-flatlist';
 
 import type { ScheduleEntryState } from '../../../api/generated';
+import type { TimelineEntry } from '../../hooks/payments/useTimelineEntries';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, spacing, typography, useTheme, type ColorName } from '../../theme';
 import { Column, Icon, SplitRow, Text, type IconName } from '../ui';
@@ -15,13 +16,6 @@ const STATE_MARKERS: Record<ScheduleEntryState, { name: IconName; color: ColorNa
   due: { name: 'ellipse-outline', color: 'primary' },
   overdue: { name: 'alert-circle', color: 'accent' },
   cancelled: { name: 'close-circle-outline', color: 'textSecondary' },
-};
-
-export type TimelineEntry = {
-  title: string;
-  description: string;
-  amountCents: number;
-  state: ScheduleEntryState;
 };
 
 type Props = { entries: TimelineEntry[] };

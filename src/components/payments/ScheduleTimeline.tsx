@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PaymentTimeline, type TimelineEntry } from './PaymentTimeline';
+import { PaymentTimeline } from './PaymentTimeline';
 import type { PlanOffer } from '../../../api/generated';
+import type { TimelineEntry } from '../../hooks/payments/useTimelineEntries';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { IsoDate } from '../../utils/dates';
 import { getEntryName } from '../../utils/payments';

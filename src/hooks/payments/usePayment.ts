@@ -1,23 +1,16 @@
-import {
-  useIsMutating,
-  useMutation,
-  useQuery,
-  type UseQueryOptions,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 
+import { queryPaymentStatus } from './useCardStatus';
 import { getResponseData } from '../../../api/client';
 import { getErrorCode } from '../../../api/errors';
 import {
   createPayment,
-  refreshBookingPayments,
   type BookingDetail,
   type PaymentDetail,
   type PaymentMethod,
 } from '../../../api/generated';
 import { getServices } from '../../services';
-import { ACCOUNT_QUERY_KEY, queryClient } from '../../store/queryCache';
-import { useIsSignedIn } from '../../store/session';
+import { queryClient } from '../../store/queryCache';
 import { derivePaymentKey } from '../../utils/payments';
 import { invalidateBookings, storeBooking } from '../bookings/useBookings';
 
@@ -32,36 +25,16 @@ export type Payment = {
    */
   startPayment: (input: PaymentInput) => Promise<boolean>;
   isPending: boolean;
+  /** The argument of the running `startPayment` call. */
+  pendingInput: PaymentInput | undefined;
   error: Error | null;
   resetError: () => void;
 };
-
-function getStatusQueryOptions(bookingId: string): UseQueryOptions<BookingDetail> {
-  return {
-    queryKey: [ACCOUNT_QUERY_KEY, 'paymentStatus', bookingId],
-    queryFn: async ({ signal }) => {
-      const path = { id: bookingId };
-      const booking = await getResponseData(refreshBookingPayments({ path, signal }));
-      storeBooking(booking);
-      return booking;
-    },
-    // Offline the query must fail rather than pause, and then run again on reconnection.
-    networkMode: 'always',
-    refetchOnReconnect: 'always',
-  };
-}
 
 function requestPayment({ booking, method, amountCents }: PaymentInput): Promise<PaymentDetail> {
   const body = { method, amountCents, returnUrl: getServices().paymentBrowser.getReturnUrl() };
   const headers = { 'Idempotency-Key': derivePaymentKey(booking, body) };
   return getResponseData(createPayment({ path: { id: booking.id }, headers, body }));
-}
-
-async function queryPaymentStatus(bookingId: string): Promise<void> {
-  const options = getStatusQueryOptions(bookingId);
-  // A query that started before the card page closed may predate the outcome.
-  await queryClient.cancelQueries({ queryKey: options.queryKey });
-  await queryClient.prefetchQuery({ ...options, staleTime: 0 });
 }
 
 async function runPayment(input: PaymentInput): Promise<void> {
@@ -85,7 +58,7 @@ async function reloadAfterFailure(error: Error): Promise<void> {
 
 /** Creates a payment, opens its card page if it has one, and asks the server for the outcome. */
 export function usePayment(): Payment {
-  const { mutateAsync, error, reset } = useMutation({
+  const mutation = useMutation({
     ...PAYMENT_MUTATION,
     mutationFn: runPayment,
     onError: reloadAfterFailure,
@@ -97,17 +70,18 @@ export function usePayment(): Payment {
     if (queryClient.isMutating(PAYMENT_MUTATION) > 0) {
       return false;
     }
-    return mutateAsync(input).then(
+    return mutation.mutateAsync(input).then(
       () => true,
       () => false,
     );
   }
 
-  return { startPayment, isPending, error, resetError: reset };
-}
-
-/** Has the server query an open card payment. Its outcome is unknown until the query succeeds. */
-export function usePaymentStatus(booking: BookingDetail): UseQueryResult<BookingDetail> {
-  const enabled = useIsSignedIn() && Boolean(booking.pendingPayment?.paymentUrl);
-  return useQuery({ ...getStatusQueryOptions(booking.id), enabled });
+  const pendingInput = mutation.isPending ? mutation.variables : undefined;
+  return {
+    startPayment,
+    isPending,
+    pendingInput,
+    error: mutation.error,
+    resetError: mutation.reset,
+  };
 }

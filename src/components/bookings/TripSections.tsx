@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BookingDetail } from '../../../api/generated';
+import { useFormatters } from '../../i18n/useFormatters';
+import { joinDetails } from '../../utils/lists';
+import { formatFullName } from '../../utils/travellers';
+import { FlightsCard } from '../flights';
+import { PriceLines } from '../price';
+import { Card, ListCard, ListRow, Section } from '../ui';
+
+type Props = { booking: BookingDetail };
+
+export function ItinerarySection({ booking }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { property } = booking;
+  const nights = t('common.nightCount', { count: booking.nights });
+  return (
+    <Section
+      title={t('bookings.itinerary')}
+      subtitle={joinDetails(`${property.localityName}, ${property.countryName}`, nights)}
+    >
+      <FlightsCard flights={booking.flights} />
+      <ListCard>
+        <ListRow icon="location-outline" title={property.name} subtitle={property.address} />
+        <ListRow icon="bed-outline" label={t('bookings.room')} title={booking.roomName} />
+        <ListRow
+          icon="restaurant-outline"
+          label={t('bookings.board')}
+          title={t(`catalogue.boards.${booking.board}`)}
+        />
+        <ListRow
+          icon="bus-outline"
+          label={t('bookings.transfers')}
+          title={t('bookings.transfersIncluded')}
+        />
+      </ListCard>
+    </Section>
+  );
+}
+
+export function TravellersSection({ booking }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatParty } = useFormatters();
+  const { travellers, contactPhone } = booking;
+  return (
+    <Section title={t('bookings.travellers')} subtitle={formatParty(booking)}>
+      <ListCard>
+        {travellers.map((traveller, index) => (
+          <ListRow
+            key={index}
+            icon={traveller.isChild ? 'happy-outline' : 'person-outline'}
+            title={formatFullName(traveller)}
+            subtitle={joinDetails(
+              formatDate(traveller.birthDate, 'longWithYear'),
+              traveller.documentNo &&
+                t('bookings.documentNumber', { number: traveller.documentNo }),
+            )}
+          />
+        ))}
+        {contactPhone ? (
+          <ListRow icon="call-outline" title={contactPhone} subtitle={t('bookings.contactPhone')} />
+        ) : null}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function PriceSection({ booking }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('bookings.price')}>
+      <Card>
+        <PriceLines priceLines={booking.priceLines} totalCents={booking.totalCents} />
+      </Card>
+    </Section>
+  );
+}

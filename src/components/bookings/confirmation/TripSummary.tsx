@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { BookingDetail } from '../../../../api/generated';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { radii, useTheme } from '../../../theme';
+import { joinDetails } from '../../../utils/lists';
+import { RemotePicture } from '../../common';
+import { CopyRow } from '../../payments/CopyRow';
+import { ListCard, ListRow } from '../../ui';
+
+type Props = { booking: BookingDetail };
+
+export function TripSummary({ booking }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const { formatDateRange, formatParty } = useFormatters();
+  const { property, date, returnDate } = booking;
+  const detailLines = [
+    joinDetails(formatDateRange(date, returnDate), formatParty(booking)),
+    joinDetails(property.localityName, t(`catalogue.boards.${booking.board}`)),
+  ];
+  return (
+    <ListCard>
+      <ListRow
+        leading={
+          !isLargeText && <RemotePicture picture={property.picture} style={styles.picture} />
+        }
+        title={property.name}
+        subtitle={detailLines.join('\n')}
+      />
+      <CopyRow label={t('bookings.code')} value={booking.code} />
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: 64, height: 64, borderRadius: radii.button },
+});
