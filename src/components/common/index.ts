@@ -1,3 +1,4 @@
+export * from './NextPageFallback';
 export * from './QueryFallback';
 export * from './RemotePicture';
 export * from './Screen';

@@ -1,7 +1,31 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/common';
+import { QueryFallback, Screen, ScrollContent } from '../../components/common';
+import { PhotoViewer } from '../../components/property/PhotoViewer';
+import { CardsSkeleton } from '../../components/property/PropertySkeletons';
+import { useProperty } from '../../hooks/property/useProperty';
+import type { ScreenProps } from '../../navigation/routes';
+import { ThemeProvider, useTheme } from '../../theme';
 
-export function GalleryScreen(): ReactNode {
-  return <Screen title="Gallery">{null}</Screen>;
+/** Dark in both appearances, so that the photographs stand out. */
+export function GalleryScreen({ route }: ScreenProps<'Gallery'>): ReactNode {
+  const { t } = useTranslation();
+  const { fontScale } = useTheme();
+  const { propertyId, initialIndex } = route.params;
+  const query = useProperty(propertyId);
+
+  return (
+    <ThemeProvider isDark fontScale={fontScale}>
+      <Screen title={t('property.gallery.title')} subtitle={query.data?.name}>
+        {query.data ? (
+          <PhotoViewer photos={query.data.photos} initialIndex={initialIndex} />
+        ) : (
+          <ScrollContent>
+            <QueryFallback query={query} skeleton={<CardsSkeleton cardHeights={[260]} />} />
+          </ScrollContent>
+        )}
+      </Screen>
+    </ThemeProvider>
+  );
 }

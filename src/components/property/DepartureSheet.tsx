@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DayOffers } from './DayOffers';
+import { DepartureSheetFooter } from './DepartureSheetFooter';
+import type { EmptyReason } from '../../../api/generated';
+import { useDeparturePicker, type DeparturePicker } from '../../hooks/property/useDeparturePicker';
+import { spacing } from '../../theme';
+import { createFlexibleWindow } from '../../utils/dateWindows';
+import type { Trip } from '../../utils/departureOffers';
+import type { Party } from '../../utils/party';
+import type { PreferredSelection } from '../../utils/selection';
+import { CalendarSkeleton } from '../calendar/CalendarSkeleton';
+import { PriceCalendar } from '../calendar/PriceCalendar';
+import { QueryFallback } from '../common';
+import { applyAndClose, type EditorSheetProps } from '../search/sheetProps';
+import { Chip, Notice, Row, Sheet } from '../ui';
+
+const EMPTY_MESSAGE_KEYS = {
+  no_departures: 'property.dates.noDepartures',
+  dates: 'property.dates.noDepartures',
+  party: 'errors.party_too_large',
+  airports: 'property.dates.noFilteredDepartures',
+  nights: 'property.dates.noFilteredDepartures',
+  filters: 'property.dates.noFilteredDepartures',
+} as const satisfies Record<EmptyReason, string>;
+
+type Props = EditorSheetProps<Trip> & {
+  trip: Trip;
+  party: Party;
+  preferredSelection: PreferredSelection;
+};
+type CalendarProps = { picker: DeparturePicker; party: Party };
+
+/** The other dates, airports and night counts of the property of `trip`. */
+export function DepartureSheet({ trip, party, preferredSelection, ...sheet }: Props): ReactNode {
+  const { t } = useTranslation();
+  const picker = useDeparturePicker(trip, party, sheet.isOpen);
+  const { draft, updateDraft, selectedOffer } = picker;
+  const nights = t('common.nightCount', { count: trip.nights });
+
+  const footer = selectedOffer && (
+    <DepartureSheetFooter
+      offer={selectedOffer}
+      party={party}
+      preferredSelection={preferredSelection}
+      onConfirm={() => applyAndClose(sheet, selectedOffer)}
+    />
+  );
+
+  return (
+    <Sheet {...sheet} isFullHeight title={t('property.dates.title')} footer={footer}>
+      <Row wrap>
+        <Chip
+          role="checkbox"
+          label={t('property.dates.sameAirport', { airport: trip.airportShortName })}
+          isSelected={draft.isSameAirportOnly}
+          onPress={() => updateDraft({ isSameAirportOnly: !draft.isSameAirportOnly })}
+        />
+        <Chip
+          role="checkbox"
+          label={t('property.dates.sameNights', { nights })}
+          isSelected={draft.isSameNightsOnly}
+          onPress={() => updateDraft({ isSameNightsOnly: !draft.isSameNightsOnly })}
+        />
+      </Row>
+      <DepartureCalendar picker={picker} party={party} />
+    </Sheet>
+  );
+}
+
+function DepartureCalendar({ picker, party }: CalendarProps): ReactNode {
+  const { t } = useTranslation();
+  const { calendarQuery, selectedDate, updateDraft } = picker;
+
+  if (!calendarQuery.data || (calendarQuery.isPlaceholderData && calendarQuery.isPaused)) {
+    return <QueryFallback isCompact query={calendarQuery} skeleton={<CalendarSkeleton />} />;
+  }
+
+  const { items, emptyReason } = calendarQuery.data;
+  const minDate = items[0]?.date;
+  const maxDate = items.at(-1)?.date;
+  if (!minDate || !maxDate) {
+    return <Notice tone="info" message={t(EMPTY_MESSAGE_KEYS[emptyReason ?? 'no_departures'])} />;
+  }
+
+  return (
+    <>
+      <View style={styles.calendar}>
+        <PriceCalendar
+          prices={items.map((item) => ({ date: item.date, priceCents: item.pricePerPersonCents }))}
+          minDate={minDate}
+          maxDate={maxDate}
+          selectedDate={selectedDate}
+          highlightedRange={createFlexibleWindow(picker.draft.date, 0)}
+          onSelectDate={(date) => updateDraft({ date })}
+        />
+      </View>
+      <DayOffers picker={picker} party={party} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ calendar: { marginHorizontal: -spacing.sm } });

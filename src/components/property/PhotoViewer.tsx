@@ -1,0 +1,58 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, type FlatList } from 'react-native';
+
+import { PhotoPager } from './PhotoPager';
+import { PhotoThumbnails } from './PhotoThumbnails';
+import type { Picture } from '../../../api/generated';
+import { RemotePicture } from '../common';
+import { Column, Text } from '../ui';
+
+type Props = { photos: Picture[]; initialIndex: number };
+
+export function PhotoViewer({ photos, initialIndex }: Props): ReactNode {
+  const { t } = useTranslation();
+  const pagerRef = useRef<FlatList<Picture>>(null);
+  const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const total = photos.length;
+
+  function showPhoto(index: number): void {
+    setCurrentIndex(index);
+    pagerRef.current?.scrollToIndex({ index, animated: false });
+  }
+
+  return (
+    <Column flex={1} gap="md">
+      <PhotoPager
+        ref={pagerRef}
+        photos={photos}
+        initialIndex={initialIndex}
+        onIndexChange={setCurrentIndex}
+        renderPhoto={(photo, photoIndex) => (
+          // A scroll view provides pinch to zoom, on iOS only.
+          <ScrollView
+            maximumZoomScale={3}
+            alwaysBounceVertical={false}
+            showsHorizontalScrollIndicator={false}
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={styles.photo}
+          >
+            <RemotePicture
+              picture={photo}
+              size="gallery"
+              fit="contain"
+              label={t('property.gallery.photo', { number: photoIndex + 1, total })}
+              style={styles.photo}
+            />
+          </ScrollView>
+        )}
+      />
+      <Text weight="bold" align="center">
+        {t('property.gallery.photo', { number: currentIndex + 1, total })}
+      </Text>
+      <PhotoThumbnails photos={photos} currentIndex={currentIndex} onSelect={showPhoto} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { flex: 1, backgroundColor: 'transparent' } });

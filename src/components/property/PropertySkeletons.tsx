@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { PropertyLayout } from './PropertyLayout';
+import { PHOTO_HEIGHT } from './PropertyPhotos';
+import { Skeleton, SkeletonBlock } from '../ui';
+
+type CardsProps = { cardHeights: number[] };
+
+export function PropertySkeleton(): ReactNode {
+  return (
+    <PropertyLayout scrollEnabled={false} picture={<SkeletonBlock height={PHOTO_HEIGHT} />}>
+      <Skeleton>
+        <SkeletonBlock height={14} width="55%" />
+        <SkeletonBlock height={28} width="80%" />
+        <SkeletonBlock height={22} width="50%" />
+        <SkeletonBlock height={138} radius="card" />
+        <SkeletonBlock height={200} radius="card" />
+      </Skeleton>
+    </PropertyLayout>
+  );
+}
+
+export function CardsSkeleton({ cardHeights }: CardsProps): ReactNode {
+  return (
+    <Skeleton>
+      {cardHeights.map((height, cardIndex) => (
+        <SkeletonBlock key={cardIndex} height={height} radius="card" />
+      ))}
+    </Skeleton>
+  );
+}

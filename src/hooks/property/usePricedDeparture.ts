@@ -1,0 +1,28 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useDeparture } from './useDeparture';
+import type { DepartureDetail } from '../../../api/generated';
+import type { Party } from '../../utils/party';
+import {
+  resolveSelection,
+  type PreferredSelection,
+  type PricedSelection,
+} from '../../utils/selection';
+
+export type PricedDeparture = {
+  departureQuery: UseQueryResult<DepartureDetail>;
+  /** Never the placeholder data of another departure or party. */
+  departure: DepartureDetail | undefined;
+  pricedSelection: PricedSelection | undefined;
+};
+
+export function usePricedDeparture(
+  departureId: number,
+  party: Party,
+  preferredSelection: PreferredSelection,
+): PricedDeparture {
+  const departureQuery = useDeparture(departureId, party);
+  const departure = departureQuery.isPlaceholderData ? undefined : departureQuery.data;
+  const pricedSelection = departure && resolveSelection(departure, preferredSelection);
+  return { departureQuery, departure, pricedSelection };
+}
