@@ -38,10 +38,14 @@ export function useLastParty(): Party {
 }
 
 export function updateCriteria(changes: SearchCriteria): void {
-  useSearchStore.setState(({ criteria, assumedFields }) => ({
-    criteria: { ...criteria, ...changes },
-    assumedFields: assumedFields.filter((field) => !(field in changes)),
-  }));
+  useSearchStore.setState((state) => {
+    const criteria = { ...state.criteria, ...changes };
+    return {
+      criteria,
+      destination: criteria.destinationId || criteria.region ? state.destination : null,
+      assumedFields: state.assumedFields.filter((field) => !(field in changes)),
+    };
+  });
 }
 
 export function setDestination(destination: DestinationSummary | null): void {

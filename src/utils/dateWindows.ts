@@ -41,10 +41,17 @@ export function isInWindow(date: IsoDate, { dateFrom, dateTo }: DateWindow): boo
   return dateFrom <= date && date <= dateTo;
 }
 
-/** Returns undefined for a window of any other length, such as a month. */
-export function getFlexibility({ dateFrom, dateTo }: DateWindow): Flexibility | undefined {
-  const dayCount = countDaysBetween(dateFrom, dateTo);
-  return FLEXIBILITIES.find((flexibility) => flexibility * 2 === dayCount);
+/** Returns null for open dates, and for a window of any other length, such as a month. */
+export function getFlexibleDate(
+  criteria: DateCriteria,
+): { date: IsoDate; flexibility: Flexibility } | null {
+  const dateWindow = getDateWindow(criteria);
+  if (!dateWindow) {
+    return null;
+  }
+  const dayCount = countDaysBetween(dateWindow.dateFrom, dateWindow.dateTo);
+  const flexibility = FLEXIBILITIES.find((option) => option * 2 === dayCount);
+  return flexibility === undefined ? null : { date: getCentreDate(dateWindow), flexibility };
 }
 
 export function getCentreDate({ dateFrom, dateTo }: DateWindow): IsoDate {

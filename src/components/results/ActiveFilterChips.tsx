@@ -2,15 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import type { SearchCriteria } from '../../../api/generated';
 import { useActiveFilters } from '../../hooks/search/useActiveFilters';
 import { createThemedStyles, radii, spacing } from '../../theme';
+import type { CriteriaEditorProps } from '../search/editorProps';
 import { Icon, Row, Text, Touchable } from '../ui';
 
-type Props = { criteria: SearchCriteria; onChange: (changes: SearchCriteria) => void };
-
 /** Scrolls across the screen's gutters, so its parent must have them as padding. */
-export function ActiveFilterChips({ criteria, onChange }: Props): ReactNode {
+export function ActiveFilterChips({ criteria, onChange }: CriteriaEditorProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const activeFilters = useActiveFilters(criteria);

@@ -2,21 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { SearchCriteria } from '../../../api/generated';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useActiveFilters } from '../../hooks/search/useActiveFilters';
 import { joinDetails } from '../../utils/lists';
+import type { CriteriaEditorProps } from '../search/editorProps';
 import { FilterSheet } from '../search/FilterSheet';
 import { SortSheet } from '../search/SortSheet';
 import { Chip, Column, Row, Text } from '../ui';
 
-type Props = {
-  criteria: SearchCriteria;
+type Props = CriteriaEditorProps & {
   totalCount?: number;
   /** The options of the area filter. */
   areas?: string[];
-  onChange: (changes: SearchCriteria) => void;
 };
 
 export function ResultsToolbar({ criteria, totalCount, areas, onChange }: Props): ReactNode {

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCriteriaFormatters } from '../../hooks/search/useSearchSummary';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { MAX_CHILD_AGE } from '../../utils/partyDraft';
 import { Column, Icon, Row, Text, Touchable } from '../ui';
@@ -17,12 +18,9 @@ type Props = {
 export function ChildAgeField({ label, age, isInvalid, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { formatAge } = useCriteriaFormatters();
   const [isExpanded, setIsExpanded] = useState(age === null);
   const valueColor = isInvalid ? 'accent' : 'primary';
-
-  function formatAge(count: number): string {
-    return count === 0 ? t('search.party.underOneYear') : t('search.party.age', { count });
-  }
 
   function selectAge(newAge: number): void {
     onChange(newAge);

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { applyAndClose, type EditorSheetProps } from './editorProps';
 import { FlexibilityChips } from './FlexibilityChips';
-import { applyAndClose, type EditorSheetProps } from './sheetProps';
 import type { PriceCalendar as PriceCalendarData, SearchCriteria } from '../../../api/generated';
 import { usePriceCalendar } from '../../hooks/search/usePriceCalendar';
 import { useCriteriaFormatters } from '../../hooks/search/useSearchSummary';
@@ -14,9 +14,8 @@ import { addDays } from '../../utils/dates';
 import {
   createFlexibleWindow,
   createMonthWindow,
-  getCentreDate,
   getDateWindow,
-  getFlexibility,
+  getFlexibleDate,
   OPEN_DATES,
   type DateCriteria,
   type Flexibility,
@@ -36,8 +35,9 @@ export function DateSheet({ criteria, ...sheet }: Props): ReactNode {
   const calendarQuery = usePriceCalendar(criteria, sheet.isOpen);
   const [dateWindow, setDateWindow] = useSheetDraft(getDateWindow(criteria), sheet.isOpen);
   const [chosenFlexibility, setChosenFlexibility] = useSheetDraft<Flexibility>(0, sheet.isOpen);
-  const flexibility = dateWindow ? getFlexibility(dateWindow) : chosenFlexibility;
-  const selectedDate = dateWindow && flexibility !== undefined ? getCentreDate(dateWindow) : null;
+  const selection = getFlexibleDate(dateWindow ?? OPEN_DATES);
+  const selectedDate = selection?.date ?? null;
+  const flexibility = dateWindow ? selection?.flexibility : chosenFlexibility;
 
   function changeFlexibility(newFlexibility: Flexibility): void {
     setChosenFlexibility(newFlexibility);
@@ -45,17 +45,15 @@ export function DateSheet({ criteria, ...sheet }: Props): ReactNode {
   }
 
   const footer = (
-    <>
-      <Button
-        label={
-          dateWindow
-            ? t('search.dates.confirm', { dates: formatDates(dateWindow) })
-            : t('search.dates.keepOpen')
-        }
-        variant={dateWindow ? 'primary' : 'secondary'}
-        onPress={() => applyAndClose(sheet, dateWindow ?? OPEN_DATES)}
-      />
-    </>
+    <Button
+      label={
+        dateWindow
+          ? t('search.dates.confirm', { dates: formatDates(dateWindow) })
+          : t('search.dates.keepOpen')
+      }
+      variant={dateWindow ? 'primary' : 'secondary'}
+      onPress={() => applyAndClose(sheet, dateWindow ?? OPEN_DATES)}
+    />
   );
 
   return (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useTranslatedDestination } from './useDestinationPage';
 import { useFormatters } from '../../i18n/useFormatters';
 import { getDateWindow, isMonthWindow, type DateCriteria } from '../../utils/dateWindows';
 import { joinDetails } from '../../utils/lists';
@@ -8,6 +9,7 @@ import { getParty, type Search } from '../../utils/searchCriteria';
 type CriteriaFormatters = {
   formatDates: (criteria: DateCriteria) => string;
   formatNights: (nights: number[]) => string;
+  formatAge: (age: number) => string;
 };
 
 export function useCriteriaFormatters(): CriteriaFormatters {
@@ -35,7 +37,11 @@ export function useCriteriaFormatters(): CriteriaFormatters {
       : t('common.nightCount', { count });
   }
 
-  return { formatDates, formatNights };
+  function formatAge(age: number): string {
+    return age === 0 ? t('search.party.underOneYear') : t('search.party.age', { count: age });
+  }
+
+  return { formatDates, formatNights, formatAge };
 }
 
 export function useSearchSummary({ criteria, destination }: Search): {
@@ -45,12 +51,11 @@ export function useSearchSummary({ criteria, destination }: Search): {
   const { t } = useTranslation();
   const { formatParty } = useFormatters();
   const { formatDates, formatNights } = useCriteriaFormatters();
-  const { region, nights = [] } = criteria;
+  const translatedDestination = useTranslatedDestination(destination);
+  const { nights = [] } = criteria;
 
   return {
-    title: region
-      ? t(`catalogue.regions.${region}`)
-      : (destination?.name ?? t('search.destination.anywhere')),
+    title: translatedDestination?.name ?? t('search.destination.anywhere'),
     details: joinDetails(
       formatDates(criteria),
       nights.length > 0 && formatNights(nights),

@@ -72,6 +72,7 @@ export const search: Translations['search'] = {
   },
   noMatch: {
     onDate: 'No departures on {{date}}',
+    withFilters: 'With these filters, no departures on your dates',
     dates: {
       title: 'No departures on these dates',
       message: 'These are the nearest dates, per person:',
@@ -97,7 +98,7 @@ export const search: Translations['search'] = {
       message: 'This destination has no bookable dates at the moment.',
     },
   },
-  remedies: {
+  relaxations: {
     threeDays: { action: 'Widen to ±3 days', submit: 'Search ±3 days' },
     sevenDays: { action: 'Widen to ±7 days', submit: 'Search ±7 days' },
     openDates: { action: 'Show all dates', submit: 'Search any date' },

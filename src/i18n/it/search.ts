@@ -70,6 +70,7 @@ export const search = {
   },
   noMatch: {
     onDate: 'Nessuna partenza {{date}}',
+    withFilters: 'Con questi filtri, nessuna partenza nelle date scelte',
     dates: {
       title: 'Nessuna partenza in queste date',
       message: 'Ecco le date più vicine, a persona:',
@@ -95,11 +96,11 @@ export const search = {
       message: 'Per questa meta non ci sono date prenotabili al momento.',
     },
   },
-  remedies: {
+  relaxations: {
     threeDays: { action: 'Allarga a ±3 giorni', submit: 'Cerca con ±3 giorni' },
     sevenDays: { action: 'Allarga a ±7 giorni', submit: 'Cerca con ±7 giorni' },
     openDates: { action: 'Mostra tutte le date', submit: 'Cerca in ogni data' },
-    airports: { action: 'Includi tutti gli aeroporti', submit: 'Cerca da ogni scalo' },
+    airports: { action: 'Includi tutti gli aeroporti', submit: 'Cerca da ogni aeroporto' },
     nights: { action: 'Includi tutte le durate', submit: 'Cerca ogni durata' },
     filters: { action: 'Rimuovi i filtri', submit: 'Cerca senza filtri' },
     anywhere: { action: 'Includi tutte le mete', submit: 'Cerca ovunque' },

@@ -1,7 +1,90 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '../../components/common';
+import { ActiveFilterChips } from '../../components/results/ActiveFilterChips';
+import { ChildrenField } from '../../components/results/ChildrenField';
+import { EmptyResults } from '../../components/results/EmptyResults';
+import { NearbyDatesBar } from '../../components/results/NearbyDatesBar';
+import { OfferList } from '../../components/results/OfferList';
+import { ResultsToolbar } from '../../components/results/ResultsToolbar';
+import { PartySheet } from '../../components/search/PartySheet';
+import { Column, IconButton } from '../../components/ui';
+import { useDisclosure } from '../../hooks/common/useDisclosure';
+import { useOffers } from '../../hooks/search/useOffers';
+import { useSearchSummary } from '../../hooks/search/useSearchSummary';
+import type { ScreenProps } from '../../navigation/routes';
+import { submitSearch, useSearchStore } from '../../store/search';
+import { spacing, useTheme } from '../../theme';
+import { getParty } from '../../utils/searchCriteria';
 
-export function ResultsScreen(): ReactNode {
-  return <Screen title="Results">{null}</Screen>;
+/** Below this window height, at the normal text size, the controls scroll with the list. */
+const MIN_HEIGHT_FOR_FIXED_CONTROLS = 700;
+
+export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactNode {
+  const { t } = useTranslation();
+  const { criteria, destination, assumedFields } = useSearchStore();
+  const { title, details } = useSearchSummary({ criteria, destination });
+  const offersQuery = useOffers(criteria);
+  const partySheet = useDisclosure();
+  const { fontScale } = useTheme();
+  const areControlsFixed =
+    useWindowDimensions().height / fontScale >= MIN_HEIGHT_FOR_FIXED_CONTROLS;
+  const party = getParty(criteria);
+  const editorProps = { criteria, onChange: submitSearch };
+
+  // Without a Search screen below, `popTo` replaces this one, so the stack never grows.
+  const editSearch = (): void => navigation.popTo('Search');
+
+  const controls = (
+    <Column gap="md" style={styles.section}>
+      <NearbyDatesBar {...editorProps} />
+      <ResultsToolbar {...editorProps} totalCount={offersQuery.data?.totalCount} />
+      <ActiveFilterChips {...editorProps} />
+    </Column>
+  );
+  const listHeader = (
+    <>
+      {!areControlsFixed && controls}
+      {party.childAges.length > 0 && (
+        <View style={styles.section}>
+          <ChildrenField
+            childAges={party.childAges}
+            isAssumed={assumedFields.includes('childAges')}
+            onPress={partySheet.onOpen}
+          />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={title}
+      subtitle={details}
+      headerAction={
+        <IconButton icon="pencil" label={t('results.editSearch')} onPress={editSearch} />
+      }
+    >
+      {areControlsFixed && <View style={styles.fixedControls}>{controls}</View>}
+      <OfferList
+        query={offersQuery}
+        header={listHeader}
+        emptyState={
+          <EmptyResults
+            {...editorProps}
+            onEditParty={partySheet.onOpen}
+            onEditSearch={editSearch}
+          />
+        }
+      />
+      <PartySheet {...partySheet} party={party} onApply={submitSearch} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  section: { paddingBottom: spacing.md },
+  fixedControls: { paddingHorizontal: spacing.gutter },
+});

@@ -1,7 +1,40 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/common';
+import type { SearchCriteria } from '../../../api/generated';
+import { Screen, ScrollContent } from '../../components/common';
+import { ActiveFilterChips } from '../../components/results/ActiveFilterChips';
+import { SearchButton } from '../../components/search/SearchButton';
+import { SearchForm } from '../../components/search/SearchForm';
+import { useEmptySearch } from '../../hooks/search/useEmptySearch';
+import type { ScreenProps } from '../../navigation/routes';
+import { submitSearch, updateCriteria, useSearchStore } from '../../store/search';
 
-export function SearchScreen(): ReactNode {
-  return <Screen title="Search">{null}</Screen>;
+export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
+  const { t } = useTranslation();
+  const criteria = useSearchStore((state) => state.criteria);
+  const emptySearch = useEmptySearch(criteria);
+
+  function openResults(changes: SearchCriteria): void {
+    submitSearch(changes);
+    navigation.navigate('Results', undefined, { pop: true });
+  }
+
+  return (
+    <Screen
+      title={t('search.title')}
+      footer={
+        <SearchButton
+          criteria={criteria}
+          relaxation={emptySearch?.relaxation}
+          onSubmit={openResults}
+        />
+      }
+    >
+      <ScrollContent>
+        <ActiveFilterChips criteria={criteria} onChange={updateCriteria} />
+        <SearchForm criteria={criteria} emptySearch={emptySearch} onChange={updateCriteria} />
+      </ScrollContent>
+    </Screen>
+  );
 }

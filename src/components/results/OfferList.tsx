@@ -1,0 +1,105 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+
+import type { Offer } from '../../../api/generated';
+import type { OffersQuery } from '../../hooks/search/useOffers';
+import { spacing } from '../../theme';
+import { DEFAULT_PARTY } from '../../utils/party';
+import { QueryFallback, useContentPadding, useRefreshControl } from '../common';
+import { OfferCard, OfferCardSkeleton } from '../offer';
+import { Skeleton, Text } from '../ui';
+
+type Props = Pick<ScrollViewProps, 'onScroll'> & {
+  query: OffersQuery;
+  header?: ReactElement;
+  emptyState: ReactElement;
+};
+
+export function OfferList({ query, header, emptyState, onScroll }: Props): ReactNode {
+  const listRef = useRef<FlashListRef<Offer>>(null);
+  const contentPadding = useContentPadding();
+  const refreshControl = useRefreshControl(query.refetch);
+  const isSuperseded = query.isPlaceholderData;
+  // Offline, the previous search's offers would stay under the new criteria indefinitely.
+  const results = isSuperseded && query.isPaused ? undefined : query.data;
+  const { offers = [], party = DEFAULT_PARTY, criteria } = results ?? {};
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [criteria]);
+
+  const renderOffer = useCallback(
+    ({ item }: ListRenderItemInfo<Offer>) => (
+      <View aria-busy={isSuperseded} style={[styles.item, isSuperseded && styles.superseded]}>
+        <OfferCard offer={item} party={party} />
+      </View>
+    ),
+    [isSuperseded, party],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="offer-list"
+      data={offers}
+      renderItem={renderOffer}
+      keyExtractor={(offer) => offer.property.id}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        results && !isSuperseded ? (
+          emptyState
+        ) : (
+          <QueryFallback query={query} skeleton={<OfferListSkeleton />} />
+        )
+      }
+      ListFooterComponent={offers.length > 0 ? <OfferListFooter query={query} /> : null}
+      onEndReached={() => loadNextPage(query)}
+      onEndReachedThreshold={2}
+      // The default would follow the first visible card to its position in a new sort order.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      onScroll={onScroll}
+      contentContainerStyle={contentPadding}
+    />
+  );
+}
+
+export function OfferListSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <OfferCardSkeleton />
+      <OfferCardSkeleton />
+    </Skeleton>
+  );
+}
+
+function loadNextPage(query: OffersQuery): void {
+  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+    void query.fetchNextPage();
+  }
+}
+
+function OfferListFooter({ query }: Pick<Props, 'query'>): ReactNode {
+  const { t } = useTranslation();
+  if (!query.hasNextPage) {
+    return (
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('results.priceNote')}
+      </Text>
+    );
+  }
+  const nextPageQuery = {
+    error: query.isFetchNextPageError && !query.isFetching ? query.error : null,
+    isPaused: query.isPaused,
+    refetch: query.fetchNextPage,
+  };
+  return <QueryFallback isCompact query={nextPageQuery} skeleton={<OfferListSkeleton />} />;
+}
+
+const styles = StyleSheet.create({
+  item: { paddingBottom: spacing.lg },
+  superseded: { opacity: 0.5 },
+});
