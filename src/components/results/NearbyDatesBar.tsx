@@ -5,7 +5,7 @@ import { usePriceCalendar } from '../../hooks/search/usePriceCalendar';
 import { useTheme } from '../../theme';
 import type { IsoDate } from '../../utils/dates';
 import { createFlexibleWindow, getDateWindow, OPEN_DATES } from '../../utils/dateWindows';
-import type { CriteriaEditorProps } from '../search/editorProps';
+import type { CriteriaEditorProps } from '../search/sheetProps';
 import { Column, Row, SkeletonBlock } from '../ui';
 
 const SKELETON_TILE_COUNT = 3;

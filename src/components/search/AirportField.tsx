@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AirportSheet } from './AirportSheet';
-import type { CriteriaEditorProps } from './editorProps';
+import type { CriteriaEditorProps } from './sheetProps';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { useAirports } from '../../hooks/search/useSearchOptions';
 import { ListRow } from '../ui';

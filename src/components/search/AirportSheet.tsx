@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { applyAndClose, type EditorSheetProps } from './editorProps';
+import { applyAndClose, type EditorSheetProps } from './sheetProps';
 import { OptionListSkeleton } from './OptionListSkeleton';
 import type { AirportSummary, SearchCriteria } from '../../../api/generated';
 import { useAirports, useSearchOptions } from '../../hooks/search/useSearchOptions';

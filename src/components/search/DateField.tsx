@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DateSheet } from './DateSheet';
-import type { CriteriaEditorProps } from './editorProps';
+import type { CriteriaEditorProps } from './sheetProps';
 import { FlexibilityChips } from './FlexibilityChips';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { useCriteriaFormatters } from '../../hooks/search/useSearchSummary';

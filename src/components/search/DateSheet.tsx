@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { applyAndClose, type EditorSheetProps } from './editorProps';
+import { applyAndClose, type EditorSheetProps } from './sheetProps';
 import { FlexibilityChips } from './FlexibilityChips';
 import type { PriceCalendar as PriceCalendarData, SearchCriteria } from '../../../api/generated';
 import { usePriceCalendar } from '../../hooks/search/usePriceCalendar';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DestinationSuggestions } from './DestinationSuggestions';
-import { applyAndClose, type EditorSheetProps } from './editorProps';
+import { applyAndClose, type EditorSheetProps } from './sheetProps';
 import type { DestinationSummary } from '../../../api/generated';
 import { useSheetDraft } from '../../hooks/search/useSheetDraft';
 import { spacing } from '../../theme';

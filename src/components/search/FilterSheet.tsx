@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { applyAndClose, type EditorSheetProps } from './editorProps';
+import { applyAndClose, type EditorSheetProps } from './sheetProps';
 import { FilterOptions } from './FilterOptions';
 import { PriceRangeField } from './PriceRangeField';
 import type { SearchCriteria } from '../../../api/generated';

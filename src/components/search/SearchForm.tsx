@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AirportField } from './AirportField';
 import { DateField } from './DateField';
 import { DestinationField } from './DestinationField';
-import type { CriteriaEditorProps } from './editorProps';
+import type { CriteriaEditorProps } from './sheetProps';
 import { NightChips } from './NightChips';
 import { NoMatchNotice } from './NoMatchNotice';
 import { PartySheet } from './PartySheet';
