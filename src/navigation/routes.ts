@@ -5,6 +5,7 @@ import type {
 
 import type { Board, Offer, Region } from '../../api/generated';
 import type { Party } from '../utils/party';
+import type { TravellerFieldPath } from '../utils/travellers';
 
 export type RootStackParamList = {
   Home: undefined;
@@ -33,7 +34,7 @@ export type RootStackParamList = {
   /** After sign-in, `nextRoute` replaces this screen. Without it, the previous screen returns. */
   SignIn: { nextRoute?: 'CheckoutTravellers' } | undefined;
   /** `invalidFields` are the request fields that the server refused. */
-  CheckoutTravellers: { invalidFields: string[] } | undefined;
+  CheckoutTravellers: { invalidFields: TravellerFieldPath[] } | undefined;
   CheckoutExtras: undefined;
   CheckoutPlan: undefined;
   CheckoutMethod: undefined;

@@ -6,10 +6,11 @@ import {
   type BookingDraft,
   type CheckoutOffer,
 } from '../utils/bookingDraft';
+import type { QuoteChange } from '../utils/quoteChanges';
 import { createTravellerValues, type TravellerFormValues } from '../utils/travellers';
 import { reassignTravellers } from '../utils/travellerSlots';
 
-/** The requests sent with `idempotencyKey` that got no answer. At most one made a booking. */
+/** The requests sent with `idempotencyKey` that got no answer, newest first. */
 export type Submission = { idempotencyKey: string; requests: BookingRequest[] };
 
 type State = {
@@ -57,6 +58,11 @@ export function restoreDraft(booking: BookingDetail): void {
 
 export function updateDraft(changes: Partial<BookingDraft>): void {
   useBookingDraftStore.setState(({ draft }) => ({ draft: draft && { ...draft, ...changes } }));
+}
+
+/** Takes the new total of `change`. The plan and the terms must then be accepted again. */
+export function confirmQuoteChange({ totalCents }: QuoteChange): void {
+  updateDraft({ acceptance: null, ...(totalCents && { totalCents: totalCents.newValue }) });
 }
 
 export function saveFormValues(formValues: TravellerFormValues): void {

@@ -6,6 +6,7 @@ import type {
   BookingDetail,
   BookingRequest,
   DepartureDetail,
+  ExtraOption,
   PaymentMethod,
   PaymentPlan,
   QuoteRequest,
@@ -82,6 +83,19 @@ export function createDraftFromBooking(booking: BookingDetail): BookingDraft {
 /** Returns the position of `step`, counted from 1. */
 export function getStepNumber(step: CheckoutStep): number {
   return CHECKOUT_STEPS.indexOf(step) + 1;
+}
+
+/** Adds only the change in extras, so that any other price change still needs confirmation. */
+export function computeTotalWithExtras(
+  draft: BookingDraft,
+  extras: ExtraOption[],
+  extraIds: string[],
+): number {
+  const sumExtras = (selectedIds: string[]): number =>
+    extras
+      .filter(({ id }) => selectedIds.includes(id))
+      .reduce((sumCents, { amountCents }) => sumCents + amountCents, 0);
+  return draft.totalCents - sumExtras(draft.extraIds) + sumExtras(extraIds);
 }
 
 /** Returns the fields that quote and booking requests share. */

@@ -26,6 +26,13 @@ export function getTravellerSlot({ birthDate }: Traveller, returnDate: IsoDate):
   return { childAge: age > MAX_CHILD_AGE ? null : age };
 }
 
+/** Returns the position of the slot at `slotIndex` among the adults or the children, from 1. */
+export function getSlotNumber(slots: TravellerSlot[], slotIndex: number): number {
+  const isAdult = slots[slotIndex]?.childAge === null;
+  return slots.slice(0, slotIndex + 1).filter((slot) => (slot.childAge === null) === isAdult)
+    .length;
+}
+
 function isSlotMatch(first: TravellerSlot, second: TravellerSlot, ageTolerance: number): boolean {
   if (first.childAge === null || second.childAge === null) {
     return first.childAge === second.childAge;

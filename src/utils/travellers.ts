@@ -9,6 +9,8 @@ export type TravellerValues = Record<keyof Traveller, string>;
 /** The paths of these values are also the field names of a booking request. */
 export type TravellerFormValues = { travellers: TravellerValues[]; contactPhone: string };
 
+export type TravellerFieldPath = 'contactPhone' | `travellers.${number}.${keyof TravellerValues}`;
+
 /** The key of a message under `travellers.errors`. */
 export type FieldErrorKey =
   | 'firstNameMissing'
@@ -35,8 +37,12 @@ const MIN_BIRTH_DATE = '1900-01-01';
 const NAME_PATTERN = /^[\p{L}\p{M} '’.·・\u200C\u200D-]+$/u;
 const PHONE_PATTERN = /^\+?\d{6,17}$/;
 
+export function isTravellerFieldPath(fieldName: string): fieldName is TravellerFieldPath {
+  return /^(contactPhone|travellers\.\d+\.\w+)$/.test(fieldName);
+}
+
 /** Keyboards substitute typographic apostrophes and dashes, and suggestions add a space. */
-function normalizeName(name: string): string {
+export function normalizeName(name: string): string {
   return name.trim().replace(/\s+/g, ' ').replace(/[‘`´]/g, '’').replace(/[‐‑–]/g, '-');
 }
 
@@ -73,7 +79,7 @@ export function isSameTraveller(first: TravellerValues, second: TravellerValues)
   );
 }
 
-function findNameError(text: string): FieldErrorKey | undefined {
+export function findNameError(text: string): FieldErrorKey | undefined {
   const name = normalizeName(text);
   if (name.length > MAX_NAME_LENGTH) {
     return 'tooLong';

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  TravellerFormField,
-  type TravellerFieldPath,
-  type TravellerFormFieldProps,
-} from './TravellerFormField';
+import { TravellerFormField, type TravellerFormFieldProps } from './TravellerFormField';
 import type { TravellerForm } from '../../hooks/travellers/useTravellerForm';
 import { useFormatters } from '../../i18n/useFormatters';
 import { maskBirthDate, padBirthDate } from '../../utils/birthDates';
-import { findTravellerError, type TravellerValues } from '../../utils/travellers';
+import {
+  findTravellerError,
+  type TravellerFieldPath,
+  type TravellerValues,
+} from '../../utils/travellers';
 import { Column } from '../ui';
 
 type Props = {

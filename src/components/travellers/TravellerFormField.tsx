@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { useController, type FieldPathByValue } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { TravellerForm } from '../../hooks/travellers/useTravellerForm';
-import type { FieldErrorKey, TravellerFormValues } from '../../utils/travellers';
+import type {
+  FieldErrorKey,
+  TravellerFieldPath,
+  TravellerFormValues,
+} from '../../utils/travellers';
 import { TextField, type TextFieldProps } from '../ui';
-
-export type TravellerFieldPath = FieldPathByValue<TravellerFormValues, string>;
 
 export type TravellerFormFieldProps = TextFieldProps & {
   form: TravellerForm;

@@ -1,7 +1,86 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/common';
+import { AmountDueCard } from '../../components/checkout/AmountDueCard';
+import { BookingReview } from '../../components/checkout/BookingReview';
+import { CardsSkeleton } from '../../components/checkout/CardsSkeleton';
+import { CheckoutFrame } from '../../components/checkout/CheckoutFrame';
+import { DraftGate } from '../../components/checkout/DraftGate';
+import { SubmissionNotices } from '../../components/checkout/SubmissionNotices';
+import { useScrollToError } from '../../components/checkout/useScrollToError';
+import { QueryFallback } from '../../components/common';
+import { PaymentMethodOptions } from '../../components/payments';
+import { useBookingSubmission } from '../../hooks/checkout/useBookingSubmission';
+import { useQuoteReview } from '../../hooks/checkout/useQuoteReview';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { usePaymentMethods } from '../../hooks/payments/usePaymentMethods';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { StackNavigation } from '../../navigation/routes';
+import { updateDraft } from '../../store/bookingDraft';
+import type { BookingDraft } from '../../utils/bookingDraft';
+import { findSchedule } from '../../utils/quoteChanges';
+
+type StepProps = { draft: BookingDraft };
 
 export function CheckoutMethodScreen(): ReactNode {
-  return <Screen title="CheckoutMethod">{null}</Screen>;
+  return <DraftGate>{(draft) => <MethodStep draft={draft} />}</DraftGate>;
+}
+
+function MethodStep({ draft }: StepProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  const navigation = useNavigation<StackNavigation>();
+  const isOnline = useIsOnline();
+  const review = useQuoteReview(draft);
+  const paymentMethods = usePaymentMethods(draft.method);
+  const submission = useBookingSubmission(draft, paymentMethods.selectedMethod, review.quote);
+  const scrollRef = useScrollToError(submission.error);
+  const quote = review.quote.data;
+  const firstEntry = quote && findSchedule(quote, draft.plan)?.[0];
+  const totalLabel =
+    firstEntry && draft.plan !== 'full'
+      ? t('checkout.method.totalLabel', { amount: formatPrice(firstEntry.amountCents) })
+      : undefined;
+
+  // Confirming a change resets the acceptance, which only the plan step can give again.
+  useEffect(() => {
+    if (!draft.acceptance) {
+      navigation.popTo('CheckoutPlan');
+    }
+  }, [draft.acceptance, navigation]);
+
+  return (
+    <CheckoutFrame
+      step="CheckoutMethod"
+      draft={draft}
+      review={review}
+      changePrompt={submission.changePrompt}
+      scrollRef={scrollRef}
+      totalBarProps={{ isStacked: true, label: totalLabel }}
+      action={{
+        label: t('checkout.method.submit'),
+        isDisabled: !isOnline || !quote,
+        isPending: submission.isPending,
+        onPress: submission.submitBooking,
+      }}
+    >
+      {!submission.isPending && <SubmissionNotices error={submission.error} />}
+      {quote ? (
+        <>
+          {firstEntry && <AmountDueCard plan={draft.plan} amountCents={firstEntry.amountCents} />}
+          <PaymentMethodOptions
+            {...paymentMethods}
+            onSelect={(method) => updateDraft({ method })}
+          />
+          <BookingReview draft={draft} quote={quote} />
+        </>
+      ) : (
+        <QueryFallback
+          query={review.quote}
+          skeleton={<CardsSkeleton cardHeights={[74, 70, 70, 200]} />}
+        />
+      )}
+    </CheckoutFrame>
+  );
 }
