@@ -1,4 +1,5 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { Connectivity } from '..';
 
@@ -8,6 +9,18 @@ export const connectivity: Connectivity = {
     // request that fails, so only the state of the network interface is needed.
     configure({ reachabilityShouldRun: () => false });
     // `isConnected` is null while the state is unknown.
-    return addEventListener((state) => listener(state.isConnected !== false));
+    const removeNetworkListener = addEventListener((state) =>
+      listener(state.isConnected !== false),
+    );
+    // iOS does not report changes that happen while the app is in the background.
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') {
+        void refresh();
+      }
+    });
+    return () => {
+      removeNetworkListener();
+      appStateSubscription.remove();
+    };
   },
 };
