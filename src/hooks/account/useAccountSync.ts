@@ -1,1 +1,12 @@
-export function useAccountSync(): void {}
+import { useLiveUpdates } from './useLiveUpdates';
+import { useProfileSync } from './useProfile';
+import { useMessageDelivery } from '../support/useMessageDelivery';
+import { useSupportContacts } from '../support/useSupportContacts';
+
+export function useAccountSync(): void {
+  useLiveUpdates();
+  useMessageDelivery();
+  useProfileSync();
+  // Loaded in advance: the phone number matters most when there is no data connection.
+  useSupportContacts();
+}

@@ -1,1 +1,77 @@
-export const account = {};
+export const account = {
+  title: 'Area personale',
+  greeting: 'Ciao, {{name}}',
+  greetingWithoutName: 'Ciao!',
+  favourites: 'Preferiti',
+  guestHeading: 'I tuoi viaggi, sempre con te',
+  guestAction: 'Accedi o registrati',
+  bookings: {
+    next: 'Il tuo prossimo viaggio',
+    upcoming: 'In programma',
+    past: 'Passati e annullati',
+    emptyTitle: 'Nessun viaggio in programma',
+    emptyMessage: 'Quando prenoti, qui trovi pagamenti, scadenze e documenti di viaggio.',
+    search: 'Cerca una vacanza',
+  },
+  profile: {
+    title: 'Profilo',
+    name: 'Nome',
+    addName: 'Aggiungi il tuo nome',
+    nameTitle: 'Come ti chiami?',
+    nameHint: 'Lo usiamo per salutarti. I nomi sui biglietti non cambiano.',
+    accountSection: 'Account',
+    expiredMessage: 'Accedi per modificare il profilo e i viaggiatori salvati.',
+  },
+  travellers: {
+    title: 'Viaggiatori salvati',
+    subtitle: 'Li trovi già compilati alla prossima prenotazione.',
+    add: 'Aggiungi un viaggiatore',
+    newTitle: 'Nuovo viaggiatore',
+    editTitle: 'Modifica viaggiatore',
+    formHint: 'Scrivi i dati come sul documento. Valgono per le prossime prenotazioni.',
+    saved: 'Viaggiatore salvato',
+    remove: 'Rimuovi viaggiatore',
+    removeTitle: 'Rimuovere {{name}}?',
+    removeMessage: 'Non lo proporremo più quando prenoti. Le prenotazioni già fatte non cambiano.',
+    removeConfirm: 'Rimuovi',
+    removed: 'Viaggiatore rimosso',
+  },
+  discard: {
+    title: 'Uscire senza salvare?',
+    message: 'Quello che hai scritto andrà perso.',
+    confirm: 'Esci senza salvare',
+    cancel: 'Continua a modificare',
+  },
+  settings: {
+    title: 'Impostazioni',
+    language: 'Lingua',
+    languageHint: 'Vale anche per le email che ti mandiamo.',
+    appearance: 'Aspetto',
+    options: {
+      system: 'Come il telefono',
+      it: 'Italiano',
+      en: 'English',
+      light: 'Chiaro',
+      dark: 'Scuro',
+    },
+  },
+  signOut: {
+    action: 'Esci dall’account',
+    title: 'Vuoi uscire?',
+    message:
+      'Prenotazioni, preferiti e documenti saranno rimossi da questo telefono. Li ritrovi al prossimo accesso.',
+    unsentWarning_one: 'Un messaggio all’assistenza non è stato inviato: se esci, andrà perso.',
+    unsentWarning_other:
+      '{{count}} messaggi all’assistenza non sono stati inviati: se esci, andranno persi.',
+    confirm: 'Esci',
+    done: 'Account scollegato da questo telefono',
+  },
+  deletion: {
+    action: 'Elimina l’account',
+    title: 'Eliminare l’account?',
+    message:
+      'Cancelliamo per sempre profilo, viaggiatori, preferiti, messaggi e documenti. Restano solo le registrazioni dei pagamenti, senza i tuoi dati personali.',
+    confirm: 'Elimina per sempre',
+    done: 'Il tuo account è stato eliminato',
+  },
+};

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from './Avatar';
+import { useSavedTravellers } from '../../hooks/travellers/useSavedTravellers';
+import { useFormatters } from '../../i18n/useFormatters';
+import { MAX_SAVED_TRAVELLER_COUNT } from '../../utils/savedTravellers';
+import { formatFullName } from '../../utils/travellers';
+import { QueryFallback } from '../common';
+import { Button, ListCard, ListRow, Notice, Skeleton, SkeletonBlock } from '../ui';
+
+export function SavedTravellerList(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const navigation = useNavigation();
+  const query = useSavedTravellers();
+  const travellers = query.data;
+
+  if (!travellers) {
+    const skeleton = (
+      <Skeleton>
+        <SkeletonBlock height={138} radius="card" />
+      </Skeleton>
+    );
+    return <QueryFallback isCompact query={query} skeleton={skeleton} />;
+  }
+  return (
+    <>
+      {travellers.length > 0 && (
+        <ListCard>
+          {travellers.map((traveller, travellerIndex) => (
+            <ListRow
+              key={travellerIndex}
+              leading={<Avatar name={formatFullName(traveller)} size="small" />}
+              title={formatFullName(traveller)}
+              subtitle={formatDate(traveller.birthDate, 'longWithYear')}
+              onPress={() => navigation.navigate('SavedTraveller', { travellerIndex })}
+            />
+          ))}
+        </ListCard>
+      )}
+      {travellers.length < MAX_SAVED_TRAVELLER_COUNT ? (
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('account.travellers.add')}
+          onPress={() => navigation.navigate('SavedTraveller', {})}
+        />
+      ) : (
+        <Notice tone="info" message={t('errors.traveller_limit_reached')} />
+      )}
+    </>
+  );
+}
