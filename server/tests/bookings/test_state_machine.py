@@ -70,6 +70,11 @@ class BookingMachine(RuleBasedStateMachine):
         amount_cents = self.run_coroutine(booking.get_detail())[amount_field]
         return self.send_request(booking.post_payment(method, amount_cents))
 
+    def refund_half_of_amount_due(self, booking):
+        if amount_cents := self.run_coroutine(booking.get_detail())["refundDueCents"] // 2:
+            get_body(self.send_request(booking.record_refund(amount_cents)))
+            self.refunded_cents[booking.code] += amount_cents
+
     @initialize(target=bookings, plan=PLANS)
     def book_first_room(self, plan):
         return self.book_room(plan)
@@ -114,6 +119,7 @@ class BookingMachine(RuleBasedStateMachine):
             self.send_request(booking.reverse_transfer(transfer))
         else:
             self.transferred_cents[booking.code] += amount_cents
+            self.refund_half_of_amount_due(booking)
 
     @rule(booking=bookings)
     def cancel_as_traveller(self, booking):
@@ -122,16 +128,11 @@ class BookingMachine(RuleBasedStateMachine):
     @rule(booking=bookings, fee_cents=st.sampled_from([0, 30_000]))
     def cancel_as_staff(self, booking, fee_cents):
         self.send_request(booking.cancel_as_staff(fee_cents))
+        self.refund_half_of_amount_due(booking)
 
     @rule(booking=bookings)
     def reinstate_booking(self, booking):
         self.send_request(booking.reinstate_booking())
-
-    @rule(booking=bookings)
-    def refund_amount_due(self, booking):
-        if amount_cents := self.run_coroutine(booking.get_detail())["refundDueCents"]:
-            self.send_request(booking.record_refund(amount_cents))
-            self.refunded_cents[booking.code] += amount_cents
 
     @rule(minutes=st.sampled_from([1, 31, 49 * 60]))
     def run_jobs(self, minutes):
