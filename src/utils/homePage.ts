@@ -2,7 +2,10 @@ import moment from 'moment';
 
 import { addDays } from './dates';
 import type { Party } from './party';
-import type { HomePage } from '../../api/generated';
+import type { HomePage, HomeSection } from '../../api/generated';
+
+/** The number of a section's cards that are visible without scrolling it. */
+const LEADING_OFFER_COUNT = 2;
 
 export type PricedHomePage = HomePage & {
   party: Party;
@@ -21,4 +24,19 @@ export function advanceHomePage(page: PricedHomePage): PricedHomePage {
     .map((section) => ({ ...section, items: section.items.filter(({ date }) => date > today) }))
     .filter(({ items }) => items.length > 0);
   return { ...page, today, sections };
+}
+
+/** Moves a property to the end of a section when it already leads an earlier section. */
+export function demoteRepeatedProperties(sections: HomeSection[]): HomeSection[] {
+  const leadingPropertyIds = new Set<string>();
+  return sections.map((section) => {
+    const items = [
+      ...section.items.filter(({ property }) => !leadingPropertyIds.has(property.id)),
+      ...section.items.filter(({ property }) => leadingPropertyIds.has(property.id)),
+    ];
+    for (const { property } of items.slice(0, LEADING_OFFER_COUNT)) {
+      leadingPropertyIds.add(property.id);
+    }
+    return { ...section, items };
+  });
 }

@@ -45,7 +45,7 @@ function ResultsButton({ interpretation }: ResultsButtonProps): ReactNode {
 
   return (
     <Button
-      label={t(hasNoMatch ? 'assistant.noResults' : 'assistant.seeResults')}
+      label={t(hasNoMatch ? 'results.noProperties' : 'assistant.seeResults')}
       isDisabled={!isOnline || hasNoMatch}
       onPress={openResults}
     />

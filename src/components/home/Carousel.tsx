@@ -24,7 +24,7 @@ export function Carousel<Item>({ items, itemWidth, getKey, renderItem }: Props<I
       horizontal
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item }) => <View style={{ width }}>{renderItem(item)}</View>}
+      renderItem={({ item }) => <View style={[styles.item, { width }]}>{renderItem(item)}</View>}
       initialNumToRender={Math.ceil(windowWidth / width)}
       windowSize={5}
       snapToInterval={width + ITEM_GAP}
@@ -44,5 +44,7 @@ function ItemSeparator(): ReactNode {
 const styles = StyleSheet.create({
   list: { flexGrow: 0, marginHorizontal: -spacing.gutter },
   content: { paddingHorizontal: spacing.gutter },
+  // A row stretches each card to the height of the tallest.
+  item: { flexDirection: 'row' },
   separator: { width: ITEM_GAP },
 });

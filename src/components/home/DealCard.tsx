@@ -8,6 +8,7 @@ import { joinDetails } from '../../utils/lists';
 import { RemotePicture } from '../common';
 import {
   OfferBadgeRow,
+  OfferCard,
   OfferLink,
   OfferPrice,
   ScarcityBadge,
@@ -22,10 +23,15 @@ export function DealCard({ offer, party }: OfferProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { isLargeText } = useTheme();
-  const priceAlignment = isLargeText ? 'left' : 'right';
+  const nights = t('common.nightCount', { count: offer.nights });
+
+  // Large text would cover the picture and lose its contrast.
+  if (isLargeText) {
+    return <OfferCard offer={offer} party={party} />;
+  }
 
   return (
-    <OfferLink offer={offer} party={party} style={styles.card}>
+    <OfferLink offer={offer} party={party}>
       <RemotePicture picture={offer.property.picture} style={styles.picture}>
         <OfferBadgeRow>
           <TagBadge tags={offer.tags} />
@@ -37,18 +43,13 @@ export function DealCard({ offer, party }: OfferProps): ReactNode {
           </Text>
           <SplitRow
             align="flex-end"
-            trailing={
-              <OfferPrice offer={offer} variant="heading" align={priceAlignment} isOnPicture />
-            }
+            trailing={<OfferPrice offer={offer} layout="right" isOnPicture />}
           >
             <Text variant="caption" color="onPicture">
               {offer.property.localityName}
             </Text>
             <Text variant="caption" color="onPicture">
-              {joinDetails(
-                formatDate(offer.date, 'short'),
-                t('common.nightCount', { count: offer.nights }),
-              )}
+              {joinDetails(formatDate(offer.date, 'short'), nights)}
             </Text>
           </SplitRow>
         </PictureScrim>
@@ -58,6 +59,5 @@ export function DealCard({ offer, party }: OfferProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
   picture: { flexGrow: 1, minHeight: DEAL_CARD_SIZE.height },
 });

@@ -17,7 +17,7 @@ export function FestiveCard({ offer, party }: OfferProps): ReactNode {
   const styles = useStyles();
   const holiday = findHoliday(offer.date, offer.nights);
   const label = holiday
-    ? t(`home.holidays.${holiday}`)
+    ? t('home.holidayWithYear', { name: t(`home.holidays.${holiday.name}`), year: holiday.year })
     : formatDateRange(offer.date, addDays(offer.date, offer.nights));
 
   return (

@@ -1,50 +1,68 @@
 import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Wordmark } from './Wordmark';
-import { createThemedStyles, sizes, spacing } from '../../theme';
-import { PictureScrim, Row, Text } from '../ui';
+import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
+import { Column, Row, Text } from '../ui';
 
 /** The minimum distance from the top of the screen to the search bar. */
-export const HERO_HEIGHT = 284;
+export const HERO_HEIGHT = 292;
 const SEARCH_BAR_OVERLAP = 34;
+// The title is already large, and at a higher scale it covers the bright part of the picture.
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 export function HomeHero(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { backdrop, pictureScrimTransparent } = useTheme().colors;
 
   return (
     <View style={[styles.hero, { paddingTop: insets.top + spacing.sm }]}>
       <Image
         source={require('../../assets/home-hero.webp')}
+        contentPosition="top"
         accessible={false}
         accessibilityLabel=""
+        style={StyleSheet.absoluteFill}
+      />
+      <LinearGradient
+        colors={[backdrop, pictureScrimTransparent, pictureScrimTransparent, backdrop]}
+        locations={[0.1, 0.45, 0.5, 0.82]}
         style={StyleSheet.absoluteFill}
       />
       <Row style={styles.wordmark}>
         <Wordmark isOnPicture />
       </Row>
-      <PictureScrim style={styles.scrim}>
-        <Text role="heading" variant="display" color="onPicture">
+      <Column>
+        <Text
+          role="heading"
+          variant="display"
+          color="onPicture"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {t('home.title')}
         </Text>
         <Text color="onPicture">{t('home.tagline')}</Text>
-      </PictureScrim>
+      </Column>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   hero: {
+    justifyContent: 'space-between',
+    gap: 96,
     minHeight: HERO_HEIGHT + SEARCH_BAR_OVERLAP,
     marginHorizontal: -spacing.gutter,
     marginBottom: -(SEARCH_BAR_OVERLAP + spacing.md),
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: SEARCH_BAR_OVERLAP + spacing.lg,
     backgroundColor: colors.pictureScrim,
   },
-  wordmark: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.gutter },
-  scrim: { paddingHorizontal: spacing.gutter, paddingBottom: SEARCH_BAR_OVERLAP + spacing.lg },
+  wordmark: { minHeight: sizes.touchTarget },
 }));

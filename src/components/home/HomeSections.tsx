@@ -55,5 +55,5 @@ export function HomeSections({ page, isOutdated }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  priceNote: { marginBottom: -spacing.md },
+  priceNote: { marginBottom: -spacing.sm },
 });

@@ -11,7 +11,7 @@ export function HomeSkeleton(): ReactNode {
   return (
     <Skeleton>
       <CarouselSkeleton {...DEAL_CARD_SIZE} />
-      <CarouselSkeleton width={196} height={250} />
+      <CarouselSkeleton width={212} height={250} />
     </Skeleton>
   );
 }

@@ -15,7 +15,7 @@ export function LastMinuteCard({ offer, party, today }: Props): ReactNode {
   const dayCount = countDaysBetween(today, offer.date);
 
   return (
-    <OfferLink offer={offer} party={party} style={styles.card}>
+    <OfferLink offer={offer} party={party}>
       <RemotePicture picture={offer.property.picture} style={styles.picture}>
         <OfferBadgeRow>
           <Badge label={t('home.daysUntilDeparture', { count: dayCount })} tone="warning" />
@@ -27,6 +27,5 @@ export function LastMinuteCard({ offer, party, today }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
   picture: { minHeight: 124 },
 });

@@ -13,7 +13,7 @@ import { startSearch } from '../../store/search';
 import { createThemedStyles, spacing } from '../../theme';
 import type { IsoDate } from '../../utils/dates';
 import type { Party } from '../../utils/party';
-import type { OfferProps } from '../offer';
+import { OfferCard, type OfferProps } from '../offer';
 import { Section } from '../ui';
 
 const STACKED_CARD_COUNT = 3;
@@ -27,10 +27,10 @@ type Layout = {
 
 const LAYOUTS: Record<HomeSectionKind, Layout> = {
   deals: { Card: DealCard, carouselItemWidth: DEAL_CARD_SIZE.width },
-  last_minute: { Card: LastMinuteCard, carouselItemWidth: 196 },
+  last_minute: { Card: LastMinuteCard, carouselItemWidth: 212 },
   festive: { Card: FestiveCard },
   all_inclusive: { Card: ResortCard, carouselItemWidth: 264, isTinted: true },
-  italian_resorts: { Card: ResortCard, carouselItemWidth: 300 },
+  italian_resorts: { Card: OfferCard, carouselItemWidth: 316 },
 };
 
 type Props = { section: HomeSection; party: Party; today: IsoDate };
@@ -45,6 +45,7 @@ export const OfferSection = memo(function OfferSection({
   const navigation = useNavigation();
   const { Card, carouselItemWidth, isTinted } = LAYOUTS[section.kind];
   const title = t(`home.sections.${section.kind}.title`);
+  const actionLabel = t(`home.sections.${section.kind}.seeAll`);
 
   function openResults(): void {
     startSearch(section.criteria);
@@ -61,8 +62,8 @@ export const OfferSection = memo(function OfferSection({
         title={title}
         subtitle={t(`home.sections.${section.kind}.subtitle`)}
         action={{
-          label: t('home.seeAll'),
-          accessibilityLabel: t('home.seeAllOf', { title }),
+          label: actionLabel,
+          accessibilityLabel: t('home.seeAllOf', { actionLabel, title }),
           onPress: openResults,
         }}
       >

@@ -47,7 +47,7 @@ function RegionTile({ region, isWide }: TileProps): ReactNode {
             {region.name}
           </Text>
           <Text variant="small" color="onPicture">
-            {t('home.propertyCount', { count: region.propertyCount })}
+            {t('results.propertyCount', { count: region.propertyCount })}
           </Text>
         </PictureScrim>
       </RemotePicture>

@@ -9,7 +9,7 @@ export function ResortCard({ offer, party }: OfferProps): ReactNode {
   const { picture, rating, reviewCount } = offer.property;
 
   return (
-    <OfferLink offer={offer} party={party} style={styles.card}>
+    <OfferLink offer={offer} party={party}>
       <RemotePicture picture={picture} style={styles.picture}>
         <OfferBadgeRow>
           <ScarcityBadge availableRoomCount={offer.availableRoomCount} />
@@ -24,6 +24,5 @@ export function ResortCard({ offer, party }: OfferProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
   picture: { minHeight: 184 },
 });

@@ -7,7 +7,7 @@ import { OfferBadgeRow, OfferLink, type OfferProps } from './OfferLink';
 import { OfferPrice } from './OfferPrice';
 import { RatingSummary } from './RatingSummary';
 import { StarRating } from './StarRating';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { formatLocation } from '../../utils/offers';
 import { RemotePicture } from '../common';
 import { Card, Column, Divider, Row, SkeletonBlock, SplitRow, Text } from '../ui';
@@ -15,7 +15,6 @@ import { Card, Column, Divider, Row, SkeletonBlock, SplitRow, Text } from '../ui
 const PICTURE_HEIGHT = 176;
 
 export const OfferCard = memo(function OfferCard({ offer, party }: OfferProps): ReactNode {
-  const { isLargeText } = useTheme();
   const { property } = offer;
 
   return (
@@ -35,17 +34,13 @@ export const OfferCard = memo(function OfferCard({ offer, party }: OfferProps): 
             {formatLocation(property)}
           </Text>
         </Column>
-        <Row wrap justify="space-between" style={styles.rating}>
+        <Row wrap justify="space-between">
           <RatingSummary rating={property.rating} reviewCount={property.reviewCount} />
           <ScarcityBadge availableRoomCount={offer.availableRoomCount} />
         </Row>
+        <OfferDetails offer={offer} />
         <Divider />
-        <SplitRow
-          align="flex-end"
-          trailing={<OfferPrice offer={offer} align={isLargeText ? 'left' : 'right'} />}
-        >
-          <OfferDetails offer={offer} />
-        </SplitRow>
+        <OfferPrice offer={offer} layout="row" />
       </Column>
     </OfferLink>
   );
@@ -60,9 +55,10 @@ export function OfferCardSkeleton(): ReactNode {
         <SkeletonBlock height={18} width="65%" />
         <SkeletonBlock height={12} width="45%" />
         <SkeletonBlock height={22} width="55%" />
+        <SkeletonBlock height={14} width="85%" />
         <Row justify="space-between">
-          <SkeletonBlock height={40} width="45%" />
-          <SkeletonBlock height={40} width="35%" />
+          <SkeletonBlock height={26} width="45%" />
+          <SkeletonBlock height={14} width="35%" />
         </Row>
       </Column>
     </Card>
@@ -72,5 +68,4 @@ export function OfferCardSkeleton(): ReactNode {
 const styles = StyleSheet.create({
   picture: { minHeight: PICTURE_HEIGHT },
   body: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
-  rating: { paddingBottom: 2 },
 });

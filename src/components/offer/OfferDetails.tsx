@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Offer } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
+import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/lists';
-import { Column, Icon, Row, Text, type IconName } from '../ui';
+import { Icon, Row, Text, type IconName } from '../ui';
 
 type Props = { offer: Pick<Offer, 'date' | 'airportShortName' | 'board' | 'nights'> };
 type LineProps = { icon: IconName; text: string };
@@ -15,7 +17,7 @@ export function OfferDetails({ offer }: Props): ReactNode {
   const nights = t('common.nightCount', { count: offer.nights });
 
   return (
-    <Column gap="xs">
+    <Row wrap style={styles.details}>
       <DetailLine
         icon="airplane-outline"
         text={joinDetails(formatDate(offer.date, 'shortWithWeekday'), offer.airportShortName)}
@@ -24,13 +26,13 @@ export function OfferDetails({ offer }: Props): ReactNode {
         icon="restaurant-outline"
         text={joinDetails(t(`catalogue.boards.${offer.board}`), nights)}
       />
-    </Column>
+    </Row>
   );
 }
 
 function DetailLine({ icon, text }: LineProps): ReactNode {
   return (
-    <Row>
+    <Row style={styles.line}>
       <Icon name={icon} size={15} color="textSecondary" />
       <Text variant="caption" color="textSecondary">
         {text}
@@ -38,3 +40,8 @@ function DetailLine({ icon, text }: LineProps): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { columnGap: spacing.md, rowGap: 2, paddingVertical: 2 },
+  line: { flexShrink: 1, gap: 6 },
+});

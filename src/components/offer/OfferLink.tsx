@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import type { Offer } from '../../../api/generated';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
@@ -9,11 +9,11 @@ import { Row, Touchable } from '../ui';
 
 /** `party` is the party that `offer` was priced for. */
 export type OfferProps = { offer: Offer; party: Party };
-type LinkProps = OfferProps & { style?: StyleProp<ViewStyle>; children: ReactNode };
+type LinkProps = OfferProps & { children: ReactNode };
 type BadgeRowProps = { children: ReactNode };
 
 /** The frame of every offer card: opens Property on the same departure, room and board. */
-export function OfferLink({ offer, party, style, children }: LinkProps): ReactNode {
+export function OfferLink({ offer, party, children }: LinkProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
 
@@ -23,7 +23,7 @@ export function OfferLink({ offer, party, style, children }: LinkProps): ReactNo
   }
 
   return (
-    <View style={style}>
+    <View style={styles.container}>
       <Touchable role="button" testID="offer-card" onPress={openProperty} style={styles.card}>
         {children}
       </Touchable>
@@ -43,6 +43,7 @@ export function OfferBadgeRow({ children }: BadgeRowProps): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  container: { width: '100%' },
   card: {
     flexGrow: 1,
     overflow: 'hidden',

@@ -1,48 +1,58 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Offer } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { Column, Text } from '../ui';
+import { spacing } from '../../theme';
+import { Row, Text } from '../ui';
 
 type Props = {
   offer: Pick<Offer, 'pricePerPersonCents' | 'totalCents'>;
-  variant?: 'title' | 'heading';
-  align?: 'left' | 'right';
+  /** `row` fills the width. `left` and `right` put the total below a smaller price per person. */
+  layout?: 'row' | 'left' | 'right';
   isOnPicture?: boolean;
 };
 
-export function OfferPrice({
-  offer,
-  variant = 'title',
-  align = 'left',
-  isOnPicture = false,
-}: Props): ReactNode {
+export function OfferPrice({ offer, layout = 'left', isOnPicture = false }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const amountColor = isOnPicture ? 'onPicture' : 'text';
   const labelColor = isOnPicture ? 'onPicture' : 'textSecondary';
 
   return (
-    <Column>
-      <Text variant={variant} weight="extrabold" color={amountColor} align={align}>
-        {formatPrice(offer.pricePerPersonCents)}{' '}
-        <Text variant="small" weight="medium" color={labelColor} style={styles.nestedText}>
+    <View style={styles[layout]}>
+      <Row wrap gap="xs" align="baseline" style={styles.pricePerPerson}>
+        <Text
+          variant={layout === 'row' ? 'title' : 'heading'}
+          weight="extrabold"
+          color={amountColor}
+        >
+          {formatPrice(offer.pricePerPersonCents)}
+        </Text>
+        <Text variant="small" weight="medium" color={labelColor}>
           {t('offer.perPersonShort')}
         </Text>
-      </Text>
-      <Text variant="caption" color={labelColor} align={align}>
+      </Row>
+      <Text variant="caption" color={labelColor}>
         {t('offer.total')}{' '}
         <Text variant="caption" weight="bold" color={amountColor}>
           {formatPrice(offer.totalCents)}
         </Text>
       </Text>
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // On Android, the lineHeight of nested text applies to the whole line and would clip the amount.
-  nestedText: { lineHeight: undefined, letterSpacing: 0 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  left: { alignItems: 'flex-start' },
+  right: { alignItems: 'flex-end' },
+  pricePerPerson: { flexShrink: 1, rowGap: 0 },
 });

@@ -6,7 +6,11 @@ import { getResponseData } from '../../../api/client';
 import { getHome } from '../../../api/generated';
 import { OFFLINE_QUERY_OPTIONS } from '../../store/queryCache';
 import { useLastParty } from '../../store/search';
-import { advanceHomePage, type PricedHomePage } from '../../utils/homePage';
+import {
+  advanceHomePage,
+  demoteRepeatedProperties,
+  type PricedHomePage,
+} from '../../utils/homePage';
 import { isSameParty, type Party } from '../../utils/party';
 
 // The party is in the data and not in the key: storage holds one page, which stays readable
@@ -15,7 +19,8 @@ const HOME_QUERY_KEY = ['home'];
 
 async function fetchHomePage(party: Party, signal: AbortSignal): Promise<PricedHomePage> {
   const page = await getResponseData(getHome({ query: party, signal }));
-  return { ...page, party, fetchedAt: new Date().toISOString() };
+  const sections = demoteRepeatedProperties(page.sections);
+  return { ...page, sections, party, fetchedAt: new Date().toISOString() };
 }
 
 /** Returns the cached page at once, and reprices it for the last searched party. */

@@ -37,7 +37,6 @@ export const assistant: Translations['assistant'] = {
   matchCount_one: '{{count}} property for {{party}}',
   matchCount_other: '{{count}} properties for {{party}}',
   seeResults: 'See results',
-  noResults: 'No results',
   noMatchTitle: 'No departures match all of this',
   suggestionIntro_one: 'To find {{count}} property, just:',
   suggestionIntro_other: 'To find {{count}} properties, just:',
@@ -45,7 +44,6 @@ export const assistant: Translations['assistant'] = {
   applySuggestion_other: 'Apply these changes',
   noSuggestion:
     'No available room fits the whole party. Reduce the travellers and make two bookings.',
-  editParty: 'Edit the travellers',
   changes: {
     dates: 'Leave on {{date}}',
     destination: 'Widen the destination: {{destination}}',

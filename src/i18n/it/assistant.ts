@@ -18,7 +18,7 @@ export const assistant = {
   },
   criteriaTitle: 'Ecco cosa ho capito',
   criteriaHint: 'Tocca un valore per cambiarlo',
-  assumedLegend: 'Questo l’ho ipotizzato io: controllalo',
+  assumedLegend: 'Ipotizzato da me: controlla che vada bene',
   assumedCriterion: '{{label}} (ipotizzato)',
   editCriterion: 'Modifica: {{label}}',
   removeCriterion: 'Rimuovi: {{label}}',
@@ -37,7 +37,6 @@ export const assistant = {
   matchCount_one: '{{count}} struttura per {{party}}',
   matchCount_other: '{{count}} strutture per {{party}}',
   seeResults: 'Vedi i risultati',
-  noResults: 'Nessun risultato',
   noMatchTitle: 'Così non trovo partenze',
   suggestionIntro_one: 'Per trovare {{count}} struttura basta:',
   suggestionIntro_other: 'Per trovare {{count}} strutture basta:',
@@ -45,7 +44,6 @@ export const assistant = {
   applySuggestion_other: 'Applica le modifiche',
   noSuggestion:
     'Nessuna camera disponibile ospita tutto il gruppo. Riduci i viaggiatori e fai due prenotazioni.',
-  editParty: 'Modifica i viaggiatori',
   changes: {
     dates: 'Partire {{date}}',
     destination: 'Allargare la meta: {{destination}}',

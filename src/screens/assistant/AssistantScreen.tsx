@@ -16,17 +16,18 @@ export function AssistantScreen(): ReactNode {
   const { t } = useTranslation();
   const assistant = useAssistant();
   const { interpretation, isPending, setInterpretation, submitText } = assistant;
+  const isAwaitingText = !isPending && !interpretation;
 
   return (
     <Screen title={t('assistant.title')} footer={<AssistantAction assistant={assistant} />}>
       <ScrollContent keyboardDismissMode="on-drag">
-        <AssistantIntro />
+        {isAwaitingText && <AssistantIntro />}
         <DescriptionField assistant={assistant} />
         {isPending && <InterpretationSkeleton />}
         {interpretation && (
           <InterpretationView interpretation={interpretation} onChange={setInterpretation} />
         )}
-        {!isPending && !interpretation && <SamplePrompts onSelect={submitText} />}
+        {isAwaitingText && <SamplePrompts onSelect={submitText} />}
       </ScrollContent>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ResumeCheckoutCard } from '../../components/checkout/ResumeCheckoutCard';
 import {
   Screen,
   ScrollContent,
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactNode {
         <HomeHero />
         <SearchBar />
         <AssistantButton />
+        <ResumeCheckoutCard />
         {lastSearch && <LastSearchCard search={lastSearch} />}
         <HomeCatalogue query={query} />
       </ScrollContent>
