@@ -4,12 +4,14 @@ import type { FrameLocator, Page } from '@playwright/test';
 
 import type { Account, Backend } from './backend';
 import { findReferenceOffer } from './catalogue';
+import { openSignedIn } from './phone';
 import {
   confirmTransfer,
   createBooking,
   createQuote,
   type BookingDetail,
   type Offer,
+  type PaymentMethod,
   type PaymentPlan,
 } from '../../api/generated';
 
@@ -52,6 +54,33 @@ export async function receiveTransfer(
     client: await backend.getStaffClient(),
     body: { reference: booking.code, amountCents, bankTransactionId: randomUUID() },
   });
+}
+
+/** Books for a new account, optionally settles `paidCents`, and opens Booking detail. */
+export async function openNewBooking(
+  page: Page,
+  backend: Backend,
+  { plan, paidCents }: { plan?: PaymentPlan; paidCents?: number } = {},
+): Promise<BookingDetail> {
+  const account = await backend.createAccount();
+  const booking = await bookOffer(backend, account, { plan });
+  if (paidCents) {
+    await receiveTransfer(backend, booking, paidCents);
+  }
+  await openSignedIn(page, account, `/bookings/${booking.id}`);
+  await page.getByText(booking.code).waitFor();
+  return booking;
+}
+
+export async function openPaymentSheet(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Paga .* · / }).click();
+}
+
+/** Pays the next amount from Booking detail, up to the card page or the transfer instructions. */
+export async function startNextPayment(page: Page, method: PaymentMethod): Promise<void> {
+  await openPaymentSheet(page);
+  await page.getByRole('radio', { name: method === 'card' ? 'Carta' : 'Bonifico' }).click();
+  await page.getByRole('button', { name: /^Paga .* con / }).click();
 }
 
 export function getCardPage(page: Page): FrameLocator {
