@@ -26,7 +26,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 configure({ asyncUtilTimeout: 5000 });
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  // The clock continues from the previous test: set back, it would stall the persister's throttle.
+  jest.useFakeTimers({ now: Date.now() });
   await AsyncStorage.clear();
 });
 
