@@ -17,6 +17,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Tour: 'tours/:tourId',
       PersonalArea: 'account',
       BookingDetail: 'bookings/:bookingId',
+      Confirmation: 'bookings/:bookingId/confirmation',
       Support: 'support',
     },
   },
