@@ -1,1 +1,51 @@
-export const discovery = {};
+export const discovery = {
+  requestInformation: 'Richiedi informazioni',
+  destination: {
+    title: 'Destinazione',
+    propertiesTitle: 'Dove soggiornare',
+    priceNote: 'La partenza più conveniente di ogni struttura, per {{party}}',
+    showMap: 'Vedi sulla mappa',
+    showList: 'Vedi l’elenco',
+    noMatchTitle: 'Nessuna struttura con questi filtri',
+    noMatchMessage: 'Togli qualche filtro per vederne di più.',
+    clearFilters: 'Azzera i filtri',
+    noOffersTitle: 'Nessuna partenza in vendita',
+    noOffersMessage: 'Al momento qui non abbiamo posto per {{party}}.',
+    openSearch: 'Cerca un’altra vacanza',
+  },
+  map: {
+    pin: '{{name}} sulla mappa, {{price}} a persona',
+    priceNote: 'Prezzi a persona',
+    partialNote: 'Le prime {{pinCount}} strutture, prezzi a persona',
+    unavailableTitle: 'Mappa non disponibile',
+    unavailableMessage: 'Ecco gli indirizzi delle strutture.',
+  },
+  listing: {
+    emptyMessage: 'Scrivici cosa ti piacerebbe fare: ti rispondiamo con una proposta.',
+  },
+  experiences: {
+    title: 'Esperienze',
+    hint: 'Escursioni e attività sul posto',
+    emptyTitle: 'Ancora nessuna esperienza qui',
+    priceFrom: 'Per adulto, a partire da',
+    priceOnDate: 'Per adulto, {{date}}',
+    unavailable: 'Al momento non disponibile',
+    calendarTitle: 'Scegli il giorno',
+    calendarHint: 'Prezzi per adulto nei prossimi 12 mesi',
+    request: 'Vorrei informazioni sull’esperienza «{{name}}» ({{countryName}}).',
+    requestWithDate:
+      'Vorrei informazioni sull’esperienza «{{name}}» ({{countryName}}) per {{date}}.',
+  },
+  tours: {
+    title: 'Tour',
+    hint: 'Itinerari guidati di più giorni',
+    emptyTitle: 'Ancora nessun tour qui',
+    priceFrom: 'A persona, a partire da',
+    dayCount_one: '{{count}} giorno',
+    dayCount_other: '{{count}} giorni',
+    day: 'Giorno {{dayNumber}}',
+    itineraryTitle: 'Giorno per giorno',
+    inclusionsTitle: 'La quota comprende',
+    request: 'Vorrei informazioni sul tour «{{name}}» ({{countryName}}).',
+  },
+};

@@ -1,3 +1,65 @@
-import type { MapComponent } from '../map';
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import NativeMapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
-export const MapView: MapComponent | null = null;
+import { useTheme } from '../../theme';
+import { computeMapRegion } from '../../utils/mapRegion';
+import type { MapProps } from '../map';
+
+/** Expo Go includes Google Maps on Android only, and a build without a key crashes on mount. */
+export function isGoogleMapsAvailable(): boolean {
+  if (isRunningInExpoGo()) {
+    return Platform.OS === 'android';
+  }
+  return Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS] === true;
+}
+
+export function MapView({ pins, onPinPress, onTilesLoaded }: MapProps): ReactNode {
+  const { isDark } = useTheme();
+  const mapRef = useRef<NativeMapView>(null);
+  const isReadyRef = useRef(false);
+  const region = computeMapRegion(pins);
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
+  const isInteractive = onPinPress !== undefined;
+
+  useEffect(() => {
+    if (isReadyRef.current) {
+      mapRef.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
+    }
+  }, [latitude, longitude, latitudeDelta, longitudeDelta]);
+
+  return (
+    <NativeMapView
+      ref={mapRef}
+      provider={PROVIDER_GOOGLE}
+      initialRegion={region}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => {
+        isReadyRef.current = true;
+      }}
+      onMapLoaded={onTilesLoaded}
+      style={StyleSheet.absoluteFill}
+    >
+      {pins.map((pin) => (
+        <Marker
+          // Android draws a marker as a bitmap, so a change of selection needs a new marker.
+          key={`${pin.id} ${pin.isSelected}`}
+          coordinate={{ latitude: pin.latitude, longitude: pin.longitude }}
+          accessibilityLabel={pin.label}
+          zIndex={pin.isSelected ? 1 : 0}
+          onPress={() => onPinPress?.(pin.id)}
+        >
+          {pin.content}
+        </Marker>
+      ))}
+    </NativeMapView>
+  );
+}

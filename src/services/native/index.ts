@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import type { Services } from '..';
 import { connectivity } from './connectivity';
 import { documentFiles } from './documentFiles';
-import { MapView } from './MapView';
+import { isGoogleMapsAvailable, MapView } from './MapView';
 import { paymentBrowser } from './paymentBrowser';
 import { secureStorage } from './secureStorage';
 
@@ -21,7 +21,7 @@ export function createNativeServices(apiBaseUrl: string | undefined): Services {
     connectivity,
     paymentBrowser,
     documentFiles,
-    MapView,
+    MapView: isGoogleMapsAvailable() ? MapView : null,
     useFontScale,
   };
 }

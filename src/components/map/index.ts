@@ -1,0 +1,2 @@
+export * from './LocationMap';
+export * from './OfferMap';
