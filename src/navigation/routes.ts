@@ -27,9 +27,9 @@ export type RootStackParamList = {
   Comparison: { departureIds: number[] };
   /** Without `destinationId`, the page of the whole `region`. */
   Destination: { region: Region; destinationId?: string };
-  Experiences: { countryCode: string; countryName: string };
+  Experiences: { countryCodes: string[] };
   Experience: { experienceId: string };
-  Tours: { countryCode: string; countryName: string };
+  Tours: { countryCodes: string[] };
   Tour: { tourId: string };
   /** After sign-in, `nextRoute` replaces this screen. Without it, the previous screen returns. */
   SignIn: { nextRoute?: 'CheckoutTravellers' } | undefined;

@@ -2,6 +2,7 @@ export * from './Badge';
 export * from './BottomBar';
 export * from './Button';
 export * from './Card';
+export * from './CheckList';
 export * from './Chip';
 export * from './ConfirmationSheet';
 export * from './Divider';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '../../components/common';
+import { ListingScreen } from './ListingScreen';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function ExperiencesScreen(): ReactNode {
-  return <Screen title="Experiences">{null}</Screen>;
+export function ExperiencesScreen({ route }: ScreenProps<'Experiences'>): ReactNode {
+  return <ListingScreen kind="experiences" countryCodes={route.params.countryCodes} />;
 }

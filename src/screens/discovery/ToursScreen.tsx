@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '../../components/common';
+import { ListingScreen } from './ListingScreen';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function ToursScreen(): ReactNode {
-  return <Screen title="Tours">{null}</Screen>;
+export function ToursScreen({ route }: ScreenProps<'Tours'>): ReactNode {
+  return <ListingScreen kind="tours" countryCodes={route.params.countryCodes} />;
 }

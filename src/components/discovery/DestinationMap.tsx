@@ -1,0 +1,67 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DestinationFilters } from './DestinationFilters';
+import { EmptyDestination } from './EmptyDestination';
+import { loadNextPage } from '../../hooks/common/paging';
+import type { DestinationOffers } from '../../hooks/discovery/useDestinationOffers';
+import { spacing } from '../../theme';
+import { QueryFallback, Screen, ScrollContent } from '../common';
+import { OfferMap } from '../map';
+import { Button, Skeleton, SkeletonBlock } from '../ui';
+
+const MAX_PIN_COUNT = 100;
+
+type Props = { offers: DestinationOffers; onShowList: () => void };
+
+export function DestinationMap({ offers, onShowList }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { page, query } = offers;
+  const pinCount = query.data?.offers.length ?? 0;
+
+  useEffect(() => {
+    if (pinCount < MAX_PIN_COUNT) {
+      loadNextPage(query);
+    }
+  }, [pinCount, query]);
+
+  const skeleton = (
+    <Skeleton>
+      <SkeletonBlock height={420} radius="card" />
+    </Skeleton>
+  );
+
+  return (
+    <Screen
+      title={page.name}
+      subtitle={t(query.hasNextPage ? 'discovery.map.partialNote' : 'discovery.map.priceNote', {
+        pinCount,
+      })}
+      footer={
+        <Button
+          icon="list-outline"
+          label={t('discovery.destination.showList')}
+          onPress={onShowList}
+        />
+      }
+    >
+      <View style={styles.filters}>
+        <DestinationFilters {...offers} />
+      </View>
+      {query.data && pinCount > 0 ? (
+        <OfferMap offers={query.data.offers} party={query.data.party} />
+      ) : (
+        <ScrollContent>
+          {query.data ? (
+            <EmptyDestination {...offers} />
+          ) : (
+            <QueryFallback query={query} skeleton={skeleton} />
+          )}
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingHorizontal: spacing.gutter } });

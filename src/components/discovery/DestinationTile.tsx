@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { DestinationSummary } from '../../../api/generated';
+import type { StackNavigation } from '../../navigation/routes';
+import { radii, spacing } from '../../theme';
+import { RemotePicture } from '../common';
+import { PictureScrim, Text, Touchable } from '../ui';
+
+type Props = { destination: DestinationSummary; style?: StyleProp<ViewStyle> };
+
+export function DestinationTile({ destination, style }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation<StackNavigation>();
+  const { region, destinationId, name, picture, propertyCount } = destination;
+
+  return (
+    <Touchable
+      role="button"
+      onPress={() =>
+        navigation.push('Destination', { region, destinationId: destinationId ?? undefined })
+      }
+      style={style}
+    >
+      <RemotePicture picture={picture} style={styles.picture}>
+        <PictureScrim style={styles.scrim}>
+          <Text weight="extrabold" color="onPicture">
+            {name}
+          </Text>
+          <Text variant="small" color="onPicture">
+            {t('results.propertyCount', { count: propertyCount })}
+          </Text>
+        </PictureScrim>
+      </RemotePicture>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { flexGrow: 1, borderRadius: radii.card },
+  scrim: { paddingHorizontal: spacing.md, paddingTop: spacing.xxl, paddingBottom: spacing.md },
+});
