@@ -55,6 +55,7 @@ function useTripCriteria({
 
 function usePartyCriteria({ criteria, assumedFields }: Interpretation): Criterion[] {
   const { t } = useTranslation();
+  const { formatAge } = useCriteriaFormatters();
   const { adultCount, childAges } = getParty(criteria);
   const adults: Criterion = {
     key: 'adults',
@@ -70,7 +71,7 @@ function usePartyCriteria({ criteria, assumedFields }: Interpretation): Criterio
     editor: 'party',
     label: joinDetails(
       t('common.childCount', { count: childAges.length }),
-      t('assistant.childAges', { count: Math.max(...childAges), ages: childAges.join(', ') }),
+      childAges.map(formatAge).join(', '),
     ),
     isAssumed: assumedFields.includes('childAges'),
     removal: { childAges: [] },

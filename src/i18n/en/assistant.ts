@@ -31,8 +31,6 @@ export const assistant: Translations['assistant'] = {
     filters: 'Filters',
   },
   exclusions: 'Except {{names}}',
-  childAges_one: 'aged {{ages}}',
-  childAges_other: 'aged {{ages}}',
   matchesTitle: 'First matches',
   matchCount_one: '{{count}} property for {{party}}',
   matchCount_other: '{{count}} properties for {{party}}',

@@ -31,8 +31,6 @@ export const assistant = {
     filters: 'Filtri',
   },
   exclusions: 'Tranne {{names}}',
-  childAges_one: '{{ages}} anno',
-  childAges_other: '{{ages}} anni',
   matchesTitle: 'Le prime proposte',
   matchCount_one: '{{count}} struttura per {{party}}',
   matchCount_other: '{{count}} strutture per {{party}}',
