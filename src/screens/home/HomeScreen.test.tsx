@@ -1,0 +1,152 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { StatusBar } from 'expo-status-bar';
+
+import { startSearch } from '../../store/search';
+import {
+  createSection,
+  findCard,
+  HOME_PATH,
+  mockHome,
+  renderHome,
+} from '../../testing/fixtures/home';
+import { createOffer } from '../../testing/fixtures/offers';
+import {
+  createDestination,
+  createOffers,
+  getLastOfferQuery,
+  mockSearchApi,
+} from '../../testing/fixtures/search';
+import { mockApi, navigationRef } from '../../testing/renderApp';
+
+beforeEach(() => {
+  mockHome();
+  mockSearchApi();
+});
+
+describe('offers', () => {
+  test.each(['deals', 'last_minute', 'festive', 'all_inclusive', 'italian_resorts'] as const)(
+    'a card in %s shows the price per person and the total',
+    async (kind) => {
+      mockHome({ sections: [createSection(kind, [createOffer()])] });
+      await renderHome();
+
+      expect(await findCard()).toHaveTextContent(/800,00\s€.*Totale 1\.600,00\s€/);
+    },
+  );
+
+  test('a result card shows the rating, scarcity, departure and board', async () => {
+    const offer = createOffer({ availableRoomCount: 2 });
+    mockHome({ sections: [createSection('italian_resorts', [offer])] });
+    await renderHome();
+
+    const card = await findCard();
+    expect(card).toHaveTextContent(/8,8.*Ottimo.*412 recensioni.*Ultime 2 camere/);
+    expect(card).toHaveTextContent(/sab 12 giu · Malpensa.*All inclusive · 7 notti/);
+  });
+
+  test('a last-minute card counts the days from the date of the server', async () => {
+    await renderHome();
+
+    expect(await findCard()).toHaveTextContent(/Tra 5 giorni/);
+  });
+
+  test('a property that leads one section does not lead the next', async () => {
+    mockHome({
+      sections: [
+        createSection('deals', createOffers(1)),
+        createSection('festive', createOffers(2)),
+      ],
+    });
+    await renderHome();
+
+    const names = (await screen.findAllByText(/^Hotel/)).map((name) => name.props.children);
+    expect(names).toEqual(['Hotel 1', 'Hotel 2', 'Hotel 1']);
+  });
+});
+
+describe('navigation', () => {
+  test('a card opens Property on its departure, room, board and party', async () => {
+    const user = await renderHome();
+
+    await user.press(await findCard());
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Property',
+      params: { departureId: 1, roomCode: 'classic-garden', board: 'AI', party: { adultCount: 2 } },
+    });
+  });
+
+  test('"see all" searches with the criteria of its section', async () => {
+    const user = await renderHome();
+
+    await user.press(await screen.findByLabelText('Tutti: Last minute al mare'));
+
+    await screen.findByText('Hotel 1');
+    expect(getLastOfferQuery().get('tags')).toBe('lastminute');
+  });
+
+  test('the last search resumes in Results', async () => {
+    const prepareState = () => startSearch({ destinationId: 'marsa-alam' }, createDestination());
+    const user = await renderHome({ prepareState });
+
+    await user.press(screen.getByText('Riprendi la ricerca'));
+
+    await screen.findByText('Hotel 1');
+    expect(getLastOfferQuery().get('destinationId')).toBe('marsa-alam');
+  });
+
+  test('a region tile opens Destination', async () => {
+    const user = await renderHome();
+
+    await user.press(await screen.findByText('Caraibi'));
+
+    const expectedRoute = { name: 'Destination', params: { region: 'caribbean' } };
+    expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute);
+  });
+});
+
+describe('header', () => {
+  test('the personal area button reports unread messages', async () => {
+    mockApi.onGet('/me/support').reply(200, { items: [], unreadCount: 2 });
+    await renderHome({ isSignedIn: true });
+
+    expect(await screen.findByLabelText('Area personale, 2 messaggi da leggere')).toBeOnTheScreen();
+  });
+
+  test('the status bar turns dark when the hero has scrolled away', async () => {
+    await renderHome();
+    expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('light');
+
+    const nativeEvent = { contentOffset: { y: 400 } };
+    fireEvent.scroll(screen.getByTestId('home-content'), { nativeEvent });
+
+    expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('dark');
+  });
+});
+
+describe('without offers', () => {
+  test('a failed first load can be retried', async () => {
+    mockApi.onGet(HOME_PATH).networkError();
+    const user = await renderHome();
+    const retryButton = await screen.findByText('Riprova');
+    mockHome();
+
+    await user.press(retryButton);
+
+    expect(await findCard()).toBeOnTheScreen();
+  });
+
+  test('an empty catalogue says that departures are coming', async () => {
+    mockHome({ sections: [], regions: [] });
+    await renderHome();
+
+    expect(await screen.findByText('Nuove partenze in arrivo')).toBeOnTheScreen();
+  });
+
+  test('a party with no offers is named', async () => {
+    mockHome({ sections: [] });
+    await renderHome({ prepareState: () => startSearch({ adultCount: 9 }) });
+
+    expect(await screen.findByText('Nessuna offerta in vetrina per 9 adulti')).toBeOnTheScreen();
+  });
+});
