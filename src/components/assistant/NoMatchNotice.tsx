@@ -24,7 +24,7 @@ export function NoMatchNotice({ interpretation, onChange, onEditParty }: Props):
         tone="warning"
         title={t('assistant.noMatchTitle')}
         message={t('assistant.noSuggestion')}
-        action={{ label: t('results.editParty'), onPress: onEditParty }}
+        action={{ label: t('search.editParty'), onPress: onEditParty }}
       />
     );
   }

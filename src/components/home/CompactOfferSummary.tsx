@@ -29,7 +29,7 @@ export function CompactOfferSummary({ offer, header }: Props): ReactNode {
           {joinDetails(formatDate(offer.date, 'shortWithWeekday'), offer.airportShortName)}
         </Text>
       </Column>
-      <OfferPrice offer={offer} variant="heading" />
+      <OfferPrice offer={offer} />
     </Column>
   );
 }

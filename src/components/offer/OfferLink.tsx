@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Offer } from '../../../api/generated';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import type { Party } from '../../utils/party';
+import { FavouriteButton } from '../favourites/FavouriteButton';
 import { Row, Touchable } from '../ui';
 
 /** `party` is the party that `offer` was priced for. */
@@ -27,6 +28,7 @@ export function OfferLink({ offer, party, children }: LinkProps): ReactNode {
       <Touchable role="button" testID="offer-card" onPress={openProperty} style={styles.card}>
         {children}
       </Touchable>
+      <FavouriteButton offer={offer} party={party} style={styles.favouriteButton} />
     </View>
   );
 }
@@ -52,5 +54,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  favouriteButton: { position: 'absolute', top: 10, right: 10 },
   badges: { padding: spacing.md, paddingRight: sizes.touchTarget + spacing.md },
 }));

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import moment from 'moment';
 
 import { startSearch } from '../../store/search';
 import {
@@ -30,7 +31,6 @@ async function pullToRefresh() {
 }
 
 beforeEach(() => {
-  jest.setSystemTime(new Date('2027-06-07T12:00'));
   mockHome();
 });
 
@@ -95,7 +95,7 @@ describe('cold start', () => {
 
   test('a cached countdown advances with the elapsed days', async () => {
     await fillCache();
-    jest.setSystemTime(new Date('2027-06-11T08:00'));
+    jest.setSystemTime(moment().add(4, 'days').toDate());
 
     await renderHome({ services: createTestServices({ isOnline: false }) });
 
@@ -104,7 +104,7 @@ describe('cold start', () => {
 
   test('a cached offer is hidden once its sales have closed', async () => {
     await fillCache();
-    jest.setSystemTime(new Date('2027-06-12T08:00'));
+    jest.setSystemTime(moment().add(5, 'days').toDate());
 
     await renderHome({ services: createTestServices({ isOnline: false }) });
 
