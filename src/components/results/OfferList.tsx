@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import type { Offer } from '../../../api/generated';
+import { loadNextPage } from '../../hooks/common/paging';
 import type { OffersQuery } from '../../hooks/search/useOffers';
 import { spacing } from '../../theme';
 import { DEFAULT_PARTY } from '../../utils/party';
-import { QueryFallback, useContentPadding, useRefreshControl } from '../common';
+import { NextPageFallback, QueryFallback, useContentPadding, useRefreshControl } from '../common';
 import { OfferCard, OfferCardSkeleton } from '../offer';
 import { Skeleton, Text } from '../ui';
 
@@ -76,12 +77,6 @@ export function OfferListSkeleton(): ReactNode {
   );
 }
 
-function loadNextPage(query: OffersQuery): void {
-  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-    void query.fetchNextPage();
-  }
-}
-
 function OfferListFooter({ query }: Pick<Props, 'query'>): ReactNode {
   const { t } = useTranslation();
   if (!query.hasNextPage) {
@@ -91,12 +86,7 @@ function OfferListFooter({ query }: Pick<Props, 'query'>): ReactNode {
       </Text>
     );
   }
-  const nextPageQuery = {
-    error: query.isFetchNextPageError && !query.isFetching ? query.error : null,
-    isPaused: query.isPaused,
-    refetch: query.fetchNextPage,
-  };
-  return <QueryFallback isCompact query={nextPageQuery} skeleton={<OfferListSkeleton />} />;
+  return <NextPageFallback query={query} skeleton={<OfferListSkeleton />} />;
 }
 
 const styles = StyleSheet.create({

@@ -16,8 +16,7 @@ import {
 } from '../../../api/generated';
 import type { Party } from '../../utils/party';
 import { getParty } from '../../utils/searchCriteria';
-
-const PAGE_SIZE = 20;
+import { OFFSET_PAGING_OPTIONS, PAGE_SIZE } from '../common/paging';
 
 type LoadedPage = OfferPage & { criteria: SearchCriteria };
 
@@ -48,9 +47,7 @@ export function useOffers(criteria: SearchCriteria): OffersQuery {
       const query = { ...criteria, limit: PAGE_SIZE, offset };
       return { ...(await getResponseData(searchDepartures({ query, signal }))), criteria };
     },
-    initialPageParam: 0,
-    getNextPageParam: ({ totalCount }, _pages, offset) =>
-      offset + PAGE_SIZE < totalCount ? offset + PAGE_SIZE : undefined,
+    ...OFFSET_PAGING_OPTIONS,
     select: mergePages,
     placeholderData: keepPreviousData,
   });

@@ -1,0 +1,75 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+
+import { PriceCalendar } from './PriceCalendar';
+import '../../i18n';
+import { ThemeProvider } from '../../theme';
+
+const PRICES = [
+  { date: '2027-06-11', priceCents: null },
+  { date: '2027-06-12', priceCents: 80_001 },
+  { date: '2027-06-15', priceCents: 77_900 },
+  { date: '2027-07-03', priceCents: 50_000 },
+];
+
+function renderCalendar({ fontScale = 1, ...props } = {}) {
+  render(
+    <ThemeProvider isDark={false} fontScale={fontScale}>
+      <PriceCalendar
+        prices={PRICES}
+        minDate="2027-06-05"
+        maxDate="2027-07-31"
+        selectedDate={null}
+        onSelectDate={jest.fn()}
+        {...props}
+      />
+    </ThemeProvider>,
+  );
+}
+
+const getDay = (name) => screen.getByRole('radio', { name });
+
+test('a day shows its price rounded up to whole euros', () => {
+  renderCalendar();
+
+  expect(getDay(/^sabato 12 giugno, 800,01/)).toHaveTextContent(/801\s€/);
+});
+
+test('the lowest price of the visible month is marked', () => {
+  renderCalendar();
+
+  expect(getDay(/prezzo più basso/)).toHaveAccessibleName(/^martedì 15 giugno/);
+});
+
+test('an unavailable day is labelled and disabled', () => {
+  renderCalendar();
+
+  expect(getDay('venerdì 11 giugno, non disponibile')).toBeDisabled();
+});
+
+test('canSelectEmptyDays enables days without a price from minDate on', () => {
+  renderCalendar({ canSelectEmptyDays: true });
+
+  expect(getDay(/^venerdì 4 giugno/)).toBeDisabled();
+  expect(getDay(/^sabato 5 giugno/)).toBeEnabled();
+});
+
+test('the arrows stop at the months of minDate and maxDate', async () => {
+  renderCalendar();
+  expect(screen.getByRole('button', { name: 'Mese precedente' })).toBeDisabled();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Mese successivo' }));
+
+  expect(screen.getByRole('button', { name: 'Mese successivo' })).toBeDisabled();
+});
+
+test('a selected date in the past opens the first priced month', () => {
+  renderCalendar({ selectedDate: '2027-01-10' });
+
+  expect(screen.getByRole('heading', { name: 'giugno 2027' })).toBeOnTheScreen();
+});
+
+test('large text lists only the days that have content', () => {
+  renderCalendar({ fontScale: 2 });
+
+  expect(screen.getAllByRole('radio')).toHaveLength(3);
+});
