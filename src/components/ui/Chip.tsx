@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -13,6 +14,7 @@ type Props = {
   icon?: IconName;
   isSelected?: boolean;
   isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 };
 
 export function Chip({
@@ -23,6 +25,7 @@ export function Chip({
   icon,
   isSelected = false,
   isDisabled = false,
+  style,
 }: Props): ReactNode {
   const styles = useStyles();
   const foreground = isSelected ? 'onPrimary' : 'text';
@@ -33,7 +36,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}
+      style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled, style]}
     >
       {icon && <Icon name={icon} size={18} color={foreground} />}
       <Text weight="semibold" color={foreground} style={styles.label}>
