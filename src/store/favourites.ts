@@ -7,6 +7,7 @@ import {
   applyServerList,
   EMPTY_FAVOURITES_STATE,
   findByDeparture,
+  hasQueuedChanges,
   type ChangeQueue,
   type FavouritesState,
   type NewFavourite,
@@ -52,6 +53,14 @@ export function useIsFavourite(departureId: number): boolean {
 
 export function useFavouriteCount(): number {
   return useFavouritesStore(({ favourites }) => favourites.length);
+}
+
+export function useHasQueuedChanges(): boolean {
+  return useFavouritesStore(({ queue }) => hasQueuedChanges(queue));
+}
+
+export function useIsGuestList(): boolean {
+  return useAccountStore(({ user }) => user === null);
 }
 
 /** False after a token expires: the list still belongs to the account. */

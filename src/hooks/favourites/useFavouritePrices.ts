@@ -1,8 +1,14 @@
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 
-import { getResponseData } from '../../../api/client';
+import { getResponseData, getServerUrl } from '../../../api/client';
 import { priceFavourites } from '../../../api/generated';
-import { getFavourites, removeFavourite, storeSnapshots } from '../../store/favourites';
+import {
+  findSnapshot,
+  getFavourites,
+  removeFavourite,
+  storeSnapshots,
+} from '../../store/favourites';
 import { ACCOUNT_QUERY_KEY, queryClient } from '../../store/queryCache';
 import { createSnapshots, getSelection } from '../../utils/favouriteSnapshots';
 
@@ -30,8 +36,16 @@ export function useFavouritePrices(): UseQueryResult<null> {
   return useQuery(pricesQuery);
 }
 
-/** Replaces a request in flight, which was made for an earlier list. */
-export async function prefetchFavouritePrices(): Promise<void> {
+function listPictureUrls(): string[] {
+  const pictures = getFavourites().map((item) => findSnapshot(item)?.offer.property.picture);
+  const urls = pictures.flatMap((picture) => (picture ? [getServerUrl(picture.cardPath)] : []));
+  return [...new Set(urls)];
+}
+
+/** Stores what the list needs to open offline: its prices and its pictures. */
+export async function prefetchFavourites(): Promise<void> {
+  // A request in flight was made for an earlier list.
   await queryClient.cancelQueries(pricesQuery);
   await queryClient.prefetchQuery(pricesQuery);
+  await Promise.allSettled(listPictureUrls().map((url) => Image.prefetch(url, 'disk')));
 }

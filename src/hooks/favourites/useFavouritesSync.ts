@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { prefetchFavouritePrices } from './useFavouritePrices';
+import { prefetchFavourites } from './useFavouritePrices';
 import { getResponseData } from '../../../api/client';
 import { listFavourites, syncFavourites, type FavouriteSyncResult } from '../../../api/generated';
 import { i18n } from '../../i18n';
@@ -10,6 +10,7 @@ import {
   getFavourites,
   storeServerList,
   useFavouritesStore,
+  useHasQueuedChanges,
 } from '../../store/favourites';
 import { ACCOUNT_QUERY_KEY, OFFLINE_QUERY_OPTIONS, queryClient } from '../../store/queryCache';
 import { getToken, useIsSignedIn } from '../../store/session';
@@ -53,7 +54,7 @@ async function flushQueue(signal: AbortSignal): Promise<null> {
 
   // Favourites saved on another phone must open offline too.
   if (!getFavourites().every(findSnapshot)) {
-    void prefetchFavouritePrices();
+    void prefetchFavourites();
   }
   return null;
 }
@@ -68,6 +69,7 @@ export function useFavouritesQuery(): UseQueryResult<null> {
     queryKey: FAVOURITES_QUERY_KEY,
     queryFn: ({ signal }) => flushQueue(signal),
     enabled: useIsSignedIn(),
+    staleTime: 0,
     retry: () => getToken() !== null && hasQueuedChanges(getQueue()),
     retryDelay: computeBackoffDelay,
   });
@@ -80,7 +82,7 @@ export function invalidateFavourites(): Promise<void> {
 /** Keeps the phone's list equal to the account's, and sends each change as soon as it can. */
 export function useFavouritesSync(): void {
   useFavouritesQuery();
-  const hasChanges = useFavouritesStore(({ queue }) => hasQueuedChanges(queue));
+  const hasChanges = useHasQueuedChanges();
 
   useEffect(() => {
     if (hasChanges) {

@@ -1,0 +1,72 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { FavouriteSortChip, type SortProps } from './FavouriteSortChip';
+import { StalePricesNotice } from './StalePricesNotice';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useFavouriteCount } from '../../store/favourites';
+import { spacing, useTheme } from '../../theme';
+import { MAX_FAVOURITE_COUNT } from '../../utils/favouriteChanges';
+import type { FavouriteEntry } from '../../utils/favouriteEntries';
+import { ExpiredSessionNotice } from '../account';
+import { Column, Icon, Notice, Row, Text } from '../ui';
+
+type Props = SortProps & {
+  entries: FavouriteEntry[];
+  pricesQuery: UseQueryResult;
+  hasDelayedChanges: boolean;
+};
+
+export function FavouriteListHeader({
+  entries,
+  pricesQuery,
+  hasDelayedChanges,
+  ...sortProps
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const favouriteCount = useFavouriteCount();
+  const hasPriceStatus = useIsOnline() && (pricesQuery.isFetching || pricesQuery.isSuccess);
+
+  return (
+    <Column gap="md" style={styles.header}>
+      <Row wrap justify="space-between">
+        <FavouriteSortChip {...sortProps} />
+        <Column align={isLargeText ? 'flex-start' : 'flex-end'} style={styles.summary}>
+          <Text variant="caption" weight="bold">
+            {t('favourites.holidayCount', { count: favouriteCount })}
+          </Text>
+          {hasPriceStatus && (
+            <Text variant="caption" color="textSecondary">
+              {t(pricesQuery.isFetching ? 'favourites.checkingPrices' : 'favourites.pricesCurrent')}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      <StalePricesNotice entries={entries} pricesQuery={pricesQuery} />
+      <ExpiredSessionNotice message={t('favourites.expiredSession')} />
+      {favouriteCount >= MAX_FAVOURITE_COUNT && (
+        <Notice
+          tone="info"
+          title={t('favourites.limit.title')}
+          message={t('favourites.limit.message', { limit: MAX_FAVOURITE_COUNT })}
+        />
+      )}
+      {hasDelayedChanges && (
+        <Row>
+          <Icon name="cloud-upload-outline" color="textSecondary" />
+          <Text variant="caption" color="textSecondary">
+            {t('favourites.delayedChanges')}
+          </Text>
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.md },
+  summary: { maxWidth: '100%' },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ValueLines } from './ValueLines';
+import { useCriteriaFormatters } from '../../../hooks/search/useSearchSummary';
+import { useFormatters } from '../../../i18n/useFormatters';
+import type { PricedEntry } from '../../../utils/favouriteEntries';
+
+type Props = { entry: PricedEntry };
+type AmountProps = Props & { cents: number | null; details?: string[] };
+
+/** An entry that cannot be booked shows its reason, because nobody can pay its price. */
+function Amount({ entry, cents, details }: AmountProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  const reason = entry.offer.unbookableReason;
+  if (reason) {
+    return <ValueLines details={[t(`catalogue.unbookableReasons.${reason}`)]} />;
+  }
+  return (
+    cents !== null && <ValueLines variant="heading" value={formatPrice(cents)} details={details} />
+  );
+}
+
+export function TotalValue({ entry }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatParty } = useFormatters();
+  const { formatAge } = useCriteriaFormatters();
+  const { favourite, offer } = entry;
+  const party = t('favourites.forParty', { party: formatParty(favourite) });
+  const ages = favourite.childAges.map((age) => formatAge(age)).join(', ');
+  return (
+    <Amount
+      entry={entry}
+      cents={offer.totalCents}
+      details={[ages ? `${party} (${ages})` : party]}
+    />
+  );
+}
+
+export function PricePerPersonValue({ entry }: Props): ReactNode {
+  return <Amount entry={entry} cents={entry.offer.pricePerPersonCents} />;
+}
+
+export function DepositValue({ entry }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { depositCents, unbookableReason } = entry.offer;
+  if (depositCents === null && !unbookableReason) {
+    return (
+      <ValueLines
+        value={t('favourites.comparison.noDeposit')}
+        details={[t('favourites.comparison.fullPayment')]}
+      />
+    );
+  }
+  return <Amount entry={entry} cents={depositCents} />;
+}
