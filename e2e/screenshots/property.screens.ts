@@ -4,7 +4,7 @@ import type { Backend } from '../support/backend';
 import { captureContent, captureState } from '../support/capture';
 import { findReferenceOffer } from '../support/catalogue';
 import { expect, test } from '../support/fixtures';
-import { failRequests, setOffline, stallRequests } from '../support/phone';
+import { failRequests, setFontScale, setOffline, stallRequests } from '../support/phone';
 import { findDeparture, isFlightSoldOut, openProperty } from '../support/property';
 
 const SECTION_HEADINGS = {
@@ -13,6 +13,7 @@ const SECTION_HEADINGS = {
   inclusions: 'Il prezzo comprende',
   extras: 'Extra',
   location: 'Dove si trova',
+  reviews: 'Recensioni',
 };
 
 async function openReferenceProperty(page: Page, backend: Backend): Promise<void> {
@@ -42,10 +43,10 @@ test('property page', async ({ page, backend }) => {
   );
   await openProperty(page, scarceDeparture.id);
   await page.getByRole('checkbox', { name: /Assicurazione/ }).click();
-  await page
-    .getByRole('group', { name: /^Andata/ })
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await captureContent(page, 'property-flights');
+  await setFontScale(page, 2);
+  await page.getByRole('group', { name: /^Andata/ }).scrollIntoViewIfNeeded();
+  await captureState(page, 'property-flights-large-text');
+  await setFontScale(page, 1);
   for (const [sectionName, name] of Object.entries(SECTION_HEADINGS)) {
     await page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
       heading.style.scrollMarginTop = '125px';
@@ -93,7 +94,7 @@ test('property availability', async ({ page, backend }) => {
   await openReferenceProperty(page, backend);
   await addAdults(page, 2);
   await captureState(page, 'property-room-replaced');
-  await page.getByRole('radio', { name: /All inclusive/ }).scrollIntoViewIfNeeded();
+  await page.getByRole('radio', { name: /Superior/ }).scrollIntoViewIfNeeded();
   await captureState(page, 'property-room-too-small');
   await addAdults(page, 2);
   await page.getByRole('button', { name: /foto 1 di/ }).scrollIntoViewIfNeeded();

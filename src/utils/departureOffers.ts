@@ -35,8 +35,14 @@ export function findPriceChange(oldOffer: Offer, newOffer: Offer): PriceChange |
     : undefined;
 }
 
+/** Moves the offer that is most like `trip` to the front. The others keep their order. */
+export function sortClosestOfferFirst(offers: Offer[], trip: Trip): Offer[] {
+  const closestOffer = findClosestOffer(offers, trip);
+  return closestOffer ? [closestOffer, ...offers.filter((offer) => offer !== closestOffer)] : [];
+}
+
 /** Prefers the airport of `trip`, then its night count, then the order of `offers`. */
-export function findClosestOffer(offers: Offer[], trip: Trip): Offer | undefined {
+function findClosestOffer(offers: Offer[], trip: Trip): Offer | undefined {
   const sameAirportOffers = offers.filter(({ airportIata }) => airportIata === trip.airportIata);
   const candidates = sameAirportOffers.length > 0 ? sameAirportOffers : offers;
   return candidates.find(({ nights }) => nights === trip.nights) ?? candidates[0];

@@ -45,7 +45,7 @@ function describeReason(
   if (reason === 'flight_sold_out' && departure.availableSeatCount > 0) {
     return t('property.unbookable.remainingSeats', { count: departure.availableSeatCount });
   }
-  return t(`errors.${reason}`);
+  return t('property.unbookable.nextStep');
 }
 
 function PriceChangeNotice({ oldTotalCents, newTotalCents }: PriceChange): ReactNode {

@@ -15,7 +15,7 @@ import { CalendarSkeleton } from '../calendar/CalendarSkeleton';
 import { PriceCalendar } from '../calendar/PriceCalendar';
 import { QueryFallback } from '../common';
 import { applyAndClose, type EditorSheetProps } from '../search/sheetProps';
-import { Chip, Notice, Row, Sheet } from '../ui';
+import { Button, Chip, Notice, Row, Sheet, Text } from '../ui';
 
 const EMPTY_MESSAGE_KEYS = {
   no_departures: 'property.dates.noDepartures',
@@ -40,13 +40,15 @@ export function DepartureSheet({ trip, party, preferredSelection, ...sheet }: Pr
   const { draft, updateDraft, selectedOffer } = picker;
   const nights = t('common.nightCount', { count: trip.nights });
 
-  const footer = selectedOffer && (
+  const footer = selectedOffer ? (
     <DepartureSheetFooter
       offer={selectedOffer}
       party={party}
       preferredSelection={preferredSelection}
       onConfirm={() => applyAndClose(sheet, selectedOffer)}
     />
+  ) : (
+    <Button isDisabled label={t('common.confirm')} onPress={sheet.onClose} />
   );
 
   return (
@@ -94,6 +96,11 @@ function DepartureCalendar({ picker, party }: CalendarProps): ReactNode {
           maxDate={maxDate}
           selectedDate={selectedDate}
           highlightedRange={createFlexibleWindow(picker.draft.date, 0)}
+          renderMonthAction={() => (
+            <Text variant="caption" color="textSecondary">
+              {t('property.dates.priceNote')}
+            </Text>
+          )}
           onSelectDate={(date) => updateDraft({ date })}
         />
       </View>

@@ -5,6 +5,7 @@ import type { Offer } from '../../../api/generated';
 import { usePricedDeparture } from '../../hooks/property/usePricedDeparture';
 import { useTripDates } from '../../hooks/property/useTripDates';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useTheme } from '../../theme';
 import { joinDetails } from '../../utils/lists';
 import type { Party } from '../../utils/party';
 import type { PreferredSelection } from '../../utils/selection';
@@ -26,6 +27,7 @@ export function DepartureSheetFooter({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
+  const { isLargeText } = useTheme();
   const tripDates = useTripDates(offer);
   const { pricedSelection } = usePricedDeparture(offer.departureId, party, preferredSelection);
   const total = pricedSelection && formatPrice(pricedSelection.totalCents);
@@ -37,7 +39,7 @@ export function DepartureSheetFooter({
         <Text variant="caption" weight="bold" align="center">
           {joinDetails(tripDates, offer.airportShortName)}
         </Text>
-        {supplementCents > 0 && (
+        {supplementCents > 0 && !isLargeText && (
           <Text variant="caption" color="textSecondary" align="center">
             {t('property.dates.selectionSupplement', { amount: formatPrice(supplementCents) })}
           </Text>

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PropertySummary } from '../../../api/generated';
+import { LocationMap } from '../map/LocationMap';
 import { ListCard, ListRow, Section } from '../ui';
 
 type Props = { property: PropertySummary };
@@ -13,7 +14,8 @@ export const LocationSection = memo(function LocationSection({ property }: Props
   const { region, localityId, localityName } = property;
 
   return (
-    <Section title={t('property.location.title')} subtitle={property.address}>
+    <Section title={t('property.location.title')}>
+      <LocationMap property={property} />
       <ListCard>
         <ListRow
           icon="compass-outline"

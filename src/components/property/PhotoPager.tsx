@@ -12,15 +12,17 @@ import type { Picture } from '../../../api/generated';
 type Props = {
   ref?: Ref<FlatList<Picture>>;
   photos: Picture[];
+  height: number;
   initialIndex?: number;
   onIndexChange: (photoIndex: number) => void;
   renderPhoto: (photo: Picture, photoIndex: number) => ReactElement;
 };
 
-/** Swipes through `photos`, one for each window width. It fills the height of its parent. */
+/** Swipes through `photos`, one for each window width. */
 export function PhotoPager({
   ref,
   photos,
+  height,
   initialIndex,
   onIndexChange,
   renderPhoto,
@@ -47,7 +49,9 @@ export function PhotoPager({
       getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
       onScroll={reportIndex}
       scrollEventThrottle={32}
-      renderItem={({ item, index }) => <View style={{ width }}>{renderPhoto(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View style={{ width, height }}>{renderPhoto(item, index)}</View>
+      )}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, type FlatList } from 'react-native';
+import { ScrollView, StyleSheet, View, type FlatList } from 'react-native';
 
 import { PhotoPager } from './PhotoPager';
 import { PhotoThumbnails } from './PhotoThumbnails';
@@ -14,6 +14,7 @@ export function PhotoViewer({ photos, initialIndex }: Props): ReactNode {
   const { t } = useTranslation();
   const pagerRef = useRef<FlatList<Picture>>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [pagerHeight, setPagerHeight] = useState(0);
   const total = photos.length;
 
   function showPhoto(index: number): void {
@@ -23,30 +24,36 @@ export function PhotoViewer({ photos, initialIndex }: Props): ReactNode {
 
   return (
     <Column flex={1} gap="md">
-      <PhotoPager
-        ref={pagerRef}
-        photos={photos}
-        initialIndex={initialIndex}
-        onIndexChange={setCurrentIndex}
-        renderPhoto={(photo, photoIndex) => (
-          // A scroll view provides pinch to zoom, on iOS only.
-          <ScrollView
-            maximumZoomScale={3}
-            alwaysBounceVertical={false}
-            showsHorizontalScrollIndicator={false}
-            showsVerticalScrollIndicator={false}
-            contentContainerStyle={styles.photo}
-          >
-            <RemotePicture
-              picture={photo}
-              size="gallery"
-              fit="contain"
-              label={t('property.gallery.photo', { number: photoIndex + 1, total })}
-              style={styles.photo}
-            />
-          </ScrollView>
-        )}
-      />
+      <View
+        style={styles.photo}
+        onLayout={({ nativeEvent }) => setPagerHeight(nativeEvent.layout.height)}
+      >
+        <PhotoPager
+          height={pagerHeight}
+          ref={pagerRef}
+          photos={photos}
+          initialIndex={initialIndex}
+          onIndexChange={setCurrentIndex}
+          renderPhoto={(photo, photoIndex) => (
+            // A scroll view provides pinch to zoom, on iOS only.
+            <ScrollView
+              maximumZoomScale={3}
+              alwaysBounceVertical={false}
+              showsHorizontalScrollIndicator={false}
+              showsVerticalScrollIndicator={false}
+              contentContainerStyle={styles.photo}
+            >
+              <RemotePicture
+                picture={photo}
+                size="gallery"
+                fit="contain"
+                label={t('property.gallery.photo', { number: photoIndex + 1, total })}
+                style={styles.photo}
+              />
+            </ScrollView>
+          )}
+        />
+      </View>
       <Text weight="bold" align="center">
         {t('property.gallery.photo', { number: currentIndex + 1, total })}
       </Text>

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { PropertySummary } from '../../../api/generated';
 import { spacing } from '../../theme';
-import type { Trip } from '../../utils/departureOffers';
 import { formatLocation } from '../../utils/offers';
-import { ItalianResortBadge, RatingSummary, StarRating, TagBadge } from '../offer';
+import { ItalianResortBadge, RatingSummary, StarRating } from '../offer';
 import { Column, Row, Text, Touchable } from '../ui';
 
-type Props = Pick<Trip, 'property' | 'tags'>;
+type Props = { property: PropertySummary };
 
-export function PropertyHeading({ property, tags }: Props): ReactNode {
+export function PropertyHeading({ property }: Props): ReactNode {
   const navigation = useNavigation();
 
   return (
@@ -33,10 +33,11 @@ export function PropertyHeading({ property, tags }: Props): ReactNode {
         >
           <RatingSummary rating={property.rating} reviewCount={property.reviewCount} />
         </Touchable>
-        <Row wrap gap="xs" style={styles.badges}>
-          <TagBadge tags={tags} />
-          {property.italianResort && <ItalianResortBadge />}
-        </Row>
+        {property.italianResort && (
+          <Column>
+            <ItalianResortBadge />
+          </Column>
+        )}
       </Row>
     </Column>
   );
@@ -46,5 +47,4 @@ const styles = StyleSheet.create({
   row: { rowGap: 0 },
   name: { marginTop: spacing.xs },
   rating: { flexShrink: 1, justifyContent: 'center' },
-  badges: { flexShrink: 1 },
 });

@@ -2,9 +2,9 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PropertyDetail } from '../../../api/generated';
-import { createThemedStyles, radii, sizes, spacing, typography } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { AMENITY_ICONS } from '../offer';
-import { Card, Column, Icon, Row, Section, Text } from '../ui';
+import { CheckList, Column, Icon, Row, Section, Text } from '../ui';
 
 const FACILITIES = [
   { field: 'beach', icon: 'umbrella-outline' },
@@ -67,26 +67,16 @@ function AmenitiesSection({ property }: Props): ReactNode {
 
 function InclusionsSection({ property }: Props): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const packageInclusions = PACKAGE_INCLUSIONS.map((name) => t(`property.inclusions.${name}`));
 
   return (
     <Section title={t('property.inclusions.title')}>
-      <Card>
-        {[...packageInclusions, ...property.includedServices].map((inclusion) => (
-          <Row key={inclusion} gap="md" align="flex-start">
-            <Column justify="center" style={styles.checkmark}>
-              <Icon name="checkmark-circle" color="success" />
-            </Column>
-            <Text>{inclusion}</Text>
-          </Row>
-        ))}
-      </Card>
+      <CheckList items={[...packageInclusions, ...property.includedServices]} />
     </Section>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   facility: { paddingTop: spacing.xs },
   facilityIcon: {
     width: sizes.touchTarget,
@@ -95,5 +85,4 @@ const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => ({
     backgroundColor: colors.primarySurface,
   },
   amenity: { width: isLargeText ? '100%' : '47.5%' },
-  checkmark: { height: typography.body.lineHeight * fontScale },
 }));

@@ -1,26 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoPager } from './PhotoPager';
-import type { Picture, PropertySummary } from '../../../api/generated';
-import { radii, spacing, useTheme } from '../../theme';
+import type { Picture, PropertySummary, Tag } from '../../../api/generated';
+import { radii, spacing } from '../../theme';
 import { RemotePicture } from '../common';
-import { Badge, Touchable } from '../ui';
+import { TagBadge } from '../offer';
+import { Badge, Column, Row, Touchable } from '../ui';
 
 export const PHOTO_HEIGHT = 300;
 
 type Props = {
   property: PropertySummary;
+  tags: Tag[];
   /** Undefined until the property's details have loaded. */
   photos: Picture[] | undefined;
 };
 
-export const PropertyPhotos = memo(function PropertyPhotos({ property, photos }: Props): ReactNode {
+export const PropertyPhotos = memo(function PropertyPhotos({
+  property,
+  tags,
+  photos,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const [currentIndex, setCurrentIndex] = useState(0);
   const visiblePhotos = photos ?? (property.picture ? [property.picture] : []);
@@ -31,6 +35,7 @@ export const PropertyPhotos = memo(function PropertyPhotos({ property, photos }:
       {total === 0 && <RemotePicture picture={null} style={StyleSheet.absoluteFill} />}
       <PhotoPager
         photos={visiblePhotos}
+        height={PHOTO_HEIGHT}
         onIndexChange={setCurrentIndex}
         renderPhoto={(photo, photoIndex) => (
           <Touchable
@@ -45,15 +50,16 @@ export const PropertyPhotos = memo(function PropertyPhotos({ property, photos }:
           </Touchable>
         )}
       />
-      <LinearGradient
-        colors={[colors.backdrop, colors.pictureScrimTransparent]}
-        style={styles.statusBarScrim}
-      />
-      {total > 1 && (
-        <View aria-hidden style={styles.counter}>
-          <Badge tone="overlay" label={`${currentIndex + 1} / ${total}`} />
-        </View>
-      )}
+      <Row justify="space-between" align="flex-end" style={styles.badges}>
+        <Column flex={1}>
+          <TagBadge tags={tags} />
+        </Column>
+        {total > 1 && (
+          <View aria-hidden>
+            <Badge tone="overlay" label={`${currentIndex + 1} / ${total}`} />
+          </View>
+        )}
+      </Row>
     </View>
   );
 });
@@ -61,9 +67,9 @@ export const PropertyPhotos = memo(function PropertyPhotos({ property, photos }:
 const styles = StyleSheet.create({
   frame: { height: PHOTO_HEIGHT },
   photo: { flex: 1 },
-  statusBarScrim: { position: 'absolute', width: '100%', height: 88, pointerEvents: 'none' },
-  counter: {
+  badges: {
     position: 'absolute',
+    left: spacing.gutter,
     right: spacing.gutter,
     bottom: radii.sheet + spacing.md,
     pointerEvents: 'none',

@@ -3,10 +3,10 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { RatingOverview } from './RatingOverview';
 import { ReviewCard } from './ReviewCard';
 import type { PropertyDetail } from '../../../api/generated';
 import { spacing } from '../../theme';
-import { RatingSummary } from '../offer';
 import { Button, Section } from '../ui';
 
 const CARD_WIDTH_FRACTION = 0.78;
@@ -21,7 +21,7 @@ export const ReviewsSection = memo(function ReviewsSection({ property }: Props):
 
   return (
     <Section title={t('property.reviews.title')}>
-      <RatingSummary rating={property.rating} reviewCount={property.reviewCount} />
+      <RatingOverview rating={property.rating} reviewCount={property.reviewCount} />
       {property.reviews.totalCount > 0 && (
         <>
           <ScrollView

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getResponseData } from '../../../api/client';
 import { getDeparture, type DepartureDetail } from '../../../api/generated';
@@ -7,10 +7,7 @@ import type { Party } from '../../utils/party';
 
 const DEPARTURE_QUERY_KEY = 'departure';
 
-/**
- * The departure with every option priced for the party. While `isPlaceholderData` is true, `data`
- * is that of the previous arguments, and its prices must not be booked.
- */
+/** The departure, with every option priced for the party. */
 export function useDeparture(
   departureId: number,
   { adultCount, childAges }: Party,
@@ -20,7 +17,6 @@ export function useDeparture(
     queryKey: [DEPARTURE_QUERY_KEY, departureId, query],
     queryFn: ({ signal }) =>
       getResponseData(getDeparture({ path: { departureId }, query, signal })),
-    placeholderData: keepPreviousData,
   });
 }
 

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { usePropertyOffers } from './useProperty';
 import type { Offer, OfferList, PriceCalendar } from '../../../api/generated';
 import type { IsoDate } from '../../utils/dates';
-import { findClosestOffer, type Trip } from '../../utils/departureOffers';
+import { sortClosestOfferFirst, type Trip } from '../../utils/departureOffers';
 import type { Party } from '../../utils/party';
 import { usePriceCalendar } from '../search/usePriceCalendar';
 import { useSheetDraft } from '../search/useSheetDraft';
@@ -44,9 +44,10 @@ export function useDeparturePicker(trip: Trip, party: Party, isOpen: boolean): D
   const selectedDate = isOpen && isDateBookable ? draft.date : null;
 
   const offersQuery = usePropertyOffers(property.id, selectedDate, party);
-  const offers = offersQuery.data?.items
+  const matchingOffers = offersQuery.data?.items
     .filter((offer) => !draft.isSameAirportOnly || offer.airportIata === airportIata)
     .filter((offer) => !draft.isSameNightsOnly || offer.nights === nights);
+  const offers = matchingOffers && sortClosestOfferFirst(matchingOffers, trip);
   const draftOffer = offers?.find((offer) => offer.departureId === draft.departureId);
 
   return {
@@ -56,6 +57,6 @@ export function useDeparturePicker(trip: Trip, party: Party, isOpen: boolean): D
     selectedDate,
     offersQuery,
     offers,
-    selectedOffer: draftOffer ?? findClosestOffer(offers ?? [], trip),
+    selectedOffer: draftOffer ?? offers?.[0],
   };
 }

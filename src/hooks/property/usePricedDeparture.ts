@@ -11,7 +11,6 @@ import {
 
 export type PricedDeparture = {
   departureQuery: UseQueryResult<DepartureDetail>;
-  /** Never the placeholder data of another departure or party. */
   departure: DepartureDetail | undefined;
   pricedSelection: PricedSelection | undefined;
 };
@@ -22,7 +21,7 @@ export function usePricedDeparture(
   preferredSelection: PreferredSelection,
 ): PricedDeparture {
   const departureQuery = useDeparture(departureId, party);
-  const departure = departureQuery.isPlaceholderData ? undefined : departureQuery.data;
+  const departure = departureQuery.data;
   const pricedSelection = departure && resolveSelection(departure, preferredSelection);
   return { departureQuery, departure, pricedSelection };
 }

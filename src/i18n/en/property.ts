@@ -16,6 +16,7 @@ export const property: Translations['property'] = {
     title: 'Dates and airports',
     sameAirport: '{{airport}} only',
     sameNights: '{{nights}} only',
+    priceNote: 'Prices per person',
     selectDay: 'Choose a day to see its airports and trip lengths.',
     dayDepartures: 'Departures on {{date}}',
     dayNote: 'Totals for {{party}}, with the cheapest room and board.',
@@ -53,6 +54,7 @@ export const property: Translations['property'] = {
     extras: 'We took the extras that are no longer available off the total.',
   },
   unbookable: {
+    nextStep: 'This departure cannot be booked. Choose another date or another airport.',
     otherDates: 'See other dates',
     changeParty: 'Change travellers',
     largestRoom_one:
@@ -109,7 +111,7 @@ export const property: Translations['property'] = {
       child: 'Child rate (ages 2–11)',
       infant: 'Infant rate (ages 0–1)',
     },
-    per: { person: '{{price}} per person', booking: '{{price}} per booking' },
+    per: { person: '{{price}} per person', booking: 'Per booking' },
   },
   flights: {
     localTimes: 'Times are local to each airport.',

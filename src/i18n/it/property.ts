@@ -14,9 +14,10 @@ export const property = {
     title: 'Date e aeroporti',
     sameAirport: 'Solo da {{airport}}',
     sameNights: 'Solo {{nights}}',
+    priceNote: 'Prezzi a persona',
     selectDay: 'Scegli un giorno per vedere aeroporti e durate.',
     dayDepartures: 'Partenze di {{date}}',
-    dayNote: 'Totali per {{party}}, con la camera e il trattamento meno cari.',
+    dayNote: 'Totali per {{party}}, con camera e trattamento base.',
     dayEmpty: 'Nessuna partenza in questo giorno. Scegline un altro.',
     noDepartures: 'Al momento non ci sono altre partenze per questa struttura.',
     noFilteredDepartures: 'Nessuna partenza con questi filtri. Toglili per vedere tutte le date.',
@@ -32,7 +33,7 @@ export const property = {
   },
   boards: {
     title: 'Trattamento',
-    subtitle: 'I supplementi valgono per tutto il gruppo e il soggiorno.',
+    subtitle: 'Supplementi per tutti, per l’intero soggiorno.',
     included: 'Incluso',
     descriptions: {
       RO: 'Pasti esclusi',
@@ -53,6 +54,7 @@ export const property = {
     extras: 'Abbiamo tolto dal totale gli extra non più disponibili.',
   },
   unbookable: {
+    nextStep: 'Questa partenza non si può prenotare. Scegli un’altra data o un altro aeroporto.',
     otherDates: 'Vedi altre date',
     changeParty: 'Modifica i viaggiatori',
     largestRoom_one:
@@ -108,7 +110,7 @@ export const property = {
       child: 'Quota bambino (2–11 anni)',
       infant: 'Quota neonato (0–1 anni)',
     },
-    per: { person: '{{price}} a persona', booking: '{{price}} a prenotazione' },
+    per: { person: '{{price}} a persona', booking: 'A prenotazione' },
   },
   flights: {
     localTimes: 'Gli orari sono quelli locali di ogni aeroporto.',

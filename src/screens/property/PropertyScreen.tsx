@@ -6,6 +6,7 @@ import {
   usePictureHeader,
   useRefreshControl,
 } from '../../components/common';
+import { FavouriteButton } from '../../components/favourites/FavouriteButton';
 import { DepartureNotices } from '../../components/property/DepartureNotices';
 import { DepartureOptions } from '../../components/property/DepartureOptions';
 import { ExtrasSection } from '../../components/property/ExtrasSection';
@@ -42,21 +43,24 @@ export function PropertyScreen({ route }: ScreenProps<'Property'>): ReactNode {
 function PropertyPage({ state, trip }: PageProps): ReactNode {
   const { headerMode, onScroll } = usePictureHeader(PHOTO_HEIGHT - radii.sheet);
   const refreshControl = useRefreshControl(state.refetchQueries);
-  const { party, propertyQuery, setActiveSheet } = state;
+  const { offer, party, propertyQuery, setActiveSheet } = state;
   const details = propertyQuery.data;
 
   return (
     <Screen
       title={trip.property.name}
       headerMode={headerMode}
+      headerAction={offer && <FavouriteButton offer={offer} party={party} />}
       footer={<PropertyFooter state={state} />}
     >
       <PropertyLayout
-        picture={<PropertyPhotos property={trip.property} photos={details?.photos} />}
+        picture={
+          <PropertyPhotos property={trip.property} tags={trip.tags} photos={details?.photos} />
+        }
         refreshControl={refreshControl}
         onScroll={onScroll}
       >
-        <PropertyHeading property={trip.property} tags={trip.tags} />
+        <PropertyHeading property={trip.property} />
         <DepartureNotices state={state} />
         <TripCard
           trip={trip}

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { invalidateDeparture } from '../../hooks/property/useDeparture';
 import { useBookingDraftStore } from '../../store/bookingDraft';
+import { useFavouritesStore } from '../../store/favourites';
 import { createBoards, createDeparture } from '../../testing/fixtures/departures';
 import {
   createCardParams,
@@ -114,6 +115,18 @@ test('Book starts checkout with the selection and the total on screen', async ()
     extraIds: ['travel-insurance'],
     totalCents: 182_000,
   });
+});
+
+test('the heart saves the selected room, with the total before extras', async () => {
+  const user = await renderProperty();
+  await user.press(screen.getByText(ROOM));
+  await user.press(screen.getByText(INSURANCE));
+
+  await user.press(screen.getByLabelText(/^Salva nei preferiti/));
+
+  expect(useFavouritesStore.getState().favourites).toMatchObject([
+    { departureId: 1, adultCount: 2, roomCode: 'superior-sea', savedTotalCents: 174_000 },
+  ]);
 });
 
 describe('Book is disabled', () => {

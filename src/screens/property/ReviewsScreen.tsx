@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/common';
-import { RatingSummary } from '../../components/offer';
+import { RatingOverview } from '../../components/property/RatingOverview';
 import { ReviewList } from '../../components/property/ReviewList';
 import { useProperty } from '../../hooks/property/useProperty';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,7 +17,7 @@ export function ReviewsScreen({ route }: ScreenProps<'Reviews'>): ReactNode {
       <ReviewList
         propertyId={propertyId}
         header={
-          property && <RatingSummary rating={property.rating} reviewCount={property.reviewCount} />
+          property && <RatingOverview rating={property.rating} reviewCount={property.reviewCount} />
         }
       />
     </Screen>
