@@ -1,3 +1,4 @@
+import { getDestination } from '../../api/generated';
 import { addDays } from '../../src/utils/dates';
 import { captureContent, captureState } from '../support/capture';
 import { expect, test } from '../support/fixtures';
@@ -78,4 +79,30 @@ test('results error', async ({ page }) => {
   await pressButton(page, /^Cerca · /);
   await expect(page.getByRole('button', { name: 'Riprova' })).toBeVisible();
   await captureState(page, 'results-error');
+});
+
+test('results with an assumed age and no departures', async ({ page, backend }) => {
+  const date = await findDayWithoutDepartures(backend);
+  const { data: destination } = await getDestination({
+    client: backend.client,
+    path: { destinationId: 'marsa-alam' },
+  });
+  const criteria = { destinationId: 'marsa-alam', childAges: [8], dateFrom: date, dateTo: date };
+  const state = { criteria, destination, assumedFields: ['childAges'] };
+  await page.evaluate(
+    (storedState) => localStorage.setItem('salpa.search', storedState),
+    JSON.stringify({ state, version: 1 }),
+  );
+  // With its calendar, the form would widen the dates before opening Results.
+  await failRequests(page, '/departures');
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Riprova' })).toBeVisible();
+  await page.unrouteAll();
+
+  await pressButton(page, 'Cerca');
+  await expect(page.getByRole('button', { name: /^Allarga/ })).toBeVisible();
+  await captureState(page, 'results-empty-dates');
+  await pressButton(page, /^Allarga/);
+  await expect(getResultCards(page).first()).toBeVisible();
+  await captureState(page, 'results-assumed-age');
 });

@@ -57,18 +57,3 @@ export function getFlexibleDate(
 export function getCentreDate({ dateFrom, dateTo }: DateWindow): IsoDate {
   return addDays(dateFrom, Math.floor(countDaysBetween(dateFrom, dateTo) / 2));
 }
-
-/** Returns the `count` items nearest to `date`. Both `items` and the result are in date order. */
-export function findNearestItems<Item extends { date: IsoDate }>(
-  items: Item[],
-  date: IsoDate,
-  count: number,
-): Item[] {
-  const earlierCount = items.filter((item) => item.date < date).length;
-  const getDistance = (item: Item): number => Math.abs(countDaysBetween(date, item.date));
-  return items
-    .slice(Math.max(0, earlierCount - count), earlierCount + count)
-    .sort((first, second) => getDistance(first) - getDistance(second))
-    .slice(0, count)
-    .sort((first, second) => countDaysBetween(second.date, first.date));
-}

@@ -1,6 +1,6 @@
+import { findNearestDates } from './datePrices';
 import {
   createFlexibleWindow,
-  findNearestItems,
   getCentreDate,
   getDateWindow,
   isInWindow,
@@ -57,7 +57,7 @@ export function diagnoseEmptySearch(
   ] as const;
   return {
     reason: 'dates',
-    nearestDates: findNearestItems(items, centreDate, NEAREST_DATE_COUNT),
+    nearestDates: findNearestDates(items, centreDate, NEAREST_DATE_COUNT),
     relaxation:
       widerWindows.find(({ changes }) => hasDeparture(items, changes)) ??
       RELAXATIONS_BY_REASON.dates,

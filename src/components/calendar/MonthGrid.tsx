@@ -63,7 +63,8 @@ function GridDay({ date }: { date?: DateData }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  calendar: { paddingLeft: 0, paddingRight: 0 },
+  // The grid extends into its parent's padding, so that seven days fit at 320 points.
+  calendar: { paddingLeft: 0, paddingRight: 0, marginHorizontal: -spacing.md },
   weekdays: { paddingBottom: spacing.xs },
   weekday: { flex: 1 },
 });

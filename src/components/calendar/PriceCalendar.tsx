@@ -12,17 +12,25 @@ import { Column, Row } from '../ui';
 
 type Props = CalendarOptions & {
   onSelectDate: (date: IsoDate) => void;
+  /** Renders another way to change the month, above the arrows. */
+  renderMonthPicker?: (month: IsoDate, onChange: (month: IsoDate) => void) => ReactNode;
   /** Renders a control beside the legend. `month` is the first day of the visible month. */
   renderMonthAction?: (month: IsoDate) => ReactNode;
 };
 
-export function PriceCalendar({ onSelectDate, renderMonthAction, ...options }: Props): ReactNode {
+export function PriceCalendar({
+  onSelectDate,
+  renderMonthPicker,
+  renderMonthAction,
+  ...options
+}: Props): ReactNode {
   const { isLargeText } = useTheme();
   const [month, setMonth] = useState(() => getInitialMonth(options));
   const days = listCalendarDays(month, options);
 
   return (
     <Column gap="xs">
+      {renderMonthPicker?.(month, setMonth)}
       <MonthHeader
         month={month}
         minDate={options.minDate}

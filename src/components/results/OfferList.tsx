@@ -6,6 +6,7 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import type { Offer } from '../../../api/generated';
 import { loadNextPage } from '../../hooks/common/paging';
 import type { OffersQuery } from '../../hooks/search/useOffers';
+import { invalidatePriceCalendars } from '../../hooks/search/usePriceCalendar';
 import { spacing } from '../../theme';
 import { DEFAULT_PARTY } from '../../utils/party';
 import { NextPageFallback, QueryFallback, useContentPadding, useRefreshControl } from '../common';
@@ -21,7 +22,11 @@ type Props = Pick<ScrollViewProps, 'onScroll'> & {
 export function OfferList({ query, header, emptyState, onScroll }: Props): ReactNode {
   const listRef = useRef<FlashListRef<Offer>>(null);
   const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(() => {
+    // The prices by date must keep agreeing with the cards.
+    void invalidatePriceCalendars();
+    return query.refetch();
+  });
   const isSuperseded = query.isPlaceholderData;
   // Offline, the previous search's offers would stay under the new criteria indefinitely.
   const results = isSuperseded && query.isPaused ? undefined : query.data;

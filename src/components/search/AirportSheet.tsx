@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { applyAndClose, type EditorSheetProps } from './sheetProps';
 import { OptionListSkeleton } from './OptionListSkeleton';
+import { applyAndClose, type EditorSheetProps } from './sheetProps';
 import type { AirportSummary, SearchCriteria } from '../../../api/generated';
 import { useAirports, useSearchOptions } from '../../hooks/search/useSearchOptions';
 import { useSheetDraft } from '../../hooks/search/useSheetDraft';

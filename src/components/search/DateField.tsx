@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DateSheet } from './DateSheet';
-import type { CriteriaEditorProps } from './sheetProps';
 import { FlexibilityChips } from './FlexibilityChips';
+import type { CriteriaEditorProps } from './sheetProps';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { useCriteriaFormatters } from '../../hooks/search/useSearchSummary';
 import { useFormatters } from '../../i18n/useFormatters';

@@ -7,9 +7,15 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Text, Touchable } from '../ui';
 
+const DATE_STYLES = {
+  day: { visible: 'shortWithWeekday', spoken: 'longWithWeekday' },
+  month: { visible: 'month', spoken: 'monthWithYear' },
+} as const;
+
 type Props = {
   item: DatePrice;
   onPress: () => void;
+  period?: keyof typeof DATE_STYLES;
   /** Given only when the tile is a toggle. */
   isSelected?: boolean;
   isHighlighted?: boolean;
@@ -20,6 +26,7 @@ type Props = {
 export function DatePriceTile({
   item,
   onPress,
+  period = 'day',
   isSelected,
   isHighlighted = false,
   isLowestPrice = false,
@@ -28,8 +35,9 @@ export function DatePriceTile({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate, formatPrice } = useFormatters();
+  const dateStyles = DATE_STYLES[period];
   const price = formatPrice(item.pricePerPersonCents);
-  const label = t('results.datePrice', { date: formatDate(item.date, 'longWithWeekday'), price });
+  const label = t('results.datePrice', { date: formatDate(item.date, dateStyles.spoken), price });
   const priceColor = isLowestPrice ? 'success' : 'text';
 
   return (
@@ -46,7 +54,7 @@ export function DatePriceTile({
       ]}
     >
       <Text variant="caption" color={isSelected ? 'onPrimary' : 'textSecondary'}>
-        {formatDate(item.date, 'shortWithWeekday')}
+        {formatDate(item.date, dateStyles.visible)}
       </Text>
       <Text weight="bold" color={isSelected ? 'onPrimary' : priceColor}>
         {price}

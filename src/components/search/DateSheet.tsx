@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { applyAndClose, type EditorSheetProps } from './sheetProps';
 import { FlexibilityChips } from './FlexibilityChips';
+import { MonthPriceBar } from './MonthPriceBar';
+import { applyAndClose, type EditorSheetProps } from './sheetProps';
 import type { PriceCalendar as PriceCalendarData, SearchCriteria } from '../../../api/generated';
 import { usePriceCalendar } from '../../hooks/search/usePriceCalendar';
 import { useCriteriaFormatters } from '../../hooks/search/useSearchSummary';
 import { useSheetDraft } from '../../hooks/search/useSheetDraft';
-import { spacing } from '../../theme';
 import type { CalendarOptions } from '../../utils/calendarDays';
 import { addDays } from '../../utils/dates';
 import {
@@ -60,23 +59,24 @@ export function DateSheet({ criteria, ...sheet }: Props): ReactNode {
     <Sheet {...sheet} isFullHeight title={t('search.dates.title')} footer={footer}>
       <FlexibilityChips flexibility={flexibility} onChange={changeFlexibility} />
       {calendarQuery.data && !calendarQuery.isPlaceholderData ? (
-        <View style={styles.calendar}>
-          <PriceCalendar
-            {...getCalendarOptions(calendarQuery.data)}
-            canSelectEmptyDays
-            selectedDate={selectedDate}
-            highlightedRange={dateWindow}
-            onSelectDate={(date) =>
-              setDateWindow(createFlexibleWindow(date, flexibility ?? chosenFlexibility))
-            }
-            renderMonthAction={(month) => (
-              <TextButton
-                label={t('search.dates.wholeMonth')}
-                onPress={() => setDateWindow(createMonthWindow(month))}
-              />
-            )}
-          />
-        </View>
+        <PriceCalendar
+          {...getCalendarOptions(calendarQuery.data)}
+          canSelectEmptyDays
+          selectedDate={selectedDate}
+          highlightedRange={dateWindow}
+          onSelectDate={(date) =>
+            setDateWindow(createFlexibleWindow(date, flexibility ?? chosenFlexibility))
+          }
+          renderMonthPicker={(month, onChange) => (
+            <MonthPriceBar dayPrices={calendarQuery.data.items} month={month} onChange={onChange} />
+          )}
+          renderMonthAction={(month) => (
+            <TextButton
+              label={t('search.dates.wholeMonth')}
+              onPress={() => setDateWindow(createMonthWindow(month))}
+            />
+          )}
+        />
       ) : (
         <QueryFallback isCompact query={calendarQuery} skeleton={<CalendarSkeleton />} />
       )}
@@ -106,6 +106,3 @@ function getCalendarOptions({
     maxDate: lastDate > yearEndDate ? lastDate : yearEndDate,
   };
 }
-
-// The grid extends into the gutters, so that seven prices fit at 320 points.
-const styles = StyleSheet.create({ calendar: { marginHorizontal: -spacing.sm } });

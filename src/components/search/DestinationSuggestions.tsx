@@ -77,6 +77,14 @@ function AnywhereRow({ onSelect }: Pick<Props, 'onSelect'>): ReactNode {
 function DestinationGroup({ title, destinations, onSelect }: GroupProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  function describeDestination({ level, parentName, propertyCount }: DestinationSummary): string {
+    return joinDetails(
+      level === 'locality' ? parentName : t(`search.destination.levels.${level}`),
+      level === 'resort' ? parentName : t('results.propertyCount', { count: propertyCount }),
+    );
+  }
+
   if (destinations.length === 0) {
     return null;
   }
@@ -89,12 +97,7 @@ function DestinationGroup({ title, destinations, onSelect }: GroupProps): ReactN
         <ListRow
           key={getDestinationKey(destination)}
           title={destination.name}
-          subtitle={joinDetails(
-            t(`search.destination.levels.${destination.level}`),
-            destination.level !== 'country' && destination.parentName,
-            destination.level !== 'resort' &&
-              t('results.propertyCount', { count: destination.propertyCount }),
-          )}
+          subtitle={describeDestination(destination)}
           leading={<RemotePicture picture={destination.picture} style={styles.thumbnail} />}
           onPress={() => onSelect(destination)}
         />

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { applyAndClose, type EditorSheetProps } from './sheetProps';
 import { FilterOptions } from './FilterOptions';
 import { PriceRangeField } from './PriceRangeField';
+import { applyAndClose, type EditorSheetProps } from './sheetProps';
 import type { SearchCriteria } from '../../../api/generated';
 import { useFilterDraft } from '../../hooks/search/useFilterDraft';
 import { spacing } from '../../theme';
@@ -34,8 +34,12 @@ export function FilterSheet({ criteria, areas = [], ...sheet }: Props): ReactNod
   useAnnouncement(sheet.isOpen && offerCount !== undefined ? submitLabel : undefined);
 
   const footer = (
-    <Row wrap gap="none" justify="center" style={styles.footer}>
-      <TextButton label={t('results.filters.clear')} onPress={draft.clearFilters} />
+    <Row wrap gap="xs" justify="center">
+      <TextButton
+        label={t('results.filters.clear')}
+        onPress={draft.clearFilters}
+        style={styles.clearButton}
+      />
       <Button
         label={submitLabel}
         onPress={changes ? () => applyAndClose(sheet, changes) : draft.showPriceErrors}
@@ -58,6 +62,6 @@ export function FilterSheet({ criteria, areas = [], ...sheet }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  footer: { columnGap: spacing.gutter },
+  clearButton: { paddingLeft: spacing.xs, paddingRight: spacing.lg },
   submitButton: { flexGrow: 1, maxWidth: '100%' },
 });

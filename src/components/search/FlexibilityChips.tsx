@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../theme';
 import { FLEXIBILITIES, type Flexibility } from '../../utils/dateWindows';
 import { Chip, Row } from '../ui';
 
@@ -19,8 +21,11 @@ export function FlexibilityChips({ flexibility, onChange }: Props): ReactNode {
           }
           isSelected={dayCount === flexibility}
           onPress={() => onChange(dayCount)}
+          style={styles.chip}
         />
       ))}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ chip: { flexGrow: 1, paddingHorizontal: spacing.xs } });

@@ -43,7 +43,8 @@ export function PartySheet({ party, ...sheet }: Props): ReactNode {
   );
 
   return (
-    <Sheet {...sheet} title={t('search.party.title')} footer={footer}>
+    // A sheet that grew with each child would move the stepper away between two taps.
+    <Sheet {...sheet} isFullHeight title={t('search.party.title')} footer={footer}>
       <Stepper
         label={t('search.party.adults')}
         hint={t('search.party.adultsHint')}

@@ -82,10 +82,12 @@ function PriceSlider({ text, onChange }: Pick<Props, 'text' | 'onChange'>): Reac
   const maxCents = Math.min(parsePriceCents(text.max) ?? SLIDER_MAX_CENTS, SLIDER_MAX_CENTS);
 
   function changeRange([newMinCents, newMaxCents]: [number, number]): void {
-    onChange({
-      min: newMinCents > 0 ? formatPriceInput(newMinCents, language) : '',
-      max: newMaxCents < SLIDER_MAX_CENTS ? formatPriceInput(newMaxCents, language) : '',
-    });
+    if (newMinCents !== minCents) {
+      onChange({ ...text, min: newMinCents > 0 ? formatPriceInput(newMinCents, language) : '' });
+    } else {
+      const hasLimit = newMaxCents < SLIDER_MAX_CENTS;
+      onChange({ ...text, max: hasLimit ? formatPriceInput(newMaxCents, language) : '' });
+    }
   }
 
   return (

@@ -23,7 +23,7 @@ export function SearchButton({ criteria, relaxation, onSubmit }: Props): ReactNo
   const isEmpty = count === 0 && !isPlaceholderData;
   const label = joinDetails(
     relaxation ? t(`search.relaxations.${relaxation.name}.submit`) : t('search.submit'),
-    isOnline && !!count && t('results.propertyCount', { count }),
+    isOnline && !!count && t('search.matchCount', { count }),
   );
 
   return (

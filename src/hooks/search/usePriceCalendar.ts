@@ -2,6 +2,9 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 
 import { getResponseData } from '../../../api/client';
 import { getPriceCalendar, type PriceCalendar, type SearchCriteria } from '../../../api/generated';
+import { queryClient } from '../../store/queryCache';
+
+const QUERY_KEY = 'priceCalendar';
 
 /** Loads every date whatever the dates in `criteria`, so that changing them needs no request. */
 export function usePriceCalendar(
@@ -10,9 +13,13 @@ export function usePriceCalendar(
 ): UseQueryResult<PriceCalendar> {
   const query = { ...criteria, dateFrom: undefined, dateTo: undefined, sort: undefined };
   return useQuery({
-    queryKey: ['priceCalendar', query],
+    queryKey: [QUERY_KEY, query],
     queryFn: ({ signal }) => getResponseData(getPriceCalendar({ query, signal })),
     enabled: isEnabled,
     placeholderData: keepPreviousData,
   });
+}
+
+export function invalidatePriceCalendars(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [QUERY_KEY] });
 }

@@ -3,6 +3,8 @@ import type { Translations } from '../it';
 export const search: Translations['search'] = {
   title: 'Find your holiday',
   submit: 'Search',
+  matchCount_one: '{{count}}\u00A0property',
+  matchCount_other: '{{count}}\u00A0properties',
   destination: {
     label: 'Destination',
     title: 'Where to?',
@@ -15,7 +17,7 @@ export const search: Translations['search'] = {
     matches: 'Matching destinations',
     noMatchTitle: 'No destination for “{{query}}”',
     noMatchMessage: 'Try the name of the country, or search anywhere.',
-    levels: { region: 'Region', country: 'Country', locality: 'Locality', resort: 'Property' },
+    levels: { region: 'Region', country: 'Country', resort: 'Property' },
   },
   airports: {
     label: 'Flying from',
@@ -37,8 +39,8 @@ export const search: Translations['search'] = {
     age_one: '{{count}} year',
     age_other: '{{count}} years',
     ages: 'Age on return: {{ages}}',
-    ageRule: 'Age is counted on the return date.',
-    missingAge: 'Choose the age of each child: the price depends on it.',
+    ageRule: 'A child’s age is counted on the return date.',
+    missingAge: 'Choose the age of each child.',
     tooManyInfants: 'Each child under 2 must travel with a different adult.',
     sizeLimit: 'A booking is for at most {{limit}} travellers, in one room.',
   },
@@ -50,6 +52,7 @@ export const search: Translations['search'] = {
     flexibility: 'Flexibility',
     exact: 'Exact date',
     flexible: '±{{dayCount}} days',
+    monthPrices: 'Prices by month',
     wholeMonth: 'Whole month',
     confirm: 'Confirm {{dates}}',
   },
@@ -83,7 +86,7 @@ export const search: Translations['search'] = {
     },
     nights: {
       title: 'No departures of this length',
-      message: 'There are departures with another number of nights.',
+      message: 'Try another number of nights.',
     },
     filters: {
       title: 'No properties match these filters',

@@ -1,6 +1,8 @@
 export const search = {
   title: 'Cerca la tua vacanza',
   submit: 'Cerca',
+  matchCount_one: '{{count}}\u00A0struttura',
+  matchCount_other: '{{count}}\u00A0strutture',
   destination: {
     label: 'Destinazione',
     title: 'Dove vuoi andare?',
@@ -13,7 +15,7 @@ export const search = {
     matches: 'Destinazioni trovate',
     noMatchTitle: 'Nessuna meta per “{{query}}”',
     noMatchMessage: 'Prova con il nome del paese, oppure cerca ovunque.',
-    levels: { region: 'Area', country: 'Paese', locality: 'Località', resort: 'Struttura' },
+    levels: { region: 'Area', country: 'Paese', resort: 'Struttura' },
   },
   airports: {
     label: 'Partenza da',
@@ -35,8 +37,8 @@ export const search = {
     age_one: '{{count}} anno',
     age_other: '{{count}} anni',
     ages: 'Età al rientro: {{ages}}',
-    ageRule: 'Conta l’età compiuta alla data del rientro.',
-    missingAge: 'Indica l’età di ogni bambino: serve per calcolare il prezzo.',
+    ageRule: 'Per i bambini vale l’età alla data del rientro.',
+    missingAge: 'Indica l’età di ogni bambino.',
     tooManyInfants: 'Ogni bambino sotto i 2 anni deve viaggiare con un adulto diverso.',
     sizeLimit: 'Una prenotazione vale per {{limit}} viaggiatori al massimo, in una sola camera.',
   },
@@ -48,6 +50,7 @@ export const search = {
     flexibility: 'Flessibilità',
     exact: 'Data esatta',
     flexible: '±{{dayCount}} giorni',
+    monthPrices: 'Prezzi mese per mese',
     wholeMonth: 'Tutto il mese',
     confirm: 'Conferma {{dates}}',
   },
@@ -81,7 +84,7 @@ export const search = {
     },
     nights: {
       title: 'Nessuna partenza con questa durata',
-      message: 'Ci sono partenze con un altro numero di notti.',
+      message: 'Prova con un altro numero di notti.',
     },
     filters: {
       title: 'Nessuna struttura con questi filtri',

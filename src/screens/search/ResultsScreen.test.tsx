@@ -155,6 +155,17 @@ describe('filters and sorting', () => {
     });
   });
 
+  test('the slider changes one bound and keeps the typed one', async () => {
+    await renderResults({ criteria: { maxPricePerPersonCents: 512_300 } });
+    await pressButton(/^Filtri/);
+
+    const minThumb = screen.getByLabelText('min', { includeHiddenElements: true });
+    fireEvent(minThumb, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+    expect(await screen.findByLabelText('Prezzo minimo')).toHaveDisplayValue('50');
+    expect(screen.getByLabelText('Prezzo massimo')).toHaveDisplayValue('5.123');
+  });
+
   test('a maximum below the minimum is explained and keeps the typed text', async () => {
     const user = await renderResults({ criteria: { minPricePerPersonCents: 90_000 } });
 

@@ -19,8 +19,8 @@ import { submitSearch, useSearchStore } from '../../store/search';
 import { spacing, useTheme } from '../../theme';
 import { getParty } from '../../utils/searchCriteria';
 
-/** Below this window height, at the normal text size, the controls scroll with the list. */
-const MIN_HEIGHT_FOR_FIXED_CONTROLS = 700;
+/** Below this window height, at the normal text size, the date bar scrolls with the list. */
+const MIN_HEIGHT_FOR_FIXED_DATE_BAR = 700;
 
 export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactNode {
   const { t } = useTranslation();
@@ -29,34 +29,28 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactNode
   const offersQuery = useOffers(criteria);
   const partySheet = useDisclosure();
   const { fontScale } = useTheme();
-  const areControlsFixed =
-    useWindowDimensions().height / fontScale >= MIN_HEIGHT_FOR_FIXED_CONTROLS;
+  const isDateBarFixed = useWindowDimensions().height / fontScale >= MIN_HEIGHT_FOR_FIXED_DATE_BAR;
   const party = getParty(criteria);
   const editorProps = { criteria, onChange: submitSearch };
 
   // Without a Search screen below, `popTo` replaces this one, so the stack never grows.
   const editSearch = (): void => navigation.popTo('Search');
 
-  const controls = (
-    <Column gap="md" style={styles.section}>
-      <NearbyDatesBar {...editorProps} />
-      <ResultsToolbar {...editorProps} totalCount={offersQuery.data?.totalCount} />
-      <ActiveFilterChips {...editorProps} />
-    </Column>
-  );
+  const dateBar = <NearbyDatesBar {...editorProps} />;
   const listHeader = (
-    <>
-      {!areControlsFixed && controls}
+    <Column gap="md">
+      {!isDateBarFixed && dateBar}
+      <ActiveFilterChips {...editorProps} />
       {party.childAges.length > 0 && (
-        <View style={styles.section}>
-          <ChildrenField
-            childAges={party.childAges}
-            isAssumed={assumedFields.includes('childAges')}
-            onPress={partySheet.onOpen}
-          />
-        </View>
+        <ChildrenField
+          childAges={party.childAges}
+          isAssumed={assumedFields.includes('childAges')}
+          onPress={partySheet.onOpen}
+        />
       )}
-    </>
+      {/* Gives a gap above the first card only when the header has content. */}
+      <View />
+    </Column>
   );
 
   return (
@@ -67,7 +61,10 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactNode
         <IconButton icon="pencil" label={t('results.editSearch')} onPress={editSearch} />
       }
     >
-      {areControlsFixed && <View style={styles.fixedControls}>{controls}</View>}
+      <Column gap="md" style={styles.controls}>
+        {isDateBarFixed && dateBar}
+        <ResultsToolbar {...editorProps} totalCount={offersQuery.data?.totalCount} />
+      </Column>
       <OfferList
         query={offersQuery}
         header={listHeader}
@@ -85,6 +82,5 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactNode
 }
 
 const styles = StyleSheet.create({
-  section: { paddingBottom: spacing.md },
-  fixedControls: { paddingHorizontal: spacing.gutter },
+  controls: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
 });

@@ -162,14 +162,15 @@ describe('dates', () => {
     expect(getSearchedDates()).toEqual(expectedDates);
   });
 
-  test('"whole month" searches the visible month', async () => {
+  test('"whole month" searches the month reached through its price', async () => {
     await renderSearch();
 
     await pressButton(/^Data di partenza/);
+    await pressButton(/^agosto 2027, da 1.200,00/);
     await pressButton('Tutto il mese');
-    await pressButton('Conferma giugno 2027');
+    await pressButton('Conferma agosto 2027');
 
-    expect(getSearchedDates()).toEqual(['2027-06-01', '2027-06-30']);
+    expect(getSearchedDates()).toEqual(['2027-08-01', '2027-08-31']);
   });
 
   test('chosen dates can be made open again', async () => {
