@@ -40,6 +40,7 @@ export function DestinationList({ offers, onShowMap }: Props): ReactNode {
       }
     >
       <OfferList
+        shouldKeepScrollOffset
         query={offers.query}
         header={header}
         emptyState={<EmptyDestination {...offers} />}

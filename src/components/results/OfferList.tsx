@@ -17,9 +17,17 @@ type Props = Pick<ScrollViewProps, 'onScroll'> & {
   query: OffersQuery;
   header?: ReactElement;
   emptyState: ReactElement;
+  /** For filters inside a tall `header`: new results then do not scroll to the top. */
+  shouldKeepScrollOffset?: boolean;
 };
 
-export function OfferList({ query, header, emptyState, onScroll }: Props): ReactNode {
+export function OfferList({
+  query,
+  header,
+  emptyState,
+  shouldKeepScrollOffset = false,
+  onScroll,
+}: Props): ReactNode {
   const listRef = useRef<FlashListRef<Offer>>(null);
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(() => {
@@ -33,8 +41,10 @@ export function OfferList({ query, header, emptyState, onScroll }: Props): React
   const { offers = [], party = DEFAULT_PARTY, criteria } = results ?? {};
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [criteria]);
+    if (!shouldKeepScrollOffset) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [criteria, shouldKeepScrollOffset]);
 
   const renderOffer = useCallback(
     ({ item }: ListRenderItemInfo<Offer>) => (

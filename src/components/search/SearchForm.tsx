@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AirportField } from './AirportField';
 import { DateField } from './DateField';
@@ -15,9 +16,13 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { getParty } from '../../utils/searchCriteria';
 import { Card, Icon, ListCard, ListRow, Row, Text } from '../ui';
 
-type Props = CriteriaEditorProps & { emptySearch: DescribedEmptySearch | null };
+type Props = CriteriaEditorProps & {
+  emptySearch: DescribedEmptySearch | null;
+  /** Called when a notice appears in the last two cards, which a small screen does not show. */
+  onScrollToEnd: () => void;
+};
 
-export function SearchForm({ criteria, emptySearch, onChange }: Props): ReactNode {
+export function SearchForm({ criteria, emptySearch, onChange, onScrollToEnd }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatParty } = useFormatters();
   const { formatAge } = useCriteriaFormatters();
@@ -28,6 +33,8 @@ export function SearchForm({ criteria, emptySearch, onChange }: Props): ReactNod
   const notice = emptySearch && (
     <NoMatchNotice emptySearch={emptySearch} onChange={onChange} onEditParty={partySheet.onOpen} />
   );
+
+  const revealedNotice = <View onLayout={onScrollToEnd}>{notice}</View>;
 
   return (
     <>
@@ -48,12 +55,12 @@ export function SearchForm({ criteria, emptySearch, onChange }: Props): ReactNod
       {reason !== 'dates' && reason !== 'nights' && notice}
       <Card>
         <DateField criteria={criteria} onChange={onChange} />
-        {reason === 'dates' && notice}
+        {reason === 'dates' && revealedNotice}
       </Card>
       <Card>
         <NightsHeading isAnyLength={!criteria.nights?.length} />
         <NightChips criteria={criteria} onChange={(nights) => onChange({ nights })} />
-        {reason === 'nights' && notice}
+        {reason === 'nights' && revealedNotice}
       </Card>
     </>
   );

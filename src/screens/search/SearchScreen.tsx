@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import type { SearchCriteria } from '../../../api/generated';
 import { Screen, ScrollContent } from '../../components/common';
@@ -9,9 +10,12 @@ import { SearchForm } from '../../components/search/SearchForm';
 import { useEmptySearch } from '../../hooks/search/useEmptySearch';
 import type { ScreenProps } from '../../navigation/routes';
 import { submitSearch, updateCriteria, useSearchStore } from '../../store/search';
+import { useReducedMotion } from '../../theme';
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
   const criteria = useSearchStore((state) => state.criteria);
   const emptySearch = useEmptySearch(criteria);
 
@@ -31,9 +35,14 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
         />
       }
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
         <ActiveFilterChips criteria={criteria} onChange={updateCriteria} />
-        <SearchForm criteria={criteria} emptySearch={emptySearch} onChange={updateCriteria} />
+        <SearchForm
+          criteria={criteria}
+          emptySearch={emptySearch}
+          onChange={updateCriteria}
+          onScrollToEnd={() => scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced })}
+        />
       </ScrollContent>
     </Screen>
   );
