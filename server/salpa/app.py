@@ -1,5 +1,6 @@
 """Builds the ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -26,6 +27,8 @@ def get_operation_id(route: APIRoute) -> str:
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: ServerContext = app.state.context
     app.state.event_hub = EventHub(context.settings.database_url)
+    # Otherwise each full collection scans the objects of every imported module during a request.
+    gc.freeze()
     async with run_in_background(app.state.event_hub.listen_forever()):
         yield
     await context.engine.dispose()

@@ -8,6 +8,32 @@ revision = "0003"
 down_revision = "0002"
 
 
+SEARCH_COLUMNS = (
+    "id",
+    "property_key",
+    "date",
+    "nights",
+    "airport_iata",
+    "adult_cents",
+    "child_cents",
+    "infant_cents",
+    "available_seat_count",
+    "room_supplement_cents_by_party_size",
+    "supplement_cents_by_board",
+    "tags",
+)
+
+
+def create_search_index(name: str, key_columns: list[str], predicate: str = "is_bookable") -> None:
+    op.create_index(
+        f"ix_departures_search_{name}",
+        "departures",
+        key_columns,
+        postgresql_include=[column for column in SEARCH_COLUMNS if column not in key_columns],
+        postgresql_where=sa.text(predicate),
+    )
+
+
 def upgrade() -> None:
     op.create_table(
         "airports",
@@ -78,6 +104,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("id"),
     )
     op.create_index(op.f("ix_properties_locality_id"), "properties", ["locality_id"], unique=False)
+    op.create_index(
+        op.f("ix_properties_rating"),
+        "properties",
+        ["rating"],
+        postgresql_include=["key", "stars", "amenities", "italian_resort", "is_seaside"],
+    )
     op.create_table(
         "departures",
         sa.Column("id", sa.Integer(), sa.Identity(always=False), nullable=False),
@@ -123,43 +155,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["arrival_airport_iata"], ["airports.iata"]),
         sa.ForeignKeyConstraint(["property_key"], ["properties.key"]),
         sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("property_key", "date", "airport_iata", "nights"),
+        sa.UniqueConstraint("date", "airport_iata", "nights", "property_key"),
     )
-    op.create_index(
-        "ix_departures_search_by_date",
-        "departures",
-        ["nights", "airport_iata", "date"],
-        unique=False,
-        postgresql_include=[
-            "id",
-            "property_key",
-            "adult_cents",
-            "child_cents",
-            "infant_cents",
-            "available_seat_count",
-            "room_supplement_cents_by_party_size",
-            "supplement_cents_by_board",
-            "tags",
-        ],
-        postgresql_where=sa.text("is_bookable"),
-    )
-    op.create_index(
-        "ix_departures_search_by_property",
-        "departures",
-        ["property_key", "nights", "airport_iata", "date"],
-        unique=False,
-        postgresql_include=[
-            "id",
-            "adult_cents",
-            "child_cents",
-            "infant_cents",
-            "available_seat_count",
-            "room_supplement_cents_by_party_size",
-            "supplement_cents_by_board",
-            "tags",
-        ],
-        postgresql_where=sa.text("is_bookable"),
-    )
+    create_search_index("by_nights", ["nights", "airport_iata", "date", "adult_cents"])
+    create_search_index("by_property", ["property_key", "nights", "airport_iata", "date"])
+    create_search_index("by_date", ["date", "adult_cents"])
+    create_search_index("tagged", ["adult_cents"], "is_bookable AND tags <> '{}'")
     op.create_table(
         "extras",
         sa.Column("id", sa.Text(), nullable=False),

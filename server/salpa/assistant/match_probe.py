@@ -11,14 +11,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from salpa.assistant.place_catalogue import PlaceCatalogue
 from salpa.catalogue.models import Departure, Property
 from salpa.pricing.totals import compute_price_per_person_cents
-from salpa.search.criteria import SearchCriteria
-from salpa.search.filters import (
+from salpa.search.conditions import (
     build_total,
-    create_search_filter,
     list_departure_conditions,
     list_property_conditions,
+    list_search_conditions,
 )
-from salpa.search.price_calendar import filter_departures
+from salpa.search.criteria import SearchCriteria
+from salpa.search.filters import create_search_filter
 
 Value = TypeVar("Value")
 
@@ -31,7 +31,7 @@ class MatchProbe:
 
     async def has_match(self, criteria: SearchCriteria) -> bool:
         search_filter = create_search_filter(criteria, self.today)
-        statement = select(filter_departures(select(Departure.id), search_filter.key).exists())
+        statement = select(exists().where(*list_search_conditions(search_filter.key)))
         return bool(await self.session.scalar(statement, search_filter.parameters))
 
     async def list_departure_values(
@@ -39,7 +39,8 @@ class MatchProbe:
     ) -> Sequence[Value]:
         """Return the distinct values of `column` among the matching departures, ascending."""
         search_filter = create_search_filter(criteria, self.today)
-        statement = filter_departures(select(column).distinct().order_by(column), search_filter.key)
+        conditions = list_search_conditions(search_filter.key)
+        statement = select(column).where(*conditions).distinct().order_by(column)
         return (await self.session.scalars(statement, search_filter.parameters)).all()
 
     async def list_property_values(
@@ -59,7 +60,7 @@ class MatchProbe:
         search_filter = create_search_filter(criteria, self.today)
         lowest_total = select(func.min(build_total(search_filter.key)))
         total_cents = await self.session.scalar(
-            filter_departures(lowest_total, search_filter.key), search_filter.parameters
+            lowest_total.where(*list_search_conditions(search_filter.key)), search_filter.parameters
         )
         if total_cents is None:
             return None

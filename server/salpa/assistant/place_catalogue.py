@@ -11,6 +11,7 @@ from salpa.assistant.schemas import LabelledCriteria
 from salpa.catalogue.models import Airport, Property
 from salpa.catalogue.serializers import build_airport_summary
 from salpa.core.language import Language
+from salpa.search.conditions import bind_text_array
 from salpa.search.criteria import SearchCriteria
 from salpa.search.directory import (
     RESORT_COLUMNS,
@@ -22,7 +23,6 @@ from salpa.search.directory import (
     list_localities,
     load_directory,
 )
-from salpa.search.filters import bind_text_array
 
 # One text is several times faster to read than a row for each property. Names contain no
 # control characters.

@@ -11,6 +11,7 @@ from salpa.pricing.party import MAX_CHILD_AGE, MAX_PARTY_SIZE
 from salpa.pricing.plans import MIN_TOTAL_CENTS
 
 MAX_BATCH_SIZE = 1_000
+MAX_NIGHT_COUNT = 60
 MAX_LIST_LENGTH = 50
 # Nine travellers at this rate and supplement still have a total below MAX_CENTS.
 MAX_UNIT_PRICE_CENTS = 5_000_000
@@ -53,7 +54,7 @@ CountryCode = Annotated[str, StringConstraints(pattern=r"^[A-Za-z]{2}$", to_uppe
 IataCode = Annotated[str, StringConstraints(pattern=r"^[A-Za-z]{3}$", to_upper=True)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
-NightCount = Annotated[int, Field(ge=1, le=60)]
+NightCount = Annotated[int, Field(ge=1, le=MAX_NIGHT_COUNT)]
 PictureId = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{32}$")]
 RoomCode = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,40}$")]
 Score = Annotated[float, Field(ge=0, le=10)]

@@ -71,6 +71,14 @@ class Airport(Base):
 
 class Property(Base):
     __tablename__ = "properties"
+    # Covers the search filters, which would otherwise read every property's long texts.
+    __table_args__ = (
+        Index(
+            None,
+            "rating",
+            postgresql_include=["key", "stars", "amenities", "italian_resort", "is_seaside"],
+        ),
+    )
 
     key: Mapped[int] = mapped_column(Identity(), primary_key=True)
     """Internal. It keeps the departure indexes smaller than the slug would."""
@@ -148,11 +156,18 @@ class Terms(Base):
     published_at: Mapped[datetime.datetime]
 
 
-def create_search_index(name: str, *key_columns: str) -> Index:
+IS_TAGGED = text("tags <> '{}'")
+"""The condition that lets a statement use the index of tagged departures."""
+
+
+def create_search_index(name: str, *key_columns: str, predicate: str = "is_bookable") -> Index:
     """Return a partial index that lets a search run without reading the table."""
     covered_columns = (
         "id",
         "property_key",
+        "date",
+        "nights",
+        "airport_iata",
         "adult_cents",
         "child_cents",
         "infant_cents",
@@ -165,18 +180,25 @@ def create_search_index(name: str, *key_columns: str) -> Index:
         name,
         *key_columns,
         postgresql_include=[column for column in covered_columns if column not in key_columns],
-        postgresql_where=text("is_bookable"),
+        postgresql_where=text(predicate),
     )
 
 
 class Departure(Base):
     __tablename__ = "departures"
     __table_args__ = (
-        UniqueConstraint("property_key", "date", "airport_iata", "nights"),
+        # With property_key first, searches would prefer this index to the covering ones.
+        UniqueConstraint("date", "airport_iata", "nights", "property_key"),
         CheckConstraint("sold_seat_count BETWEEN 0 AND seat_allotment", name="sold_seat_count"),
-        create_search_index("ix_departures_search_by_date", "nights", "airport_iata", "date"),
+        create_search_index(
+            "ix_departures_search_by_nights", "nights", "airport_iata", "date", "adult_cents"
+        ),
         create_search_index(
             "ix_departures_search_by_property", "property_key", "nights", "airport_iata", "date"
+        ),
+        create_search_index("ix_departures_search_by_date", "date", "adult_cents"),
+        create_search_index(
+            "ix_departures_search_tagged", "adult_cents", predicate=f"is_bookable AND {IS_TAGGED}"
         ),
     )
 

@@ -12,18 +12,25 @@ from salpa.search.offers import list_first_offers
 from salpa.search.schemas import HomePage, HomeSection, HomeSectionKind
 
 SECTION_SIZE = 8
-LAST_MINUTE_PERIOD = timedelta(days=21)
+RESORT_NIGHT_COUNT = 7
+RESORT_PERIOD = timedelta(days=120)
 
 
 def build_section_criteria(
     party: PartyCriteria, today: date
 ) -> dict[HomeSectionKind, SearchCriteria]:
+    best_resorts = SearchCriteria(
+        date_from=today + timedelta(days=1),
+        date_to=today + RESORT_PERIOD,
+        nights=[RESORT_NIGHT_COUNT],
+        sort=OfferSort.RATING,
+    )
     criteria_by_kind = {
         HomeSectionKind.DEALS: SearchCriteria(tags=[Tag.DEAL]),
         HomeSectionKind.LAST_MINUTE: SearchCriteria(tags=[Tag.LASTMINUTE], is_seaside=True),
         HomeSectionKind.FESTIVE: SearchCriteria(tags=[Tag.FESTIVE]),
-        HomeSectionKind.ALL_INCLUSIVE: SearchCriteria(boards=[Board.AI], sort=OfferSort.RATING),
-        HomeSectionKind.ITALIAN_RESORTS: SearchCriteria(italian_resort=True, sort=OfferSort.RATING),
+        HomeSectionKind.ALL_INCLUSIVE: best_resorts.model_copy(update={"boards": [Board.AI]}),
+        HomeSectionKind.ITALIAN_RESORTS: best_resorts.model_copy(update={"italian_resort": True}),
     }
     return {
         kind: criteria.model_copy(update=party.model_dump())

@@ -3,7 +3,12 @@
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import Executable, Select, Subquery, and_, func, select, true
+from sqlalchemy import (
+    Executable,
+    Subquery,
+    and_,
+    select,
+)
 from sqlalchemy.orm import Bundle, aliased
 
 from salpa.catalogue.models import (
@@ -14,18 +19,20 @@ from salpa.catalogue.models import (
     Property,
     RoomType,
 )
-from salpa.search.criteria import OfferSort
-from salpa.search.filters import (
+from salpa.search.conditions import (
+    STATEMENT_CACHE_SIZE,
+    AnySelect,
     StatementKey,
     bind_integer,
-    build_total,
-    list_departure_conditions,
-    list_property_conditions,
+    list_search_conditions,
 )
-
-STATEMENT_CACHE_SIZE = 256
-
-AnySelect = Select[*tuple[Any, ...]]
+from salpa.search.criteria import OfferSort
+from salpa.search.rankings import (
+    select_counted_page,
+    select_departure_totals,
+    select_first_page,
+    sort_offers,
+)
 
 Country = aliased(Destination, name="countries")
 
@@ -51,16 +58,6 @@ PROPERTY_SUMMARY: Bundle[Any] = Bundle(
         Bundle("parent", Country.id, Country.name, Country.country_code),
     ),
 )
-
-
-def select_property_departures(key: StatementKey) -> AnySelect:
-    """Select the matching departures of a property, cheapest first."""
-    total = build_total(key).label("total_cents")
-    return (
-        select(Departure.id.label("departure_id"), total)
-        .where(Departure.property_key == Property.key, *list_departure_conditions(key))
-        .order_by(total, Departure.date, Departure.id)
-    )
 
 
 def select_offer_details(matches: Subquery) -> AnySelect:
@@ -93,25 +90,17 @@ def select_offer_details(matches: Subquery) -> AnySelect:
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)
-def build_page_statement(key: StatementKey, sort: OfferSort, *, is_counted: bool) -> Executable:
-    """Return the statement for one page of properties, each with its cheapest offer."""
-    cheapest = select_property_departures(key).limit(1).lateral()
-    ranking = (
-        select(cheapest)
-        .join_from(Property, cheapest, true())
-        .where(*list_property_conditions(key))
-        .limit(bind_integer("limit"))
-        .offset(bind_integer("offset"))
-    )
-    if is_counted:
-        ranking = ranking.add_columns(func.count().over().label("total_count"))
-    rating_order = [Property.rating.desc()] if sort is OfferSort.RATING else []
-    page = ranking.order_by(*rating_order, cheapest.c.total_cents, Property.key).subquery()
-    return select_offer_details(page).order_by(*rating_order, page.c.total_cents, Property.key)
+def build_page_statement(key: StatementKey, sort: OfferSort) -> Executable:
+    return sort_offers(select_offer_details(select_counted_page(key, sort).subquery()), sort)
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def build_first_page_statement(key: StatementKey, sort: OfferSort) -> Executable:
+    return sort_offers(select_offer_details(select_first_page(key, sort).subquery()), sort)
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)
 def build_all_offers_statement(key: StatementKey) -> Executable:
     """Return the statement for every matching departure, cheapest first."""
-    matches = select_property_departures(key).where(*list_property_conditions(key)).subquery()
+    matches = select_departure_totals(key).where(*list_search_conditions(key)).subquery()
     return select_offer_details(matches).order_by(matches.c.total_cents, Departure.id)

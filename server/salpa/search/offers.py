@@ -12,12 +12,16 @@ from salpa.core.language import Language
 from salpa.pricing.totals import compute_price_per_person_cents
 from salpa.search.criteria import DEFAULT_PAGE_SIZE, PropertyDeparturesQuery, SearchCriteria
 from salpa.search.filters import SearchFilter, create_search_filter
-from salpa.search.offer_statements import build_all_offers_statement, build_page_statement
+from salpa.search.offer_statements import (
+    build_all_offers_statement,
+    build_first_page_statement,
+    build_page_statement,
+)
 from salpa.search.schemas import Offer, OfferPage
 
 
 def find_cheapest_board(
-    supplement_cents_by_board: list[int | None], requested_boards: frozenset[Board]
+    supplement_cents_by_board: list[int | None], requested_boards: list[Board]
 ) -> Board:
     supplements = {
         board: cents
@@ -39,7 +43,7 @@ def build_offer(
         airport_short_name=row.airport_short_name[language],
         room_code=row.room_code,
         room_name=row.room_name[language],
-        board=find_cheapest_board(row.supplement_cents_by_board, search_filter.key.boards),
+        board=find_cheapest_board(row.supplement_cents_by_board, search_filter.boards),
         tags=row.tags,
         available_room_count=row.available_room_count,
         price_per_person_cents=compute_price_per_person_cents(
@@ -59,7 +63,7 @@ async def search_offers(
 ) -> OfferPage:
     """Return one page of properties, each with its cheapest offer."""
     search_filter = create_search_filter(criteria, today)
-    statement = build_page_statement(search_filter.key, criteria.sort, is_counted=True)
+    statement = build_page_statement(search_filter.key, criteria.sort)
     parameters = {**search_filter.parameters, "limit": limit, "offset": offset}
     rows = (await session.execute(statement, parameters)).all()
     if offset and not rows:
@@ -77,7 +81,7 @@ async def list_first_offers(
 ) -> list[Offer]:
     """Return the first items of `search_offers`, without the cost of counting the rest."""
     search_filter = create_search_filter(criteria, today)
-    statement = build_page_statement(search_filter.key, criteria.sort, is_counted=False)
+    statement = build_first_page_statement(search_filter.key, criteria.sort)
     parameters = {**search_filter.parameters, "limit": limit, "offset": 0}
     rows = await session.execute(statement, parameters)
     return [build_offer(row, search_filter, language) for row in rows]

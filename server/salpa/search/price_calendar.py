@@ -3,20 +3,19 @@
 from datetime import date
 from functools import lru_cache
 
-from sqlalchemy import Executable, case, func, select
+from sqlalchemy import Executable, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.catalogue.models import Departure
 from salpa.pricing.totals import compute_price_per_person_cents
-from salpa.search.criteria import SearchCriteria
-from salpa.search.filters import (
+from salpa.search.calendar_statements import build_calendar_statement
+from salpa.search.conditions import (
+    STATEMENT_CACHE_SIZE,
     StatementKey,
-    build_total,
-    create_search_filter,
-    list_departure_conditions,
-    list_property_conditions,
+    list_search_conditions,
 )
-from salpa.search.offer_statements import STATEMENT_CACHE_SIZE, AnySelect
+from salpa.search.criteria import SearchCriteria
+from salpa.search.filters import create_search_filter
 from salpa.search.schemas import DatePrice, EmptyReason, PriceCalendar
 
 PARAMETER_NAMES_BY_REASON = {
@@ -27,18 +26,6 @@ PARAMETER_NAMES_BY_REASON = {
 }
 
 
-def filter_departures(statement: AnySelect, key: StatementKey) -> AnySelect:
-    if property_conditions := list_property_conditions(key):
-        statement = statement.join(Departure.property).where(*property_conditions)
-    return statement.where(*list_departure_conditions(key))
-
-
-@lru_cache(STATEMENT_CACHE_SIZE)
-def build_calendar_statement(key: StatementKey) -> Executable:
-    lowest_totals = select(Departure.date, func.min(build_total(key)))
-    return filter_departures(lowest_totals, key).group_by(Departure.date).order_by(Departure.date)
-
-
 def build_cumulative_keys(key: StatementKey) -> dict[EmptyReason, StatementKey]:
     """Return, for each reason, the part of `key` that has its criteria and all earlier ones."""
     keys = {}
@@ -46,14 +33,13 @@ def build_cumulative_keys(key: StatementKey) -> dict[EmptyReason, StatementKey]:
     for reason, added_names in PARAMETER_NAMES_BY_REASON.items():
         names |= added_names
         keys[reason] = StatementKey(key.parameter_names & names)
-    undated_names = key.parameter_names - {"date_from", "date_to"}
-    return {**keys, EmptyReason.FILTERS: StatementKey(undated_names, key.boards)}
+    return {**keys, EmptyReason.FILTERS: key.omit_parameters("date_from", "date_to")}
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)
 def build_empty_reason_statement(key: StatementKey) -> Executable:
     branches = [
-        (~filter_departures(select(Departure.id), partial_key).exists(), reason.value)
+        (~select(Departure.id).where(*list_search_conditions(partial_key)).exists(), reason.value)
         for reason, partial_key in build_cumulative_keys(key).items()
     ]
     return select(case(*branches, else_=EmptyReason.DATES.value))

@@ -1,0 +1,118 @@
+"""Selects one page of properties, each with the id and the total of its cheapest departure.
+
+Each statement has a shape that leaves PostgreSQL one sensible plan, because the plan is made
+without the values of the parameters.
+"""
+
+from sqlalchemy import FromClause, Integer, SQLColumnExpression, func, literal_column, select, true
+
+from salpa.catalogue.models import Departure, Property
+from salpa.core.schemas import MAX_CENTS
+from salpa.search.conditions import (
+    ONE,
+    AnySelect,
+    Condition,
+    StatementKey,
+    bind_integer,
+    build_adult_rate_bound,
+    build_total,
+    list_departure_conditions,
+    list_property_conditions,
+    list_search_conditions,
+)
+from salpa.search.criteria import OfferSort
+
+CUTOFF_SAMPLE_SIZE = literal_column("200", Integer)
+TOTAL_COUNT = func.count().over().label("total_count")
+
+
+def select_departure_totals(key: StatementKey) -> AnySelect:
+    return select(
+        Departure.id.label("departure_id"),
+        Departure.property_key,
+        build_total(key).label("total_cents"),
+    )
+
+
+def select_cheapest_departure(
+    key: StatementKey, property_key: SQLColumnExpression[int]
+) -> FromClause:
+    return (
+        select_departure_totals(key)
+        .where(Departure.property_key == property_key, *list_departure_conditions(key))
+        .order_by("total_cents", Departure.date, Departure.id)
+        .limit(ONE)
+        .lateral()
+    )
+
+
+def sort_offers(statement: AnySelect, sort: OfferSort) -> AnySelect:
+    """`statement` selects `total_cents` and `property_key`, and joins properties for a rating sort."""
+    if sort is OfferSort.RATING:
+        statement = statement.order_by(Property.rating.desc())
+    columns = statement.selected_columns
+    return statement.order_by(columns.total_cents, columns.property_key)
+
+
+def select_page(statement: AnySelect, sort: OfferSort) -> AnySelect:
+    return sort_offers(statement, sort).limit(bind_integer("limit")).offset(bind_integer("offset"))
+
+
+def rank_by_lookup(key: StatementKey, sort: OfferSort) -> AnySelect:
+    """Rank with an index lookup for each property, which suits a small number of them."""
+    cheapest = select_cheapest_departure(key, Property.key)
+    offers = select(cheapest).join_from(Property, cheapest, true())
+    return select_page(offers.where(*list_property_conditions(key)), sort)
+
+
+def select_lowest_totals(key: StatementKey) -> AnySelect:
+    return (
+        select(Departure.property_key, func.min(build_total(key)).label("total_cents"))
+        .where(*list_search_conditions(key))
+        .group_by(Departure.property_key)
+    )
+
+
+def rank_by_aggregate(key: StatementKey, sort: OfferSort, lowest_totals: AnySelect) -> AnySelect:
+    """Rank `lowest_totals`, and look up the departures of that page only."""
+    totals = lowest_totals.subquery()
+    ranking = select(totals)
+    if sort is OfferSort.RATING:
+        ranking = ranking.join(Property, Property.key == totals.c.property_key)
+    page = select_page(ranking, sort).subquery()
+    cheapest = select_cheapest_departure(key, page.c.property_key)
+    return select(page, cheapest.c.departure_id).join_from(page, cheapest, true())
+
+
+def build_price_cutoff(key: StatementKey) -> Condition:
+    """Return a condition that excludes only departures too expensive for the first page.
+
+    The departures with the lowest adult rates are a sample. If it fills a page, the real first
+    page ends at the same total or a lower one.
+    """
+    sample = (
+        select_departure_totals(key)
+        .where(*list_search_conditions(key))
+        .order_by(Departure.adult_cents)
+        .limit(CUTOFF_SAMPLE_SIZE)
+        .subquery()
+    )
+    lowest_total = func.min(sample.c.total_cents)
+    totals = select(lowest_total).group_by(sample.c.property_key).order_by(lowest_total)
+    last_total = totals.offset(bind_integer("limit") - 1).limit(ONE).scalar_subquery()
+    return build_adult_rate_bound(func.coalesce(last_total, MAX_CENTS))
+
+
+def select_counted_page(key: StatementKey, sort: OfferSort) -> AnySelect:
+    """Select any page, with the `total_count` of all pages in each row."""
+    if key.has_destination:
+        return rank_by_lookup(key, sort).add_columns(TOTAL_COUNT)
+    return rank_by_aggregate(key, sort, select_lowest_totals(key).add_columns(TOTAL_COUNT))
+
+
+def select_first_page(key: StatementKey, sort: OfferSort) -> AnySelect:
+    """Select the first page. Without a count, most departures need not be priced."""
+    if sort is OfferSort.RATING:
+        # PostgreSQL reads the properties by rating, and stops when the page is full.
+        return rank_by_lookup(key, sort)
+    return rank_by_aggregate(key, sort, select_lowest_totals(key).where(build_price_cutoff(key)))
