@@ -159,6 +159,7 @@ def upgrade() -> None:
     )
     create_search_index("by_nights", ["nights", "airport_iata", "date", "adult_cents"])
     create_search_index("by_property", ["property_key", "nights", "airport_iata", "date"])
+    create_search_index("by_rate", ["property_key", "adult_cents"])
     create_search_index("by_date", ["date", "adult_cents"])
     create_search_index("tagged", ["adult_cents"], "is_bookable AND tags <> '{}'")
     op.create_table(

@@ -9,10 +9,10 @@ from salpa.assistant.place_catalogue import (
     get_gazetteer,
     label_criteria,
     load_place_catalogue,
-    load_resort_listing,
 )
 from salpa.assistant.schemas import Interpretation
 from salpa.core.language import Language
+from salpa.search.directory import load_resort_listing
 
 
 async def interpret_text(

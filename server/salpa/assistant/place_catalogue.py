@@ -3,33 +3,26 @@
 from dataclasses import dataclass, field
 from functools import lru_cache
 
-from sqlalchemy import any_, func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.assistant.gazetteer import Gazetteer, Place
 from salpa.assistant.schemas import LabelledCriteria
-from salpa.catalogue.models import Airport, Property
+from salpa.catalogue.models import Airport
 from salpa.catalogue.serializers import build_airport_summary
 from salpa.core.language import Language
-from salpa.search.conditions import bind_text_array
 from salpa.search.criteria import SearchCriteria
 from salpa.search.directory import (
-    RESORT_COLUMNS,
     Directory,
     DirectoryEntry,
     build_destination_summary,
     build_region_entry,
-    build_resort_entry,
     list_localities,
     load_directory,
+    load_resort_entries,
+    parse_resort_listing,
 )
 
-# One text is several times faster to read than a row for each property. Names contain no
-# control characters.
-SELECT_RESORT_LISTING = select(
-    func.string_agg(func.concat_ws("\t", Property.id, Property.locality_id, Property.name), "\n")
-)
-SELECT_RESORTS = select(*RESORT_COLUMNS).where(Property.id == any_(bind_text_array("ids")))
 SELECT_AIRPORTS = select(Airport).where(Airport.is_origin).order_by(Airport.iata)
 
 Names = tuple[str, ...]
@@ -45,8 +38,7 @@ class PlaceCatalogue:
         """Make the resorts that `criteria` refers to available to `find_entry`."""
         referenced_ids = {criteria.destination_id, *criteria.excluded_destination_ids}
         if resort_ids := referenced_ids - {None, *self.directory}:
-            for row in await session.execute(SELECT_RESORTS, {"ids": list(resort_ids)}):
-                self.resort_by_id[row.id] = build_resort_entry(row, self.directory)
+            self.resort_by_id.update(await load_resort_entries(session, resort_ids, self.directory))
 
     def find_entry(self, destination_id: str) -> DirectoryEntry | None:
         return self.directory.get(destination_id) or self.resort_by_id.get(destination_id)
@@ -60,10 +52,6 @@ class PlaceCatalogue:
         return build_region_entry(
             criteria.region, [entry for entry in localities if entry.region is criteria.region]
         )
-
-
-async def load_resort_listing(session: AsyncSession) -> str:
-    return await session.scalar(SELECT_RESORT_LISTING) or ""
 
 
 async def load_place_catalogue(session: AsyncSession) -> PlaceCatalogue:
@@ -100,8 +88,7 @@ def build_gazetteer(
     for iata, names in airports:
         gazetteer.add_airport(iata, names)
     place_by_id = {place.path[-1]: place for place, _ in destinations}
-    for line in filter(None, resort_listing.split("\n")):
-        resort_id, locality_id, name = line.split("\t")
+    for resort_id, locality_id, name in parse_resort_listing(resort_listing):
         locality = place_by_id[locality_id]
         gazetteer.add_resort(Place(locality.region, (*locality.path, resort_id)), name)
     return gazetteer

@@ -11,7 +11,7 @@ from salpa.bookings.models import Booking, Payment
 from salpa.bookings.schemas import BookingDetail
 from salpa.bookings.serializers import build_booking_detail
 from salpa.bookings.transactions import SELECT_BOOKINGS, load_booking
-from salpa.catalogue.departures import load_departures
+from salpa.catalogue.departures import load_itineraries
 from salpa.context import ServerContext
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.core.language import Language
@@ -20,7 +20,7 @@ from salpa.core.language import Language
 async def load_booking_details(
     context: ServerContext, session: AsyncSession, bookings: Sequence[Booking], language: Language
 ) -> list[BookingDetail]:
-    departures = await load_departures(session, {booking.departure_id for booking in bookings})
+    departures = await load_itineraries(session, {booking.departure_id for booking in bookings})
     return [
         build_booking_detail(context, booking, departures[booking.departure_id], language)
         for booking in bookings

@@ -196,6 +196,7 @@ class Departure(Base):
         create_search_index(
             "ix_departures_search_by_property", "property_key", "nights", "airport_iata", "date"
         ),
+        create_search_index("ix_departures_search_by_rate", "property_key", "adult_cents"),
         create_search_index("ix_departures_search_by_date", "date", "adult_cents"),
         create_search_index(
             "ix_departures_search_tagged", "adult_cents", predicate=f"is_bookable AND {IS_TAGGED}"

@@ -5,6 +5,7 @@ from enum import Enum, StrEnum
 from typing import Any, ClassVar
 
 import sqlalchemy
+from pydantic_core import from_json
 from sqlalchemy import DateTime, MetaData, Text, event, make_url
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DisconnectionError
@@ -71,6 +72,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         },
         # Parameters include document numbers, which must not reach the logs.
         hide_parameters=True,
+        json_deserializer=from_json,
     )
     event.listen(engine.sync_engine, "checkout", reject_closed_connection)
     return engine

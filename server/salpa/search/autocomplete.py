@@ -1,42 +1,48 @@
 """Suggests destinations of every level for typed text."""
 
-from sqlalchemy import select
+from functools import lru_cache
+from typing import NamedTuple
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from salpa.catalogue.models import Property
 from salpa.search.directory import (
-    RESORT_COLUMNS,
     Directory,
     DirectoryEntry,
-    build_resort_entry,
     list_localities,
     list_regions,
+    load_destination_listing,
     load_directory,
+    load_resort_entries,
+    load_resort_listing,
+    parse_destination_listing,
+    parse_resort_listing,
     sort_by_property_count,
 )
 from salpa.search.name_matching import (
     Candidate,
-    SearchText,
     find_matching_indexes,
     normalize_text,
 )
 
 SUGGESTION_COUNT = 10
 
-SELECT_RESORTS = select(*RESORT_COLUMNS).order_by(Property.review_count.desc(), Property.key)
+
+class SuggestionIndex(NamedTuple):
+    candidates: list[Candidate]
+    targets: list[DirectoryEntry | str]
+    """For each candidate, its entry, or the id of a resort."""
 
 
 def list_names(entry: DirectoryEntry) -> list[str]:
     return [*entry.name.values(), *entry.aliases]
 
 
-def build_path_text(entry: DirectoryEntry | None) -> SearchText:
-    """Return every name of `entry` and of its ancestors as one text."""
-    names = []
-    while entry:
-        names += list_names(entry)
-        entry = entry.parent
-    return normalize_text(" ".join(names))
+def build_candidate(names: list[str], parent: DirectoryEntry | None) -> Candidate:
+    ancestor_names = []
+    while parent:
+        ancestor_names += list_names(parent)
+        parent = parent.parent
+    return Candidate(list(map(normalize_text, names)), normalize_text(" ".join(ancestor_names)))
 
 
 def list_destinations(directory: Directory) -> list[DirectoryEntry]:
@@ -46,22 +52,29 @@ def list_destinations(directory: Directory) -> list[DirectoryEntry]:
     return sort_by_property_count([*directory.values(), *regions])
 
 
+@lru_cache(maxsize=1)
+def build_index(destination_listing: str, resort_listing: str) -> SuggestionIndex:
+    directory = parse_destination_listing(destination_listing)
+    destinations, resorts = list_destinations(directory), parse_resort_listing(resort_listing)
+    candidates = [
+        *(build_candidate(list_names(entry), entry.parent) for entry in destinations),
+        *(build_candidate([resort.name], directory[resort.locality_id]) for resort in resorts),
+    ]
+    return SuggestionIndex(candidates, [*destinations, *(resort.id for resort in resorts)])
+
+
 async def suggest_destinations(session: AsyncSession, text: str) -> list[DirectoryEntry]:
     query = normalize_text(text)
     if not query.words:
         return list_localities(await load_directory(session))[:SUGGESTION_COUNT]
     # Resorts are read first, so that the directory has the locality of each during a publication.
-    resorts = (await session.execute(SELECT_RESORTS)).all()
-    directory = await load_directory(session)
-    destinations = list_destinations(directory)
-    path_text_by_id = {key: build_path_text(entry) for key, entry in directory.items()}
-    candidates = [
-        Candidate(list(map(normalize_text, list_names(entry))), build_path_text(entry.parent))
-        for entry in destinations
-    ] + [Candidate([normalize_text(row.name)], path_text_by_id[row.locality_id]) for row in resorts]
-    return [
-        destinations[index]
-        if index < len(destinations)
-        else build_resort_entry(resorts[index - len(destinations)], directory)
-        for index in find_matching_indexes(query, candidates)[:SUGGESTION_COUNT]
+    resort_listing = await load_resort_listing(session)
+    destination_listing = await load_destination_listing(session)
+    candidates, targets = build_index(destination_listing, resort_listing)
+    matches = [
+        targets[index] for index in find_matching_indexes(query, candidates)[:SUGGESTION_COUNT]
     ]
+    resort_ids = [match for match in matches if isinstance(match, str)]
+    directory = parse_destination_listing(destination_listing)
+    resort_by_id = await load_resort_entries(session, resort_ids, directory)
+    return [resort_by_id[match] if isinstance(match, str) else match for match in matches]

@@ -1,16 +1,19 @@
 """The regions, countries, localities and resorts that can be searched, in one form."""
 
+import json
 from collections import Counter
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
+from functools import lru_cache
 from typing import Any, NamedTuple
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import Row, Text, any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.catalogue.enums import Region
 from salpa.catalogue.models import Destination, Property
 from salpa.catalogue.serializers import build_optional_picture
 from salpa.core.language import Language
+from salpa.search.conditions import bind_text_array
 from salpa.search.regions import TEXT_BY_REGION
 from salpa.search.schemas import DestinationSummary, SearchLevel
 
@@ -19,7 +22,7 @@ PROPERTY_COUNTS = (
     .group_by(Property.locality_id)
     .subquery()
 )
-SELECT_DESTINATIONS = (
+DESTINATION_ROWS = (
     select(
         Destination.id,
         Destination.parent_id,
@@ -31,8 +34,29 @@ SELECT_DESTINATIONS = (
         func.coalesce(PROPERTY_COUNTS.c.property_count, 0).label("property_count"),
     )
     .outerjoin(PROPERTY_COUNTS, PROPERTY_COUNTS.c.locality_id == Destination.id)
-    .order_by(Destination.parent_id.nulls_first(), Destination.id)
+    .subquery()
 )
+RESORT_COLUMNS = (
+    Property.id,
+    Property.name,
+    Property.locality_id,
+    Property.photo_ids[1].label("picture_id"),
+)
+SELECT_RESORTS = select(*RESORT_COLUMNS).where(Property.id == any_(bind_text_array("ids")))
+
+# A listing is one text, which is several times faster to read than rows. It is also the cache
+# key of whatever is built from it, so no cached value can be stale.
+SELECT_DESTINATION_LISTING = select(func.json_agg(DESTINATION_ROWS.table_valued()).cast(Text))
+# Names contain no control characters.
+SELECT_RESORT_LISTING = select(
+    func.string_agg(func.concat_ws("\t", Property.id, Property.locality_id, Property.name), "\n")
+)
+
+
+class ResortName(NamedTuple):
+    id: str
+    locality_id: str
+    name: str
 
 
 class DirectoryEntry(NamedTuple):
@@ -47,29 +71,46 @@ class DirectoryEntry(NamedTuple):
     aliases: Sequence[str] = ()
 
 
-Directory = dict[str, DirectoryEntry]
+Directory = Mapping[str, DirectoryEntry]
 """The countries and localities, by id."""
 
 
-async def load_directory(session: AsyncSession) -> Directory:
-    rows = (await session.execute(SELECT_DESTINATIONS)).all()
+async def load_destination_listing(session: AsyncSession) -> str:
+    return await session.scalar(SELECT_DESTINATION_LISTING) or "[]"
+
+
+async def load_resort_listing(session: AsyncSession) -> str:
+    return await session.scalar(SELECT_RESORT_LISTING) or ""
+
+
+def parse_resort_listing(listing: str) -> list[ResortName]:
+    return sorted(ResortName(*line.split("\t")) for line in listing.split("\n") if line)
+
+
+@lru_cache(maxsize=1)
+def parse_destination_listing(listing: str) -> Directory:
+    rows = json.loads(listing)
     property_count_by_country: Counter[str | None] = Counter()
     for row in rows:
-        property_count_by_country[row.parent_id] += row.property_count
-    directory: Directory = {}
-    for row in rows:
-        directory[row.id] = DirectoryEntry(
-            destination_id=row.id,
-            region=row.region,
-            level=SearchLevel.LOCALITY if row.parent_id else SearchLevel.COUNTRY,
-            name=row.name,
-            picture_id=row.picture_id,
-            property_count=row.property_count + property_count_by_country[row.id],
-            parent=directory.get(row.parent_id),
-            country_code=row.country_code,
-            aliases=row.aliases,
+        property_count_by_country[row["parent_id"]] += row["property_count"]
+    directory: dict[str, DirectoryEntry] = {}
+    for row in sorted(rows, key=lambda row: (bool(row["parent_id"]), row["id"])):
+        directory[row["id"]] = DirectoryEntry(
+            destination_id=row["id"],
+            region=Region(row["region"]),
+            level=SearchLevel.LOCALITY if row["parent_id"] else SearchLevel.COUNTRY,
+            name=row["name"],
+            picture_id=row["picture_id"],
+            property_count=row["property_count"] + property_count_by_country[row["id"]],
+            parent=directory.get(row["parent_id"]),
+            country_code=row["country_code"],
+            aliases=row["aliases"],
         )
     return directory
+
+
+async def load_directory(session: AsyncSession) -> Directory:
+    return parse_destination_listing(await load_destination_listing(session))
 
 
 def sort_by_property_count(entries: Iterable[DirectoryEntry]) -> list[DirectoryEntry]:
@@ -103,14 +144,6 @@ def list_regions(directory: Directory) -> list[DirectoryEntry]:
     return [region for region in regions if region.property_count]
 
 
-RESORT_COLUMNS = (
-    Property.id,
-    Property.name,
-    Property.locality_id,
-    Property.photo_ids[1].label("picture_id"),
-)
-
-
 def build_resort_entry(row: Row[*tuple[Any, ...]], directory: Directory) -> DirectoryEntry:
     """`row` has the RESORT_COLUMNS."""
     locality = directory[row.locality_id]
@@ -123,6 +156,13 @@ def build_resort_entry(row: Row[*tuple[Any, ...]], directory: Directory) -> Dire
         property_count=1,
         parent=locality,
     )
+
+
+async def load_resort_entries(
+    session: AsyncSession, resort_ids: Iterable[str | None], directory: Directory
+) -> dict[str, DirectoryEntry]:
+    rows = await session.execute(SELECT_RESORTS, {"ids": list(resort_ids)})
+    return {row.id: build_resort_entry(row, directory) for row in rows}
 
 
 def build_destination_summary(entry: DirectoryEntry, language: Language) -> DestinationSummary:

@@ -4,14 +4,12 @@ import re
 import unicodedata
 from collections.abc import Sequence
 from enum import IntEnum, auto
-from functools import lru_cache
 from itertools import filterfalse
 from typing import NamedTuple
 
 from rapidfuzz.distance import OSA, LCSseq
 
 MIN_LENGTH_FOR_TYPO = 4
-NAME_CACHE_SIZE = 20_000
 WORD_PATTERN = re.compile(r"[^\W_]+")
 
 
@@ -37,7 +35,6 @@ class MatchRank(IntEnum):
     WITH_ANCESTORS = auto()
 
 
-@lru_cache(NAME_CACHE_SIZE)
 def normalize_text(text: str) -> SearchText:
     decomposed = unicodedata.normalize("NFKD", text).casefold()
     words = WORD_PATTERN.findall("".join(filterfalse(unicodedata.combining, decomposed)))
@@ -51,6 +48,9 @@ def list_unmatched_words(words: list[str], name: SearchText) -> list[str]:
 def rank_literal_match(
     query: SearchText, name: SearchText, ancestors: SearchText
 ) -> MatchRank | None:
+    # A necessary condition, which rejects most names at a fraction of the cost.
+    if query.words[0] not in name.unspaced and query.words[0] not in ancestors.unspaced:
+        return None
     if name.unspaced.startswith(query.unspaced):
         return MatchRank.EXACT if name.unspaced == query.unspaced else MatchRank.NAME_PREFIX
     unmatched_words = list_unmatched_words(query.words, name)
@@ -62,13 +62,15 @@ def rank_literal_match(
 def is_prefix_with_typo(prefix: str, text: str) -> bool:
     """Whether `prefix` starts `text` after at most one edit, counting a transposition as one."""
     length = len(prefix)
-    # The common subsequence is a necessary condition that costs one call instead of three.
-    if length < MIN_LENGTH_FOR_TYPO or LCSseq.similarity(prefix, text) < length - 1:
+    if length < MIN_LENGTH_FOR_TYPO:
         return False
     return any(OSA.distance(prefix, text[:end]) <= 1 for end in (length - 1, length, length + 1))
 
 
 def rank_typo_match(query: SearchText, name: SearchText, ancestors: SearchText) -> MatchRank | None:
+    # A necessary condition: the name has the letters of some word in order, one excepted.
+    if all(LCSseq.similarity(word, name.unspaced) < len(word) - 1 for word in query.words):
+        return None
     if is_prefix_with_typo(query.unspaced, name.unspaced):
         is_whole_name = OSA.distance(query.unspaced, name.unspaced) <= 1
         return MatchRank.EXACT if is_whole_name else MatchRank.NAME_PREFIX

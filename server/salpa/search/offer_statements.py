@@ -49,7 +49,7 @@ PROPERTY_SUMMARY: Bundle[Any] = Bundle(
     Property.latitude,
     Property.longitude,
     Property.italian_resort,
-    Property.photo_ids,
+    Property.photo_ids[1:1].label("photo_ids"),
     Bundle(
         "locality",
         Destination.id,

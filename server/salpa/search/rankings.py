@@ -4,7 +4,7 @@ Each statement has a shape that leaves PostgreSQL one sensible plan, because the
 without the values of the parameters.
 """
 
-from sqlalchemy import FromClause, Integer, SQLColumnExpression, func, literal_column, select, true
+from sqlalchemy import FromClause, Integer, func, literal_column, select, true
 
 from salpa.catalogue.models import Departure, Property
 from salpa.core.schemas import MAX_CENTS
@@ -26,6 +26,11 @@ CUTOFF_SAMPLE_SIZE = literal_column("200", Integer)
 TOTAL_COUNT = func.count().over().label("total_count")
 
 
+def is_open_ended(key: StatementKey) -> bool:
+    """Whether so many departures match that reading them by adult rate finds one at once."""
+    return key.parameter_names.isdisjoint({"date_to", "nights", "tags"})
+
+
 def select_departure_totals(key: StatementKey) -> AnySelect:
     return select(
         Departure.id.label("departure_id"),
@@ -34,16 +39,14 @@ def select_departure_totals(key: StatementKey) -> AnySelect:
     )
 
 
-def select_cheapest_departure(
-    key: StatementKey, property_key: SQLColumnExpression[int]
-) -> FromClause:
-    return (
-        select_departure_totals(key)
-        .where(Departure.property_key == property_key, *list_departure_conditions(key))
-        .order_by("total_cents", Departure.date, Departure.id)
-        .limit(ONE)
-        .lateral()
-    )
+def select_cheapest_departure(key: StatementKey, *restrictions: Condition) -> FromClause:
+    conditions = [*restrictions, *list_departure_conditions(key)]
+    if is_open_ended(key):
+        first_match = select(build_total(key)).where(*conditions).order_by(Departure.adult_cents)
+        first_total = first_match.limit(ONE).correlate_except(Departure).scalar_subquery()
+        conditions.append(build_adult_rate_bound(first_total))
+    totals = select_departure_totals(key).where(*conditions)
+    return totals.order_by("total_cents", Departure.date, Departure.id).limit(ONE).lateral()
 
 
 def sort_offers(statement: AnySelect, sort: OfferSort) -> AnySelect:
@@ -59,8 +62,8 @@ def select_page(statement: AnySelect, sort: OfferSort) -> AnySelect:
 
 
 def rank_by_lookup(key: StatementKey, sort: OfferSort) -> AnySelect:
-    """Rank with an index lookup for each property, which suits a small number of them."""
-    cheapest = select_cheapest_departure(key, Property.key)
+    """Rank with an index lookup for each property."""
+    cheapest = select_cheapest_departure(key, Departure.property_key == Property.key)
     offers = select(cheapest).join_from(Property, cheapest, true())
     return select_page(offers.where(*list_property_conditions(key)), sort)
 
@@ -80,7 +83,11 @@ def rank_by_aggregate(key: StatementKey, sort: OfferSort, lowest_totals: AnySele
     if sort is OfferSort.RATING:
         ranking = ranking.join(Property, Property.key == totals.c.property_key)
     page = select_page(ranking, sort).subquery()
-    cheapest = select_cheapest_departure(key, page.c.property_key)
+    cheapest = select_cheapest_departure(
+        key,
+        Departure.property_key == page.c.property_key,
+        build_adult_rate_bound(page.c.total_cents),
+    )
     return select(page, cheapest.c.departure_id).join_from(page, cheapest, true())
 
 
@@ -105,7 +112,7 @@ def build_price_cutoff(key: StatementKey) -> Condition:
 
 def select_counted_page(key: StatementKey, sort: OfferSort) -> AnySelect:
     """Select any page, with the `total_count` of all pages in each row."""
-    if key.has_destination:
+    if key.has_destination or is_open_ended(key):
         return rank_by_lookup(key, sort).add_columns(TOTAL_COUNT)
     return rank_by_aggregate(key, sort, select_lowest_totals(key).add_columns(TOTAL_COUNT))
 
