@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from sqlalchemy import Integer, Select, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload, subqueryload
+from sqlalchemy.orm import joinedload, selectinload
 
 from salpa.catalogue.models import Departure, DepartureRoom, Destination, Property
 from salpa.core.errors import ApiError, ErrorCode
@@ -31,7 +31,7 @@ SELECT_ONE_DEPARTURE = SELECT_ITINERARIES.options(
 )
 # A join repeats every other column for each room, which for a list costs more than a round trip.
 SELECT_DEPARTURES = SELECT_ITINERARIES.options(
-    subqueryload(Departure.rooms).joinedload(DepartureRoom.room_type)
+    selectinload(Departure.rooms).joinedload(DepartureRoom.room_type)
 )
 
 
@@ -52,7 +52,7 @@ async def load_itineraries(
 async def load_departures(
     session: AsyncSession, departure_ids: Iterable[int]
 ) -> dict[int, Departure]:
-    """Return the departures that exist, by id, in two statements."""
+    """Return the departures that exist, by id, with their rooms."""
     return await load_by_id(session, SELECT_DEPARTURES, departure_ids)
 
 

@@ -25,7 +25,11 @@ def build_flight_leg(
 ) -> FlightLeg:
     duration = compute_flight_duration(flight, from_airport, to_airport)
     return FlightLeg(
-        **flight.model_dump(),
+        direction=flight.direction,
+        depart=flight.depart,
+        arrive=flight.arrive,
+        stops=flight.stops,
+        carrier=flight.carrier,
         from_airport=build_airport_summary(from_airport, language),
         to_airport=build_airport_summary(to_airport, language),
         arrival_day_offset=(flight.arrive.date() - flight.depart.date()).days,

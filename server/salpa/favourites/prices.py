@@ -11,17 +11,17 @@ from salpa.catalogue.serializers import build_property_summary, localize_optiona
 from salpa.core.clock import get_business_date
 from salpa.core.language import Language
 from salpa.favourites.schemas import FavouritePrices, FavouriteSelection, PricedFavourite
-from salpa.pricing.plans import PaymentPlan, list_plan_offers
+from salpa.pricing.plans import PaymentPlan, build_schedule, list_unavailable_plans
 from salpa.quotes.selections import PricedSelection, Selection, price_selections
 
 
 def compute_deposit_cents(priced: PricedSelection, today: date) -> int | None:
     if priced.total_cents is None:
         return None
-    for offer in list_plan_offers(priced.total_cents, today, priced.departure.date):
-        if offer.plan is PaymentPlan.DEPOSIT:
-            return offer.schedule[0].amount_cents
-    return None
+    plan_arguments = (priced.total_cents, today, priced.departure.date)
+    if any(entry.plan is PaymentPlan.DEPOSIT for entry in list_unavailable_plans(*plan_arguments)):
+        return None
+    return build_schedule(PaymentPlan.DEPOSIT, *plan_arguments)[0].amount_cents
 
 
 def build_priced_favourite(

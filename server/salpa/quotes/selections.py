@@ -49,7 +49,7 @@ def price_selection(departure: Departure, selection: Selection, today: date) -> 
 async def price_selections(
     session: AsyncSession, selections: list[Selection], today: date
 ) -> list[PricedSelection | None]:
-    """Price `selections` in two statements. An unknown departure gives None at its index."""
+    """Price `selections` together. An unknown departure gives None at its index."""
     departures = await load_departures(session, {item.departure_id for item in selections})
     return [
         price_selection(departure, selection, today)

@@ -142,10 +142,10 @@ def list_property_conditions(key: StatementKey) -> list[Condition]:
 
 
 def list_departure_conditions(key: StatementKey) -> list[Condition]:
-    total = build_total(key)
+    total, max_total = build_total(key), bind_integer("max_total_cents")
     price_conditions = {
         "min_total_cents": total >= bind_integer("min_total_cents"),
-        "max_total_cents": total <= bind_integer("max_total_cents"),
+        "max_total_cents": and_(total <= max_total, build_adult_rate_bound(max_total)),
     }
     conditions = select_conditions({**DEPARTURE_CONDITIONS, **price_conditions}, key)
     if key.board_count:

@@ -10,6 +10,7 @@ from salpa.catalogue.enums import Region
 from salpa.catalogue.models import Destination, Property
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.core.language import Language
+from salpa.search.conditions import PROPERTY_CONDITIONS
 from salpa.search.directory import (
     RESORT_COLUMNS,
     DirectoryEntry,
@@ -20,7 +21,6 @@ from salpa.search.directory import (
     load_directory,
     sort_by_property_count,
 )
-from salpa.search.filters import PROPERTY_CONDITIONS
 from salpa.search.name_matching import normalize_text
 from salpa.search.regions import TEXT_BY_REGION
 from salpa.search.schemas import CountrySummary, DestinationPage

@@ -1,4 +1,4 @@
-from sqlalchemy import event
+from tests.fixtures.database_activity import record_statements
 
 from tests.fixtures.payments import assert_fields, get_body, get_error
 
@@ -26,10 +26,7 @@ async def test_booking_text_follows_the_request_language(booking, user_client):
 async def test_statement_count_of_the_list_is_constant(
     booking, create_booking, catalogue, user_client, context
 ):
-    statements = []
-    event.listen(
-        context.engine.sync_engine, "before_cursor_execute", lambda *call: statements.append(call)
-    )
+    statements = record_statements(context)
     await user_client.get("/me/bookings")
     expected_count = len(statements)
     for nights in (10, 14):

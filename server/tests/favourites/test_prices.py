@@ -1,10 +1,9 @@
 from datetime import timedelta
 
-from sqlalchemy import event
-
 from tests.favourites.builders import add_departures, build_favourite
 from tests.fixtures.application import NOW, TODAY
 from tests.fixtures.catalogue import build_room, build_text
+from tests.fixtures.database_activity import record_statements
 
 
 async def price_favourites(client, favourites):
@@ -95,10 +94,7 @@ async def test_unknown_departure_does_not_fail_the_rest(client, catalogue):
 
 async def test_200_favourites_take_as_many_statements_as_one(client, catalogue, context):
     favourites = [build_favourite(key) for key in await add_departures(catalogue, 200)]
-    statements = []
-    event.listen(
-        context.engine.sync_engine, "before_cursor_execute", lambda *call: statements.append(call)
-    )
+    statements = record_statements(context)
     await price_favourites(client, favourites[:1])
     expected_count = len(statements)
     statements.clear()

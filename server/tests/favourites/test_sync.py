@@ -3,7 +3,9 @@ import asyncio
 import pytest
 
 from salpa.favourites.schemas import MAX_FAVOURITE_COUNT
+from salpa.notifications.events import FavouritesChangedEvent, Notification
 from tests.favourites.builders import add_departures, build_favourite, build_removal
+from tests.fixtures.database_activity import listen_for_notifications
 
 
 async def sync_favourites(client, additions=(), removals=()):
@@ -54,6 +56,21 @@ async def test_another_account_neither_sees_nor_removes_a_favourite(
 
     assert result["items"] == []
     assert get_departure_ids(await sync_favourites(user_client)) == [departure_id]
+
+
+async def test_only_a_sync_that_changes_the_list_publishes_an_event(
+    user_client, create_user_client, departure_id, database_url
+):
+    additions = [build_favourite(departure_id)]
+    unchanged_client = await create_user_client()
+    await sync_favourites(unchanged_client, additions)
+
+    async with listen_for_notifications(database_url) as receive_notification:
+        await sync_favourites(unchanged_client, additions)
+        await sync_favourites(user_client, additions)
+        notification = await receive_notification()
+
+    assert notification == Notification(user_id=user_client.user.id, event=FavouritesChangedEvent())
 
 
 async def test_sync_requires_an_account(client):

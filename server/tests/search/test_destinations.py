@@ -77,6 +77,14 @@ async def test_text_without_a_destination_that_has_properties_gives_nothing(clie
     assert await get_suggestions(client, query) == []
 
 
+async def test_renamed_resort_is_suggested_at_once(client, catalogue):
+    assert await get_suggestions(client, "palmeto") == []
+
+    await catalogue.add_property(name="Il Palmeto")
+
+    assert get_names(await get_suggestions(client, "palmeto")) == ["Il Palmeto"]
+
+
 async def test_empty_query_suggests_the_largest_localities(client):
     assert get_names(await get_suggestions(client, "")) == ["Sharm el-Sheikh", "Corfù", "Creta"]
 
