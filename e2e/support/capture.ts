@@ -35,6 +35,7 @@ export async function captureState(page: Page, stateName: string): Promise<void>
   await page.emulateMedia({ colorScheme: 'dark' });
   await saveScreenshot(page, `${stateName}.2-dark`);
   await page.emulateMedia({ colorScheme: 'light' });
+  await page.waitForTimeout(RENDER_DELAY_MS);
 }
 
 /** As `captureState`, and also in English, at 320 wide and at 200% text. */
