@@ -64,6 +64,14 @@ async def test_sell_out_appears_with_its_reason(client, catalogue):
     assert (item["unbookableReason"], item["availableRoomCount"]) == ("hotel_sold_out", 0)
 
 
+async def test_sold_out_room_with_an_alternative_is_not_a_sold_out_hotel(client, catalogue):
+    rooms = [build_room(allotment=0), build_room("family")]
+
+    item = await price_favourite(client, await catalogue.add_departure(rooms=rooms))
+
+    assert item["unbookableReason"] == "option_unavailable"
+
+
 async def test_departed_favourite_stays_with_its_reason(client, catalogue, clock):
     departure_id = await catalogue.add_departure()
     clock.set_now(NOW + timedelta(days=100))
