@@ -14,7 +14,8 @@ export function HomeCatalogue({ query }: Props): ReactNode {
   const { t } = useTranslation();
 
   if (!query.data) {
-    return <QueryFallback query={query} skeleton={<HomeSkeleton />} />;
+    // Below a deep-linked screen, Home does not fetch, so its skeleton would animate indefinitely.
+    return <QueryFallback query={query} skeleton={query.isFetching && <HomeSkeleton />} />;
   }
   if (query.data.regions.length === 0) {
     return (
