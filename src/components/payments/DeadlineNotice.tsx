@@ -19,8 +19,8 @@ export function DeadlineNotice({ booking: { paymentDeadline, nextDueCents } }: P
   return (
     <Notice
       tone="warning"
-      title={t('payments.heldUntil', { amount, date: formatDeadline(paymentDeadline) })}
-      message={t('payments.heldUntilMessage')}
+      title={t('payments.heldUntil', { date: formatDeadline(paymentDeadline) })}
+      message={t('payments.heldUntilMessage', { amount })}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail } from '../../../api/generated';
-import { useDeadlineFormatter } from '../../hooks/payments/useDeadlineFormatter';
+import { useNextDueDate } from '../../hooks/payments/useNextDueDate';
 import { useFormatters } from '../../i18n/useFormatters';
 import { getNextEntryName } from '../../utils/payments';
 import { Icon, Row, Text } from '../ui';
@@ -12,10 +12,10 @@ type Props = { booking: BookingDetail };
 /** The next amount beside its own due date. Renders nothing when no amount is due. */
 export function NextDueLine({ booking }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatPrice, formatDateWithArticle } = useFormatters();
-  const formatDeadline = useDeadlineFormatter();
-  const { dueDate, paymentDeadline, isOverdue } = booking;
-  if (!dueDate) {
+  const { formatPrice } = useFormatters();
+  const date = useNextDueDate(booking);
+  const { isOverdue } = booking;
+  if (!date) {
     return null;
   }
 
@@ -27,9 +27,7 @@ export function NextDueLine({ booking }: Props): ReactNode {
         {t(isOverdue ? 'payments.nextOverdue' : 'payments.nextDue', {
           entry: t(`payments.entries.${getNextEntryName(booking)}`),
           amount: formatPrice(booking.nextDueCents),
-          date: paymentDeadline
-            ? formatDeadline(paymentDeadline)
-            : formatDateWithArticle(dueDate, 'longWithYear'),
+          date,
         })}
       </Text>
     </Row>

@@ -6,6 +6,7 @@ import type { BookingDetail } from '../../../api/generated';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useIsSignedIn } from '../../store/session';
+import { hasShortfall } from '../../utils/payments';
 import { Button } from '../ui';
 
 type Props = { booking: BookingDetail; onPress: () => void };
@@ -37,6 +38,7 @@ export function PayButton({ booking, onPress }: Props): ReactNode {
     );
   }
   const amount = formatPrice(booking.nextDueCents);
-  const label = t(`payments.pay.${booking.nextDueKind ?? 'full'}`, { amount });
+  const kind = hasShortfall(booking) ? 'shortfall' : booking.nextDueKind;
+  const label = t(`payments.pay.${kind ?? 'full'}`, { amount });
   return <PaymentActionButton label={label} onPress={onPress} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DeadlineNotice } from './DeadlineNotice';
 import type { BookingDetail } from '../../../api/generated';
 import { useCardStatus } from '../../hooks/payments/useCardStatus';
+import { useNextDueDate } from '../../hooks/payments/useNextDueDate';
 import { useFormatters } from '../../i18n/useFormatters';
 import { hasShortfall } from '../../utils/payments';
 import { Notice } from '../ui';
@@ -21,6 +22,7 @@ type ProblemProps = Props & { problem: keyof typeof PROBLEM_TONES };
 /** Whatever needs the traveller's attention in the payments of a booking that is not cancelled. */
 export function PaymentNotices({ booking }: Props): ReactNode {
   const failureReason = booking.payments.at(-1)?.failureReason;
+  const hasTransferInstructions = booking.pendingPayment?.method === 'transfer';
   return (
     <>
       {(failureReason === 'declined' || failureReason === 'reversed') && (
@@ -28,8 +30,11 @@ export function PaymentNotices({ booking }: Props): ReactNode {
       )}
       <OpenCardNotice booking={booking} />
       {booking.isOverdue && <ProblemNotice booking={booking} problem="overdue" />}
-      {hasShortfall(booking) && <ProblemNotice booking={booking} problem="shortfall" />}
-      <DeadlineNotice booking={booking} />
+      {hasShortfall(booking) ? (
+        <ProblemNotice booking={booking} problem="shortfall" />
+      ) : (
+        !hasTransferInstructions && <DeadlineNotice booking={booking} />
+      )}
     </>
   );
 }
@@ -37,11 +42,12 @@ export function PaymentNotices({ booking }: Props): ReactNode {
 function ProblemNotice({ booking, problem }: ProblemProps): ReactNode {
   const { t } = useTranslation();
   const amount = useFormatters().formatPrice(booking.nextDueCents);
+  const date = useNextDueDate(booking);
   return (
     <Notice
       tone={PROBLEM_TONES[problem]}
       title={t(`payments.notices.${problem}.title`, { amount })}
-      message={t(`payments.notices.${problem}.message`)}
+      message={t(`payments.notices.${problem}.message`, { date })}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createBookingRoutes,
@@ -87,9 +87,17 @@ test('a live update leaves the sheet unchanged under the card page', async () =>
   const user = await openSheet(services);
   await user.press(screen.getByText(SUBMIT_LABEL));
 
-  await pushBookingUpdate(createBooking({ status: 'paid', nextDueCents: 0 }));
+  await pushBookingUpdate(createBooking({ status: 'paid', nextDueCents: 0, remainingCents: 0 }));
 
   expect(screen.getByLabelText(SUBMIT_LABEL)).toBeBusy();
+});
+
+test('money that arrives from elsewhere closes the sheet', async () => {
+  await openSheet();
+
+  await pushBookingUpdate(createBooking());
+
+  await waitFor(() => expect(screen.queryByText('Metodo di pagamento')).not.toBeOnTheScreen());
 });
 
 test('paying is disabled offline', async () => {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountOptions } from './AmountOptions';
@@ -44,6 +44,10 @@ export function PaymentSheet({
     onClose();
   }
 
+  // Once money arrives from elsewhere, the same button would pay the following instalment.
+  const closeOutdatedSheet = useEffectEvent(closeSheet);
+  useEffect(() => () => closeOutdatedSheet(), [booking.remainingCents]);
+
   async function submitPayment(): Promise<void> {
     if (await payment.startPayment({ booking, method, amountCents })) {
       closeSheet();
@@ -53,7 +57,7 @@ export function PaymentSheet({
 
   return (
     <Sheet
-      isOpen={isOpen && booking.nextDueCents > 0}
+      isOpen={isOpen}
       onClose={closeSheet}
       title={t('payments.sheet.title')}
       footer={

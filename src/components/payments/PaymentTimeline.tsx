@@ -50,13 +50,8 @@ function EntryMarker({ state }: TimelineEntry): ReactNode {
 }
 
 function EntryDetail({ title, description, amountCents, state }: TimelineEntry): ReactNode {
-  const styles = useStyles();
   const { formatPrice } = useFormatters();
-  const amount = (
-    <Text weight="bold" style={state === 'cancelled' && styles.cancelledAmount}>
-      {formatPrice(amountCents)}
-    </Text>
-  );
+  const amount = <Text weight="bold">{formatPrice(amountCents)}</Text>;
   return (
     <Column>
       <SplitRow align="flex-start" trailing={amount}>
@@ -69,7 +64,7 @@ function EntryDetail({ title, description, amountCents, state }: TimelineEntry):
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fontScale }) => {
+const useStyles = createThemedStyles(({ fontScale }) => {
   const titleHeight = typography.body.lineHeight * fontScale;
   const lineInset = (MARKER_SIZE - LINE_WIDTH) / 2;
   return {
@@ -80,6 +75,5 @@ const useStyles = createThemedStyles(({ colors, fontScale }) => {
     // The line starts below the marker, and the text moves back up beside it.
     line: { marginTop: titleHeight, marginLeft: lineInset, paddingLeft: lineInset + spacing.md },
     detail: { marginTop: -titleHeight, paddingTop: 0, paddingBottom: spacing.md },
-    cancelledAmount: { color: colors.textSecondary, textDecorationLine: 'line-through' },
   };
 });

@@ -32,7 +32,10 @@ export function PaymentsSection({ booking }: Props): ReactNode {
       <RefundNotice booking={booking} />
       {instructions && (
         <Section title={t('payments.transfer.title')} subtitle={t('payments.transfer.subtitle')}>
-          <TransferInstructions instructions={instructions} />
+          <TransferInstructions
+            instructions={instructions}
+            canBookingExpire={booking.status === 'pending_payment'}
+          />
         </Section>
       )}
       <Card gap="lg">
@@ -41,7 +44,7 @@ export function PaymentsSection({ booking }: Props): ReactNode {
         ) : (
           <BalanceSummary booking={booking} variant="title" />
         )}
-        <PaymentTimeline entries={entries} />
+        {entries.length > 0 && <PaymentTimeline entries={entries} />}
       </Card>
     </>
   );

@@ -40,7 +40,7 @@ export function SettlementSummary({ booking }: Props): ReactNode {
           </Text>
         )}
       </Column>
-      <Divider />
+      {booking.paidCents > 0 && <Divider />}
     </>
   );
 }

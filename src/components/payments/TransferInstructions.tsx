@@ -10,9 +10,9 @@ import { ListCard, Notice } from '../ui';
 
 const GROUP_SEPARATORS = /\D(?=\d{3})/g;
 
-type Props = { instructions: BankTransferInstructions };
+type Props = { instructions: BankTransferInstructions; canBookingExpire: boolean };
 
-export function TransferInstructions({ instructions }: Props): ReactNode {
+export function TransferInstructions({ instructions, canBookingExpire }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatNumber, formatPrice } = useFormatters();
   const formatDeadline = useDeadlineFormatter();
@@ -45,7 +45,11 @@ export function TransferInstructions({ instructions }: Props): ReactNode {
           clipboardValue={reference}
           hint={t('payments.transfer.referenceHint')}
         />
-        <CopyRow label={t('payments.transfer.deadline')} value={formatDeadline(deadline)} />
+        <CopyRow
+          label={t('payments.transfer.deadline')}
+          value={formatDeadline(deadline)}
+          hint={canBookingExpire ? t('payments.transfer.expiryHint') : undefined}
+        />
       </ListCard>
     </>
   );

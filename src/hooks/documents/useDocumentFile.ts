@@ -36,8 +36,8 @@ export function getFileQueryOptions(
   return {
     queryKey: [ACCOUNT_QUERY_KEY, 'documentFile', bookingDocument.id],
     queryFn: ({ signal }) => findOrDownloadFile(bookingDocument, signal),
-    // The content of a document id never changes.
-    staleTime: Infinity,
+    // The content of a document id never changes, so invalidation skips a stored file.
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
     // An unobserved document's file is deleted, so its result must not be reused.
     gcTime: 0,
     // A stored file is found offline too.

@@ -4,6 +4,7 @@ import { useDeadlineFormatter } from './useDeadlineFormatter';
 import type {
   BookingDetail,
   BookingScheduleEntry,
+  PaymentMethod,
   ScheduleEntryState,
 } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -17,23 +18,20 @@ export type TimelineEntry = {
   state: ScheduleEntryState;
 };
 
-export function useTimelineEntries({
-  plan,
-  schedule,
-  paymentDeadline,
-}: BookingDetail): TimelineEntry[] {
+/** A cancelled booking's schedule is void, so its entries are the payments that were received. */
+export function useTimelineEntries(booking: BookingDetail): TimelineEntry[] {
   const { t } = useTranslation();
   const { formatPrice, formatDateWithArticle } = useFormatters();
   const formatDeadline = useDeadlineFormatter();
 
+  function describePayment(method: PaymentMethod, paidAt: string): string {
+    return t(`payments.timeline.paid.${method}`, { date: formatDateWithArticle(paidAt, 'long') });
+  }
+
   function describeEntry(entry: BookingScheduleEntry, deadline: string | null): string {
     const { state, paidAt, paymentMethod } = entry;
     if (paidAt && paymentMethod) {
-      const date = formatDateWithArticle(paidAt, 'long');
-      return t(`payments.timeline.paid.${paymentMethod}`, { date });
-    }
-    if (state === 'cancelled') {
-      return t('payments.timeline.cancelled');
+      return describePayment(paymentMethod, paidAt);
     }
     const date = deadline
       ? formatDeadline(deadline)
@@ -45,9 +43,19 @@ export function useTimelineEntries({
     );
   }
 
-  return schedule.map((entry, entryIndex) => ({
-    title: t(`payments.entries.${getEntryName(plan, entryIndex)}`),
-    description: describeEntry(entry, entryIndex === 0 ? paymentDeadline : null),
+  if (booking.status === 'cancelled') {
+    return booking.payments
+      .filter(({ status }) => status === 'succeeded')
+      .map(({ method, paidAt, createdAt, amountCents }) => ({
+        title: t('payments.timeline.payment'),
+        description: describePayment(method, paidAt ?? createdAt),
+        amountCents,
+        state: 'paid',
+      }));
+  }
+  return booking.schedule.map((entry, entryIndex) => ({
+    title: t(`payments.entries.${getEntryName(booking.plan, entryIndex)}`),
+    description: describeEntry(entry, entryIndex === 0 ? booking.paymentDeadline : null),
     amountCents: entry.amountCents,
     state: entry.state,
   }));

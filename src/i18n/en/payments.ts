@@ -26,7 +26,7 @@ export const payments: Translations['payments'] = {
     paid: { card: 'Paid by card on {{date}}', transfer: 'Paid by transfer on {{date}}' },
     due: 'By {{date}}',
     overdue: 'Was due on {{date}}',
-    cancelled: 'No longer due',
+    payment: 'Payment',
     remainder: '{{amount}} left',
   },
   pay: {
@@ -34,6 +34,7 @@ export const payments: Translations['payments'] = {
     deposit: 'Pay deposit · {{amount}}',
     balance: 'Pay balance · {{amount}}',
     instalment: 'Pay instalment · {{amount}}',
+    shortfall: 'Pay the difference · {{amount}}',
   },
   changePayment: 'Pay another way',
   signInToPay: 'Sign in to pay',
@@ -65,14 +66,18 @@ export const payments: Translations['payments'] = {
       message:
         'We don’t know the result yet. If you’ve already paid, there’s no need to pay again.',
     },
+    shortfall: {
+      title: 'Part of the amount is missing',
+      message: 'Your transfer arrived but doesn’t cover it all. Pay the difference to confirm.',
+    },
     gatewayDown: {
       title: 'The card service isn’t responding',
       message:
         'Your booking is saved and nothing was charged. Try again, or choose a bank transfer.',
     },
   },
-  heldUntil: 'Pay {{amount}} by {{date}}',
-  heldUntilMessage: 'We’ll hold your places until then, and cancel the booking afterwards.',
+  heldUntil: 'Expires on {{date}}',
+  heldUntilMessage: 'If we don’t receive {{amount}} in time, the booking is cancelled.',
   checkAgain: 'Check again',
   checking: 'Checking…',
   received: 'We’ve received {{amount}}. Thank you!',
@@ -88,7 +93,8 @@ export const payments: Translations['payments'] = {
     },
     shortfall: {
       title: '{{amount}} is still missing',
-      message: 'We received less than the amount due. Pay the difference by the same deadline.',
+      message:
+        'We received less than the amount due. The deadline for the difference is still {{date}}.',
     },
     declined: {
       title: 'Your last payment was declined',
@@ -109,6 +115,7 @@ export const payments: Translations['payments'] = {
     reference: 'Reference',
     referenceHint: 'Write only this code',
     deadline: 'Must arrive by',
+    expiryHint: 'After that the booking is cancelled',
     copy: 'Copy: {{label}}',
     copied: 'Copied: {{value}}',
     instantTitle: 'Send an instant transfer',

@@ -24,7 +24,7 @@ export const payments = {
     paid: { card: 'Pagato con carta {{date}}', transfer: 'Pagato con bonifico {{date}}' },
     due: 'Entro {{date}}',
     overdue: 'Scadeva {{date}}',
-    cancelled: 'Non più da pagare',
+    payment: 'Versamento',
     remainder: 'mancano {{amount}}',
   },
   pay: {
@@ -32,6 +32,7 @@ export const payments = {
     deposit: 'Paga l’acconto · {{amount}}',
     balance: 'Paga il saldo · {{amount}}',
     instalment: 'Paga la rata · {{amount}}',
+    shortfall: 'Paga la differenza · {{amount}}',
   },
   changePayment: 'Paga in un altro modo',
   signInToPay: 'Accedi per pagare',
@@ -62,14 +63,18 @@ export const payments = {
       title: 'Pagamento da verificare',
       message: 'Non conosciamo ancora l’esito. Se hai già pagato, non serve farlo di nuovo.',
     },
+    shortfall: {
+      title: 'Manca una parte dell’importo',
+      message: 'Il bonifico è arrivato, ma non copre tutto. Versa la differenza per confermare.',
+    },
     gatewayDown: {
       title: 'Il servizio carte non risponde',
       message:
         'La prenotazione è salva e non c’è stato nessun addebito. Riprova o scegli il bonifico.',
     },
   },
-  heldUntil: 'Paga {{amount}} entro {{date}}',
-  heldUntilMessage: 'Fino ad allora ti teniamo i posti, poi la prenotazione si annulla.',
+  heldUntil: 'Scade {{date}}',
+  heldUntilMessage: 'Se non riceviamo {{amount}} in tempo, la prenotazione si annulla.',
   checkAgain: 'Verifica di nuovo',
   checking: 'Verifica in corso…',
   received: 'Abbiamo ricevuto {{amount}}. Grazie!',
@@ -86,7 +91,7 @@ export const payments = {
     shortfall: {
       title: 'Mancano ancora {{amount}}',
       message:
-        'Abbiamo ricevuto meno dell’importo dovuto. Versa la differenza entro la stessa scadenza.',
+        'Abbiamo ricevuto meno dell’importo dovuto. La scadenza per la differenza resta {{date}}.',
     },
     declined: {
       title: 'L’ultimo pagamento è stato rifiutato',
@@ -107,6 +112,7 @@ export const payments = {
     reference: 'Causale',
     referenceHint: 'Scrivi solo questo codice',
     deadline: 'Deve arrivare entro',
+    expiryHint: 'Poi la prenotazione si annulla',
     copy: 'Copia: {{label}}',
     copied: 'Copiato: {{value}}',
     instantTitle: 'Serve un bonifico istantaneo',

@@ -13,6 +13,7 @@ import {
   createCardPayment,
   createDepositEntry,
   createScheduleEntry,
+  createUnderpaidBooking,
   createUnpaidBooking,
 } from '../../testing/fixtures/bookings';
 import { mockApi, navigationRef, renderApp, stopApp } from '../../testing/renderApp';
@@ -30,7 +31,7 @@ describe('amounts', () => {
   test('an unpaid booking shows its deadline', async () => {
     await renderBookingDetail(createUnpaidBooking({ paymentDeadline: '2027-01-08T13:30:00' }));
 
-    expect(await screen.findByText('Paga 400,00 € entro l’8 gennaio alle 13:30')).toBeOnTheScreen();
+    expect(await screen.findByText('Scade l’8 gennaio alle 13:30')).toBeOnTheScreen();
   });
 
   test('an overdue amount is reported with its date', async () => {
@@ -55,15 +56,7 @@ describe('amounts', () => {
   });
 
   test('a short transfer shows the missing amount', async () => {
-    await renderBookingDetail(
-      createUnpaidBooking({
-        schedule: [createDepositEntry({ paidCents: 35_000, remainingCents: 5_000 })],
-        payments: [
-          createCardPayment({ method: 'transfer', status: 'succeeded', amountCents: 35_000 }),
-        ],
-        nextDueCents: 5_000,
-      }),
-    );
+    await renderBookingDetail(createUnderpaidBooking());
 
     expect(await screen.findByText('Mancano ancora 50,00 €')).toBeOnTheScreen();
   });
@@ -99,6 +92,13 @@ describe('cancellation', () => {
     await renderBookingDetail(createCancelledBooking({ [field]: 16_000 }));
 
     expect(await screen.findByLabelText(expectedLine)).toBeOnTheScreen();
+  });
+
+  test('a refunded booking still lists the payment that was received', async () => {
+    const { payments } = createBooking();
+    await renderBookingDetail(createCancelledBooking({ payments, refundedCents: 40_000 }));
+
+    expect(await screen.findByText('Pagato con carta l’8 gennaio')).toBeOnTheScreen();
   });
 
   test('a refused cancellation says why', async () => {

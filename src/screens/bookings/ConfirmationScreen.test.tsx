@@ -14,6 +14,7 @@ import {
   createCancelledBooking,
   createCardPayment,
   createTransferPayment,
+  createUnderpaidBooking,
   createUnpaidBooking,
 } from '../../testing/fixtures/bookings';
 import { mockApi, navigationRef, renderApp } from '../../testing/renderApp';
@@ -72,6 +73,14 @@ describe('a pending transfer', () => {
     await renderConfirmation();
 
     expect(await screen.findByText('Serve un bonifico istantaneo')).toBeOnTheScreen();
+  });
+
+  test('asks for the difference when less money arrives', async () => {
+    await renderConfirmation();
+
+    await pushBookingUpdate(createUnderpaidBooking());
+
+    expect(await screen.findByText('Manca una parte dell’importo')).toBeOnTheScreen();
   });
 
   test('becomes the confirmation when staff record the money', async () => {

@@ -63,12 +63,12 @@ function TransferOutcome({ booking, instructions }: TransferProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ConfirmationLayout
-      illustration={<OutcomeIcon name="business" />}
+      illustration={<OutcomeIcon name="swap-horizontal" />}
       title={t('payments.states.transfer.title')}
       message={t('payments.states.transfer.message')}
       footer={<OpenBookingButton bookingId={booking.id} />}
     >
-      <TransferInstructions instructions={instructions} />
+      <TransferInstructions canBookingExpire instructions={instructions} />
       <TripSummary booking={booking} />
     </ConfirmationLayout>
   );
