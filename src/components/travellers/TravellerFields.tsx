@@ -53,7 +53,8 @@ export function TravellerFields({ form, travellerIndex = 0, nextPath }: Props): 
         nextPath={`travellers.${travellerIndex}.documentNo`}
         placeholder={t('travellers.birthDatePlaceholder')}
         inputMode="numeric"
-        autoComplete={canAutofill ? 'birthdate-full' : 'off'}
+        // Autofill uses the phone's date order, which can put the month first.
+        autoComplete="off"
         maskText={(text, previousText) => maskBirthDate(text, previousText, language)}
         completeText={padBirthDate}
       />
