@@ -8,7 +8,7 @@ import { getErrorCode } from '../../../api/errors';
 import { useVerifyCode, type CodeRequest } from '../../hooks/account/useSignIn';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { SIGN_IN_CODE_LENGTH } from '../../utils/signIn';
-import { Button, Column, Text, TextButton } from '../ui';
+import { Button, Column, Notice, Text, TextButton } from '../ui';
 
 type Props = {
   request: CodeRequest;
@@ -23,6 +23,8 @@ export function CodeStep({ request, onCodeSent, onChangeEmail, onSignedIn }: Pro
   const verification = useVerifyCode(request.email);
   const errorMessage = useErrorMessage(verification.error);
   const isComplete = code.length === SIGN_IN_CODE_LENGTH;
+  // A refused code is cleared, so an error beside a complete code is not about the code.
+  const canRetry = isComplete && verification.isError;
   // A code is single-use, so the form stays locked while the screen closes.
   const isLocked = verification.isPending || verification.isSuccess;
 
@@ -56,20 +58,25 @@ export function CodeStep({ request, onCodeSent, onChangeEmail, onSignedIn }: Pro
       message={t('signIn.codeMessage', { email: request.email, minutes: request.lifetimeMinutes })}
       footer={
         <Button
-          label={t(isComplete && verification.isError ? 'common.retry' : 'common.continue')}
+          label={t(canRetry ? 'common.retry' : 'common.continue')}
           isDisabled={!isComplete}
           isPending={isLocked}
           onPress={() => submitCode(code)}
         />
       }
     >
-      <CodeInput code={code} onChange={changeCode} errorMessage={errorMessage} />
+      <CodeInput
+        code={code}
+        onChange={changeCode}
+        errorMessage={canRetry ? undefined : errorMessage}
+      />
+      {canRetry && <Notice tone="error" message={errorMessage} />}
       <Column>
         <Text variant="caption" color="textSecondary">
           {t('signIn.spamHint')}
         </Text>
         <ResendCodeButton request={request} onCodeSent={restartEntry} />
-        <TextButton icon="pencil-outline" label={t('signIn.changeEmail')} onPress={onChangeEmail} />
+        <TextButton icon="create-outline" label={t('signIn.changeEmail')} onPress={onChangeEmail} />
       </Column>
     </SignInLayout>
   );

@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { AccountBenefits } from './AccountBenefits';
 import { SignInLayout } from './SignInLayout';
 import { getErrorCode } from '../../../api/errors';
-import { useRequestCode, type CodeRequest } from '../../hooks/account/useSignIn';
+import {
+  isWithinResendDelay,
+  useRequestCode,
+  type CodeRequest,
+} from '../../hooks/account/useSignIn';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useAccountStore } from '../../store/session';
 import { isEmailAddress } from '../../utils/signIn';
@@ -35,7 +39,7 @@ export function EmailStep({ purpose, previousRequest, onCodeSent }: Props): Reac
 
   const submitEmail = handleSubmit((values) => {
     const email = values.email.trim();
-    if (previousRequest?.email === email && Date.now() < previousRequest.resendTimeMs) {
+    if (previousRequest?.email === email && isWithinResendDelay(previousRequest)) {
       onCodeSent(previousRequest);
     } else if (!codeRequest.isPending) {
       codeRequest.mutate(email, { onSuccess: onCodeSent });

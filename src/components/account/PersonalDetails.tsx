@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmailRow } from './EmailRow';
 import { NameSheet } from './NameSheet';
 import type { UserProfile } from '../../../api/generated';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
@@ -24,7 +25,7 @@ export function PersonalDetails({ user }: Props): ReactNode {
             onPress={isSignedIn ? nameSheet.onOpen : undefined}
           />
         )}
-        <ListRow icon="mail-outline" label={t('signIn.emailLabel')} title={user.email} />
+        <EmailRow label={t('signIn.emailLabel')} email={user.email} />
       </ListCard>
       <NameSheet {...nameSheet} savedName={user.name ?? ''} />
     </>

@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { useSupportContacts } from '../../hooks/support/useSupportContacts';
 import { showToast } from '../../store/toast';
 import { normalizePhoneNumber } from '../../utils/travellers';
+import { EmailRow } from '../account/EmailRow';
 import { QueryFallback } from '../common';
 import { ListCard, ListRow, Skeleton, SkeletonBlock } from '../ui';
 
@@ -43,10 +44,9 @@ export function ContactList({ onSelect }: Props): ReactNode {
         title={phone}
         onPress={() => openContact(`tel:${normalizePhoneNumber(phone)}`, phone)}
       />
-      <ListRow
-        icon="mail-outline"
+      <EmailRow
         label={t('support.email')}
-        title={email}
+        email={email}
         onPress={() => openContact(`mailto:${email}`, email)}
       />
     </ListCard>

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 
-type DiscardConfirmation = { isOpen: boolean; onClose: () => void; onConfirm: () => void };
+export type DiscardConfirmation = { isOpen: boolean; onClose: () => void; onConfirm: () => void };
 
 /** Suspends Back while `hasUnsavedChanges`. Returns the state of the sheet that asks first. */
 export function useDiscardConfirmation(hasUnsavedChanges: boolean): DiscardConfirmation {

@@ -7,6 +7,7 @@ import type { LiveEvent } from '../../../api/generated';
 import { ACCOUNT_QUERY_KEY, queryClient } from '../../store/queryCache';
 import { expireSession, useSessionStore } from '../../store/session';
 import { invalidateBookings } from '../bookings/useBookings';
+import { invalidateFavourites } from '../favourites/useFavouritesSync';
 import { invalidateSupportThread } from '../support/useSupportThread';
 
 function invalidateAccountQueries(): Promise<void> {
@@ -23,7 +24,7 @@ async function handleLiveEvent({ type }: LiveEvent): Promise<void> {
     case 'support_message':
       return invalidateSupportThread();
     case 'favourites_changed':
-      return invalidateAccountQueries();
+      return invalidateFavourites();
   }
 }
 

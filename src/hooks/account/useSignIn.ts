@@ -11,6 +11,10 @@ export type CodeRequest = {
   resendTimeMs: number;
 };
 
+export function isWithinResendDelay(request: CodeRequest): boolean {
+  return Date.now() < request.resendTimeMs;
+}
+
 async function requestCode(email: string): Promise<CodeRequest> {
   const receipt = await getResponseData(requestSignInCode({ body: { email } }));
   return {

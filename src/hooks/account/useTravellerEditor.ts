@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDiscardConfirmation, type DiscardConfirmation } from './useDiscardConfirmation';
 import type { Traveller } from '../../../api/generated';
 import { showToast } from '../../store/toast';
 import { findTravellerIndex, removeTraveller, upsertTraveller } from '../../utils/savedTravellers';
@@ -12,7 +13,7 @@ import {
   type FieldErrorKey,
 } from '../../utils/travellers';
 import { useErrorMessage } from '../common/useErrorMessage';
-import { useReplaceSavedTravellers, useSavedTravellers } from '../travellers/useSavedTravellers';
+import { useReplaceSavedTravellers } from '../travellers/useSavedTravellers';
 import { useTravellerForm, type TravellerForm } from '../travellers/useTravellerForm';
 
 type Operation = { onConfirm: () => void; isPending: boolean; errorMessage?: string };
@@ -21,16 +22,18 @@ type TravellerEditor = {
   form: TravellerForm;
   /** Undefined for a new traveller. */
   originalTraveller?: Traveller;
-  hasUnsavedChanges: boolean;
+  discardConfirmation: DiscardConfirmation;
   saving: Operation;
   removal: Operation;
 };
 
-/** Edits the saved traveller at `travellerIndex`, or a new one, and goes back when that is done. */
-export function useTravellerEditor(travellerIndex?: number): TravellerEditor {
+/** Edits the entry of `travellers` at `travellerIndex`, or a new one, and then goes back. */
+export function useTravellerEditor(
+  travellers: Traveller[],
+  travellerIndex?: number,
+): TravellerEditor {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const travellers = useSavedTravellers().data ?? [];
   const [originalTraveller] = useState(
     travellerIndex === undefined ? undefined : travellers[travellerIndex],
   );
@@ -40,6 +43,7 @@ export function useTravellerEditor(travellerIndex?: number): TravellerEditor {
   const saving = useReplaceSavedTravellers();
   const removal = useReplaceSavedTravellers();
   const isDone = saving.isSuccess || removal.isSuccess;
+  const discardConfirmation = useDiscardConfirmation(form.formState.isDirty && !isDone);
 
   // An effect, so that Back runs after the render that lifts the unsaved-changes guard.
   useEffect(() => {
@@ -69,7 +73,7 @@ export function useTravellerEditor(travellerIndex?: number): TravellerEditor {
   return {
     form,
     originalTraveller,
-    hasUnsavedChanges: form.formState.isDirty && !isDone,
+    discardConfirmation,
     saving: {
       onConfirm: form.handleSubmit(saveTraveller),
       isPending: saving.isPending,

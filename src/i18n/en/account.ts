@@ -5,7 +5,7 @@ export const account: Translations['account'] = {
   greeting: 'Hello, {{name}}',
   greetingWithoutName: 'Hello!',
   favourites: 'Favourites',
-  guestHeading: 'Your trips, always with you',
+  guestHeading: 'Your trips, in your pocket',
   guestAction: 'Sign in or register',
   bookings: {
     next: 'Your next trip',
@@ -65,6 +65,7 @@ export const account: Translations['account'] = {
     unsentWarning_one: 'A message to support has not been sent: if you sign out, it will be lost.',
     unsentWarning_other:
       '{{count}} messages to support have not been sent: if you sign out, they will be lost.',
+    favouritesWarning: 'Your latest changes to favourites are only on this phone and will be lost.',
     confirm: 'Sign out',
     done: 'You are signed out',
   },
@@ -74,6 +75,10 @@ export const account: Translations['account'] = {
     message:
       'We permanently erase your profile, travellers, favourites, messages and documents. Only payment records remain, without your personal data.',
     confirm: 'Delete permanently',
+    refusedTitle: 'We cannot delete it yet',
+    refusedMessage: 'Your account and your data stay as they are.',
+    contactSupport: 'Write to support',
+    acknowledge: 'Got it',
     done: 'Your account has been deleted',
   },
 };

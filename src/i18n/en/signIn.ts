@@ -14,8 +14,8 @@ export const signIn: Translations['signIn'] = {
     },
   },
   benefits: {
-    bookings: 'Bookings and due dates at a glance',
-    documents: 'Travel documents, even offline',
+    bookings: 'Bookings and due dates',
+    documents: 'Documents, even offline',
     support: 'Support in Italian, by chat',
   },
   emailLabel: 'Email',

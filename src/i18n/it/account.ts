@@ -3,7 +3,7 @@ export const account = {
   greeting: 'Ciao, {{name}}',
   greetingWithoutName: 'Ciao!',
   favourites: 'Preferiti',
-  guestHeading: 'I tuoi viaggi, sempre con te',
+  guestHeading: 'I tuoi viaggi, in tasca',
   guestAction: 'Accedi o registrati',
   bookings: {
     next: 'Il tuo prossimo viaggio',
@@ -63,6 +63,8 @@ export const account = {
     unsentWarning_one: 'Un messaggio all’assistenza non è stato inviato: se esci, andrà perso.',
     unsentWarning_other:
       '{{count}} messaggi all’assistenza non sono stati inviati: se esci, andranno persi.',
+    favouritesWarning:
+      'Le ultime modifiche ai preferiti sono solo su questo telefono e andranno perse.',
     confirm: 'Esci',
     done: 'Account scollegato da questo telefono',
   },
@@ -72,6 +74,10 @@ export const account = {
     message:
       'Cancelliamo per sempre profilo, viaggiatori, preferiti, messaggi e documenti. Restano solo le registrazioni dei pagamenti, senza i tuoi dati personali.',
     confirm: 'Elimina per sempre',
+    refusedTitle: 'Non possiamo ancora eliminarlo',
+    refusedMessage: 'Il tuo account e i tuoi dati restano come sono.',
+    contactSupport: 'Scrivi all’assistenza',
+    acknowledge: 'Ho capito',
     done: 'Il tuo account è stato eliminato',
   },
 };

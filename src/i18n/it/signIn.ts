@@ -12,8 +12,8 @@ export const signIn = {
     },
   },
   benefits: {
-    bookings: 'Prenotazioni e scadenze in vista',
-    documents: 'Documenti di viaggio anche offline',
+    bookings: 'Prenotazioni e scadenze',
+    documents: 'Documenti anche offline',
     support: 'Assistenza in italiano, in chat',
   },
   emailLabel: 'Email',

@@ -2,18 +2,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExpiredSessionNotice } from '../../components/account';
-import { AccountActions } from '../../components/account/AccountActions';
+import { DeleteAccountRow } from '../../components/account/DeleteAccountRow';
 import { PersonalDetails } from '../../components/account/PersonalDetails';
 import { PreferenceList } from '../../components/account/PreferenceList';
 import { SavedTravellerList } from '../../components/account/SavedTravellerList';
+import { SignOutRow } from '../../components/account/SignOutRow';
 import { Screen, ScrollContent } from '../../components/common';
-import { Section } from '../../components/ui';
+import { ListCard, Section } from '../../components/ui';
+import type { ScreenProps } from '../../navigation/routes';
 import { useAccountStore, useIsSignedIn } from '../../store/session';
+import { showToast } from '../../store/toast';
 
-export function ProfileScreen(): ReactNode {
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const { t } = useTranslation();
   const user = useAccountStore((state) => state.user);
   const isSignedIn = useIsSignedIn();
+
+  function returnToHome(message: string): void {
+    navigation.popTo('Home');
+    showToast({ message });
+  }
 
   if (!user) {
     return (
@@ -41,7 +49,12 @@ export function ProfileScreen(): ReactNode {
           <PreferenceList />
         </Section>
         <Section title={t('account.profile.accountSection')}>
-          <AccountActions />
+          <ListCard>
+            <SignOutRow onSignedOut={() => returnToHome(t('account.signOut.done'))} />
+            {isSignedIn && (
+              <DeleteAccountRow onDeleted={() => returnToHome(t('account.deletion.done'))} />
+            )}
+          </ListCard>
         </Section>
       </ScrollContent>
     </Screen>
