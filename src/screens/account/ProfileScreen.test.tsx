@@ -1,0 +1,248 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { addFavourite } from '../../store/favourites';
+import { usePreferencesStore } from '../../store/preferences';
+import { getToken, useAccountStore } from '../../store/session';
+import { setDraftText } from '../../store/supportDraft';
+import { enqueueDraft } from '../../store/supportQueue';
+import { createOffer } from '../../testing/fixtures/offers';
+import { advanceTime, mockApi, navigationRef, renderApp, TEST_USER } from '../../testing/renderApp';
+import { createTestServices } from '../../testing/services';
+
+const ANNA = { firstName: 'Anna', lastName: 'Rossi', birthDate: '1990-03-14', documentNo: null };
+const MARCO = { ...ANNA, firstName: 'Marco', birthDate: '1988-11-02' };
+
+function openProfile(options: Parameters<typeof renderApp>[0] = {}) {
+  return renderApp({ routes: [{ name: 'Profile' }], isSignedIn: true, ...options });
+}
+
+async function pressControl(name: string | RegExp, role: 'button' | 'radio' = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(50);
+}
+
+async function fillField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
+}
+
+async function fillNewTraveller(firstName: string, birthDate: string) {
+  await pressControl('Aggiungi un viaggiatore');
+  await fillField('Nome', firstName);
+  await fillField('Cognome', 'Rossi');
+  await fillField('Data di nascita', birthDate);
+}
+
+function getSubmittedTravellers() {
+  return JSON.parse(mockApi.history.put[0]?.data).items;
+}
+
+beforeEach(() => {
+  mockApi.onGet('/me/travellers').reply(200, { items: [ANNA, MARCO] });
+  mockApi.onPut('/me/travellers').reply(({ data }) => [200, data]);
+  mockApi.onPatch('/me').reply(({ data }) => [200, { ...TEST_USER, ...JSON.parse(data) }]);
+});
+
+describe('the name', () => {
+  async function submitName(name: string) {
+    await openProfile();
+    await pressControl('Giulia');
+    await fillField('Nome', name);
+    await pressControl('Salva');
+  }
+
+  test('is saved without extra spaces', async () => {
+    await submitName(' Giulia  D’Angelo ');
+
+    expect(useAccountStore.getState().user?.name).toBe('Giulia D’Angelo');
+  });
+
+  test('is not sent when it holds digits', async () => {
+    await submitName('Giulia 90');
+
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+    expect(mockApi.history.patch).toHaveLength(0);
+  });
+
+  test('stays in the field after a failed save', async () => {
+    mockApi.onPatch('/me').networkError();
+
+    await submitName('Giulia Rossi');
+
+    expect(screen.getByHintText(/Non riusciamo a raggiungere/)).toHaveDisplayValue('Giulia Rossi');
+  });
+});
+
+describe('saved travellers', () => {
+  test('a new traveller is added last', async () => {
+    await openProfile();
+
+    await fillNewTraveller('Luca', '05/06/2019');
+    await pressControl('Salva');
+
+    const luca = { ...ANNA, firstName: 'Luca', birthDate: '2019-06-05' };
+    expect(getSubmittedTravellers()).toEqual([ANNA, MARCO, luca]);
+  });
+
+  test('an edit shows in the list', async () => {
+    await openProfile();
+    await pressControl('Anna Rossi');
+
+    await fillField('Cognome', 'Bianchi');
+    await pressControl('Salva');
+
+    expect(getSubmittedTravellers()).toEqual([{ ...ANNA, lastName: 'Bianchi' }, MARCO]);
+    expect(await screen.findByRole('button', { name: 'Anna Bianchi' })).toBeOnTheScreen();
+  });
+
+  test('a traveller is removed after confirmation', async () => {
+    await openProfile();
+    await pressControl('Anna Rossi');
+
+    await pressControl('Rimuovi viaggiatore');
+    await pressControl('Rimuovi');
+
+    expect(getSubmittedTravellers()).toEqual([MARCO]);
+  });
+
+  test('the same person is not saved twice', async () => {
+    await openProfile();
+
+    await fillNewTraveller('marco', '02/11/1988');
+    await pressControl('Salva');
+
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+    expect(mockApi.history.put).toHaveLength(0);
+  });
+
+  test('the limit replaces the add button', async () => {
+    mockApi.onGet('/me/travellers').reply(200, { items: Array(20).fill(ANNA) });
+
+    await openProfile();
+
+    expect(await screen.findByText(/fino a 20 viaggiatori/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Aggiungi un viaggiatore' })).toBeNull();
+  });
+
+  test('a failed save keeps the form', async () => {
+    mockApi.onPut('/me/travellers').networkError();
+    await openProfile();
+
+    await fillNewTraveller('Luca', '05/06/2019');
+    await pressControl('Salva');
+
+    expect(screen.getByText(/Non riusciamo a raggiungere/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Luca');
+  });
+
+  test.each([
+    ['Continua a modificare', 'SavedTraveller'],
+    ['Esci senza salvare', 'Profile'],
+  ])('Back with unsaved text asks first, and "%s" shows %s', async (answer, expectedRoute) => {
+    await openProfile();
+    await fillNewTraveller('Luca', '');
+
+    await pressControl('Indietro');
+    await pressControl(answer);
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe(expectedRoute);
+  });
+});
+
+describe('a guest’s settings', () => {
+  beforeEach(async () => {
+    await openProfile({ isSignedIn: false });
+  });
+
+  test('the language changes at once', async () => {
+    await pressControl('Lingua');
+    await pressControl('English', 'radio');
+
+    expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  test('the appearance is stored', async () => {
+    await pressControl('Aspetto');
+    await pressControl('Scuro', 'radio');
+
+    expect(usePreferencesStore.getState().appearance).toBe('dark');
+  });
+});
+
+describe('sign-out', () => {
+  async function signOutOffline() {
+    const services = createTestServices({ isOnline: false });
+    await openProfile({ services });
+    await pressControl('Esci dall’account');
+    await pressControl('Esci');
+    return services;
+  }
+
+  test('clears the phone while offline', async () => {
+    await signOutOffline();
+
+    expect(getToken()).toBeNull();
+    expect(useAccountStore.getState().user).toBeNull();
+  });
+
+  test('revokes the token when the connection returns', async () => {
+    const services = await signOutOffline();
+
+    await services.connectivity.setIsOnline(true);
+    await advanceTime(50);
+
+    const request = mockApi.history.post.find(({ url }) => url === '/auth/sign-out');
+    expect(request?.headers?.Authorization).toBe('Bearer test-token');
+  });
+
+  test('warns about an unsent message', async () => {
+    await openProfile({
+      prepareState: () => {
+        setDraftText('Buongiorno');
+        enqueueDraft();
+      },
+    });
+
+    await pressControl('Esci dall’account');
+
+    expect(screen.getByText(/Un messaggio all’assistenza non è stato inviato/)).toBeOnTheScreen();
+  });
+
+  test('warns about unsent changes to favourites', async () => {
+    await openProfile({
+      prepareState: () => addFavourite(createOffer(), { adultCount: 2, childAges: [] }),
+    });
+
+    await pressControl('Esci dall’account');
+
+    expect(screen.getByText(/Le ultime modifiche ai preferiti/)).toBeOnTheScreen();
+  });
+});
+
+describe('account deletion', () => {
+  async function confirmDeletion() {
+    await openProfile();
+    await pressControl('Elimina l’account');
+    await pressControl('Elimina per sempre');
+  }
+
+  test('clears the phone', async () => {
+    mockApi.onDelete('/me').reply(204);
+
+    await confirmDeletion();
+
+    expect(useAccountStore.getState().user).toBeNull();
+  });
+
+  test.each([
+    ['account_has_open_booking', /Hai una prenotazione in corso/],
+    ['account_has_refund_due', /Ti dobbiamo ancora un rimborso/],
+  ])('explains %s and keeps the session', async (code, expectedText) => {
+    mockApi.onDelete('/me').reply(409, { code });
+
+    await confirmDeletion();
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(getToken()).toBe('test-token');
+  });
+});
