@@ -20,6 +20,9 @@ test('assistant criteria and matches', async ({ page }) => {
   await expect(matchesHeading).toBeVisible();
   await captureContent(page, 'assistant-criteria');
 
+  await page.getByText('Ecco cosa ho capito').evaluate((heading) => heading.scrollIntoView());
+  await captureContent(page, 'assistant-chips');
+
   await matchesHeading.evaluate((heading) => heading.scrollIntoView());
   await captureContent(page, 'assistant-matches');
 

@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { getResponseData } from '../../../api/client';
 import { interpretDescription, type Interpretation } from '../../../api/generated';
+import { showToast } from '../../store/toast';
 import { useIsOnline } from '../common/useIsOnline';
 
 export type Assistant = {
@@ -17,10 +19,13 @@ export type Assistant = {
   setText: (text: string) => void;
   setInterpretation: (interpretation: Interpretation) => void;
   submitText: (text: string) => void;
+  /** As `submitText`, with an undo when `sample` replaces typed text. */
+  submitSample: (sample: string) => void;
   clearText: () => void;
 };
 
 export function useAssistant(): Assistant {
+  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
   const [interpretation, setInterpretation] = useState<Interpretation | null>(null);
@@ -41,6 +46,14 @@ export function useAssistant(): Assistant {
     mutation.mutate(newText.trim(), { onSuccess: (result) => setInterpretation(result) });
   }
 
+  function submitSample(sample: string): void {
+    if (text.trim() !== '') {
+      const action = { label: t('assistant.restoreText'), onPress: () => setText(text) };
+      showToast({ message: t('assistant.textReplaced'), action });
+    }
+    submitText(sample);
+  }
+
   function clearText(): void {
     mutation.reset();
     setText('');
@@ -56,6 +69,7 @@ export function useAssistant(): Assistant {
     setText,
     setInterpretation,
     submitText,
+    submitSample,
     clearText,
   };
 }

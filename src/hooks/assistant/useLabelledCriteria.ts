@@ -2,10 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Interpretation, SearchCriteria } from '../../../api/generated';
 import { joinDetails } from '../../utils/lists';
-import { getDestinationCriteria, getParty } from '../../utils/searchCriteria';
+import { getDestinationCriteria, getParty, type FilterField } from '../../utils/searchCriteria';
 import { useActiveFilters } from '../search/useActiveFilters';
 import { useAirports } from '../search/useSearchOptions';
 import { useCriteriaFormatters } from '../search/useSearchSummary';
+
+/** Filters that restrict the destination. The filter sheet has no control for them. */
+const DESTINATION_FIELDS: FilterField[] = ['isSeaside', 'excludedDestinationIds'];
 
 export type EditorName = 'destination' | 'dates' | 'nights' | 'airports' | 'party' | 'filters';
 
@@ -89,7 +92,7 @@ function useFilterCriteria({
 
   return useActiveFilters(criteria).map(({ key, field, label, removal }) => ({
     key,
-    editor: 'filters',
+    editor: DESTINATION_FIELDS.includes(field) ? 'destination' : 'filters',
     label: field === 'excludedDestinationIds' ? t('assistant.exclusions', { names }) : label,
     isAssumed: assumedFields.some((assumedField) => assumedField === field),
     removal,

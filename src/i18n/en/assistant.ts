@@ -16,6 +16,8 @@ export const assistant: Translations['assistant'] = {
     newYear: 'My wife and I somewhere warm for New Year',
     budget: 'A fortnight in the Canaries under 1200 each',
   },
+  textReplaced: 'Text replaced',
+  restoreText: 'Restore',
   criteriaTitle: 'Here’s what I understood',
   criteriaHint: 'Tap a value to change it',
   assumedLegend: 'I assumed this: please check it',

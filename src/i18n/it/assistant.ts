@@ -16,6 +16,8 @@ export const assistant = {
     newYear: 'Io e mia moglie a Capodanno al caldo',
     budget: 'Due settimane alle Canarie sotto i 1200 a testa',
   },
+  textReplaced: 'Testo sostituito',
+  restoreText: 'Ripristina',
   criteriaTitle: 'Ecco cosa ho capito',
   criteriaHint: 'Tocca un valore per cambiarlo',
   assumedLegend: 'Ipotizzato da me: controlla che vada bene',

@@ -8,7 +8,7 @@ import {
   getLastOfferQuery,
   mockSearchApi,
 } from '../../testing/fixtures/search';
-import { mockApi, navigationRef, renderApp } from '../../testing/renderApp';
+import { advanceTime, mockApi, navigationRef, renderApp } from '../../testing/renderApp';
 import { createTestServices } from '../../testing/services';
 
 const DESCRIPTION = 'A settembre per una settimana con i bimbi';
@@ -23,14 +23,12 @@ const CRITERIA: SearchCriteria = {
 const EMPTY_LABELS = { destination: null, excludedDestinations: [], airports: [] };
 
 function mockInterpretation(overrides: Partial<Interpretation> = {}) {
-  mockApi
-    .onPost('/assistant')
-    .reply(200, {
-      ...EMPTY_LABELS,
-      criteria: CRITERIA,
-      assumedFields: ['childAges'],
-      ...overrides,
-    });
+  mockApi.onPost('/assistant').reply(200, {
+    ...EMPTY_LABELS,
+    criteria: CRITERIA,
+    assumedFields: ['childAges'],
+    ...overrides,
+  });
 }
 
 function mockExclusion() {
@@ -79,6 +77,16 @@ describe('with matches', () => {
     expect(JSON.parse(mockApi.history.post[0].data)).toEqual({ text: SAMPLE_PROMPT });
   });
 
+  test('text that a sample prompt replaced can be restored', async () => {
+    const user = await renderAssistant();
+    fireEvent.changeText(getField(), DESCRIPTION);
+    await user.press(screen.getByText(SAMPLE_PROMPT));
+
+    await user.press(await screen.findByLabelText('Ripristina'));
+
+    expect(getField()).toHaveDisplayValue(DESCRIPTION);
+  });
+
   test('only assumed values are marked', async () => {
     await submitDescription();
 
@@ -125,7 +133,7 @@ describe('with matches', () => {
     mockExclusion();
     const user = await submitDescription();
 
-    await user.press(await screen.findByLabelText('Aggiungi: Meta'));
+    await user.press(await screen.findByLabelText('Modifica: Tranne Egitto'));
     await user.press(await screen.findByText('Marsa Alam'));
 
     await screen.findByLabelText('Modifica: Marsa Alam');
@@ -140,6 +148,7 @@ describe('with matches', () => {
 
     await user.press(screen.getByLabelText('Vedi i risultati'));
 
+    await advanceTime(100);
     expect(navigationRef.getCurrentRoute()?.name).toBe('Results');
     expect(useSearchStore.getState().criteria).toEqual({ ...CRITERIA, nights: [] });
   });

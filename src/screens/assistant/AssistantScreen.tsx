@@ -15,7 +15,7 @@ import { useAssistant } from '../../hooks/assistant/useAssistant';
 export function AssistantScreen(): ReactNode {
   const { t } = useTranslation();
   const assistant = useAssistant();
-  const { interpretation, isPending, setInterpretation, submitText } = assistant;
+  const { interpretation, isPending, setInterpretation, submitSample } = assistant;
   const isAwaitingText = !isPending && !interpretation;
 
   return (
@@ -27,7 +27,7 @@ export function AssistantScreen(): ReactNode {
         {interpretation && (
           <InterpretationView interpretation={interpretation} onChange={setInterpretation} />
         )}
-        {isAwaitingText && <SamplePrompts onSelect={submitText} />}
+        {isAwaitingText && <SamplePrompts onSelect={submitSample} />}
       </ScrollContent>
     </Screen>
   );
