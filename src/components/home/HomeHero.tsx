@@ -12,14 +12,14 @@ import { Column, Row, Text } from '../ui';
 /** The minimum distance from the top of the screen to the search bar. */
 export const HERO_HEIGHT = 292;
 const SEARCH_BAR_OVERLAP = 34;
-// The title is already large, and at a higher scale it covers the bright part of the picture.
-const MAX_TITLE_FONT_SCALE = 1.3;
 
 export function HomeHero(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { backdrop, pictureScrimTransparent } = useTheme().colors;
+  const { colors, isLargeText } = useTheme();
+  // Large text reaches the bright middle of the picture.
+  const middleColor = isLargeText ? colors.backdrop : colors.pictureScrimTransparent;
 
   return (
     <View style={[styles.hero, { paddingTop: insets.top + spacing.sm }]}>
@@ -31,20 +31,15 @@ export function HomeHero(): ReactNode {
         style={StyleSheet.absoluteFill}
       />
       <LinearGradient
-        colors={[backdrop, pictureScrimTransparent, pictureScrimTransparent, backdrop]}
-        locations={[0.1, 0.45, 0.5, 0.82]}
+        colors={[colors.backdrop, middleColor, middleColor, colors.backdrop]}
+        locations={[0, 0.42, 0.5, 0.82]}
         style={StyleSheet.absoluteFill}
       />
       <Row style={styles.wordmark}>
         <Wordmark isOnPicture />
       </Row>
       <Column>
-        <Text
-          role="heading"
-          variant="display"
-          color="onPicture"
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-        >
+        <Text role="heading" variant="display" color="onPicture">
           {t('home.title')}
         </Text>
         <Text color="onPicture">{t('home.tagline')}</Text>

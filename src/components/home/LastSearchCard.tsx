@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useActiveFilters } from '../../hooks/search/useActiveFilters';
 import { useSearchSummary } from '../../hooks/search/useSearchSummary';
 import { startSearch } from '../../store/search';
+import { joinDetails } from '../../utils/lists';
 import type { Search } from '../../utils/searchCriteria';
 import { ListCard, ListRow } from '../ui';
 
@@ -13,6 +15,7 @@ export function LastSearchCard({ search }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { title, details } = useSearchSummary(search);
+  const [firstFilter] = useActiveFilters(search.criteria);
 
   function resumeSearch(): void {
     startSearch(search.criteria, search.destination);
@@ -24,7 +27,7 @@ export function LastSearchCard({ search }: Props): ReactNode {
       <ListRow
         icon="time-outline"
         label={t('home.resumeSearch')}
-        title={title}
+        title={joinDetails(title, firstFilter?.label)}
         subtitle={details}
         onPress={resumeSearch}
       />

@@ -44,6 +44,15 @@ describe('offers', () => {
     expect(card).toHaveTextContent(/sab 12 giu · Malpensa.*All inclusive · 7 notti/);
   });
 
+  test('the favourite button saves the offer without opening it', async () => {
+    const user = await renderHome();
+
+    await user.press(await screen.findByLabelText(/^Salva nei preferiti/));
+
+    expect(await screen.findByLabelText(/^Rimuovi dai preferiti/)).toBeOnTheScreen();
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Home');
+  });
+
   test('a last-minute card counts the days from the date of the server', async () => {
     await renderHome();
 
@@ -125,6 +134,13 @@ describe('header', () => {
 });
 
 describe('without offers', () => {
+  test('a pending first load shows the skeleton', async () => {
+    mockApi.onGet(HOME_PATH).reply(() => new Promise(() => {}));
+    await renderHome();
+
+    expect(screen.getByLabelText('Caricamento in corso')).toBeOnTheScreen();
+  });
+
   test('a failed first load can be retried', async () => {
     mockApi.onGet(HOME_PATH).networkError();
     const user = await renderHome();
