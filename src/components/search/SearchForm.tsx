@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 
 import { AirportField } from './AirportField';
 import { DateField } from './DateField';
@@ -9,6 +9,7 @@ import { NightChips } from './NightChips';
 import { NoMatchNotice } from './NoMatchNotice';
 import { PartySheet } from './PartySheet';
 import type { CriteriaEditorProps } from './sheetProps';
+import type { EmptyReason } from '../../../api/generated';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
 import type { DescribedEmptySearch } from '../../hooks/search/useEmptySearch';
 import { useCriteriaFormatters } from '../../hooks/search/useSearchSummary';
@@ -18,11 +19,11 @@ import { Card, Icon, ListCard, ListRow, Row, Text } from '../ui';
 
 type Props = CriteriaEditorProps & {
   emptySearch: DescribedEmptySearch | null;
-  /** Called when a notice appears in the last two cards, which a small screen does not show. */
-  onScrollToEnd: () => void;
+  /** Receives the offset of a card that gained a notice, which a small screen would not show. */
+  onScrollRequest: (offset: number) => void;
 };
 
-export function SearchForm({ criteria, emptySearch, onChange, onScrollToEnd }: Props): ReactNode {
+export function SearchForm({ criteria, emptySearch, onChange, onScrollRequest }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatParty } = useFormatters();
   const { formatAge } = useCriteriaFormatters();
@@ -34,7 +35,11 @@ export function SearchForm({ criteria, emptySearch, onChange, onScrollToEnd }: P
     <NoMatchNotice emptySearch={emptySearch} onChange={onChange} onEditParty={partySheet.onOpen} />
   );
 
-  const revealedNotice = <View onLayout={onScrollToEnd}>{notice}</View>;
+  function scrollToNotice(cardReason: EmptyReason, { nativeEvent }: LayoutChangeEvent): void {
+    if (cardReason === reason) {
+      onScrollRequest(nativeEvent.layout.y);
+    }
+  }
 
   return (
     <>
@@ -53,14 +58,14 @@ export function SearchForm({ criteria, emptySearch, onChange, onScrollToEnd }: P
         </>
       </ListCard>
       {reason !== 'dates' && reason !== 'nights' && notice}
-      <Card>
+      <Card onLayout={(event) => scrollToNotice('dates', event)}>
         <DateField criteria={criteria} onChange={onChange} />
-        {reason === 'dates' && revealedNotice}
+        {reason === 'dates' && notice}
       </Card>
-      <Card>
+      <Card onLayout={(event) => scrollToNotice('nights', event)}>
         <NightsHeading isAnyLength={!criteria.nights?.length} />
         <NightChips criteria={criteria} onChange={(nights) => onChange({ nights })} />
-        {reason === 'nights' && revealedNotice}
+        {reason === 'nights' && notice}
       </Card>
     </>
   );

@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import type { SearchCriteria } from '../../../api/generated';
 import { Screen, ScrollContent } from '../../components/common';
@@ -10,7 +10,7 @@ import { SearchForm } from '../../components/search/SearchForm';
 import { useEmptySearch } from '../../hooks/search/useEmptySearch';
 import type { ScreenProps } from '../../navigation/routes';
 import { submitSearch, updateCriteria, useSearchStore } from '../../store/search';
-import { useReducedMotion } from '../../theme';
+import { spacing, useReducedMotion } from '../../theme';
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
   const { t } = useTranslation();
@@ -35,15 +35,19 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
         />
       }
     >
-      <ScrollContent ref={scrollViewRef}>
+      <ScrollContent ref={scrollViewRef} contentContainerStyle={styles.content}>
         <ActiveFilterChips criteria={criteria} onChange={updateCriteria} />
         <SearchForm
           criteria={criteria}
           emptySearch={emptySearch}
           onChange={updateCriteria}
-          onScrollToEnd={() => scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced })}
+          onScrollRequest={(y) =>
+            scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced })
+          }
         />
       </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingBottom: spacing.md } });
