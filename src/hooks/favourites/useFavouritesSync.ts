@@ -42,7 +42,7 @@ async function flushQueue(signal: AbortSignal): Promise<null> {
     const queue = getQueue();
     const { items, refusedDepartureIds } = await sendQueue(queue, signal);
     // An answer that arrives after sign-out must not write the account's list back.
-    if (getToken() !== token) {
+    if (token === null || getToken() !== token) {
       return null;
     }
     storeServerList(queue, items);

@@ -1,0 +1,162 @@
+import type { Page } from '@playwright/test';
+
+import type { Offer } from '../../api/generated';
+import { MAX_FAVOURITE_COUNT } from '../../src/utils/favouriteChanges';
+import type { Account, Backend } from '../support/backend';
+import { captureContent, captureState } from '../support/capture';
+import {
+  findOffer,
+  getFavouriteCard,
+  getFavouriteCards,
+  getRemoveButton,
+  saveFromProperty,
+  saveToAccount,
+  selectForComparison,
+} from '../support/favourites';
+import { expect, test } from '../support/fixtures';
+import { failRequests, openSignedIn, setFontScale, setOffline, stallRequests } from '../support/phone';
+import { findDeparture, isFlightSoldOut } from '../support/property';
+import { pressButton } from '../support/search';
+
+type Shortlist = { account: Account; offers: [Offer, Offer, Offer] };
+
+/** An account with a price drop, a price rise, an unchanged price and a sold-out flight. */
+async function createShortlist(backend: Backend): Promise<Shortlist> {
+  const account = await backend.createAccount();
+  const redSea = await findOffer(backend, 'baia-dei-coralli-resort');
+  const maldives = await findOffer(backend, 'maldives');
+  const greece = await findOffer(backend, 'greece');
+  const { id: departureId } = await findDeparture(backend, isFlightSoldOut);
+  await saveToAccount(account, greece, { savedTotalCents: greece.totalCents - 6_400 });
+  await saveToAccount(account, await findOffer(backend, 'oasi-blu-beach-club'), { departureId });
+  await saveToAccount(account, maldives);
+  await saveToAccount(account, redSea, { savedTotalCents: redSea.totalCents + 12_000 });
+  return { account, offers: [redSea, maldives, greece] };
+}
+
+async function openList(page: Page, account: Account): Promise<void> {
+  await openSignedIn(page, account, '/favourites');
+  await expect(page.getByText('Prezzi aggiornati')).toBeVisible();
+}
+
+async function scrollToRow(page: Page, name: string): Promise<void> {
+  const heading = page.getByRole('heading', { name, exact: true });
+  await heading.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+test('favourites list', async ({ page, backend }) => {
+  const { account, offers } = await createShortlist(backend);
+  await openList(page, account);
+  await captureContent(page, 'favourites');
+
+  await pressButton(page, /^Ordina/);
+  await captureState(page, 'favourites-sort');
+  await pressButton(page, 'Chiudi');
+
+  await selectForComparison(page, offers.slice(0, 2));
+  await captureContent(page, 'favourites-selecting');
+  await pressButton(page, 'Annulla');
+
+  await setOffline(page, true);
+  await page.reload();
+  await captureState(page, 'favourites-offline');
+  await getRemoveButton(page, offers[1]).click();
+  await captureState(page, 'favourites-removed');
+
+  await backend.setFaults([{ kind: 'unauthorized', pathPrefix: '/me/favourites' }]);
+  await setOffline(page, false);
+  await expect(page.getByText('La sessione è scaduta')).toBeVisible();
+  await captureState(page, 'favourites-expired');
+
+  await failRequests(page, '/favourites/prices');
+  await page.reload();
+  await expect(page.getByText(/^Prezzi controllati/)).toBeVisible();
+  await captureState(page, 'favourites-refresh-error');
+});
+
+test('favourites fallbacks', async ({ page, backend }) => {
+  await page.goto('/favourites');
+  await captureContent(page, 'favourites-empty');
+
+  const { account } = await createShortlist(backend);
+  await stallRequests(page, '/favourites/prices');
+  await openSignedIn(page, account, '/favourites');
+  await captureState(page, 'favourites-loading');
+
+  await failRequests(page, '/favourites/prices');
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Riprova' })).toBeVisible();
+  await captureState(page, 'favourites-error');
+
+  await setOffline(page, true);
+  await page.reload();
+  await captureState(page, 'favourites-offline-empty');
+});
+
+test('favourites limit', async ({ page, backend }) => {
+  const account = await backend.createAccount();
+  const offer = await findOffer(backend, 'maldives');
+  const savedOffer = await findOffer(backend, 'baia-dei-coralli-resort');
+  for (let index = MAX_FAVOURITE_COUNT - 1; index >= 0; index--) {
+    await saveToAccount(account, savedOffer, { departureId: savedOffer.departureId + index });
+  }
+  await openList(page, account);
+  await captureState(page, 'favourites-limit');
+
+  await page.goto(`/departures/${offer.departureId}`);
+  await pressButton(page, /^Salva nei preferiti/);
+  await expect(page.getByText(/limite di 200/)).toBeVisible();
+  await captureState(page, 'favourites-limit-toast');
+});
+
+test('comparison', async ({ page, backend }) => {
+  const { account, offers } = await createShortlist(backend);
+  await openList(page, account);
+  await selectForComparison(page, offers);
+  await pressButton(page, 'Confronta 3 vacanze');
+  await captureContent(page, 'comparison');
+  await scrollToRow(page, 'Categoria');
+  await captureContent(page, 'comparison-middle');
+  await scrollToRow(page, 'Servizi');
+  await captureState(page, 'comparison-end');
+  await setFontScale(page, 2);
+  await page.getByText(`Prenota: ${offers[2].property.name}`).scrollIntoViewIfNeeded();
+  await captureState(page, 'comparison-end-large-text');
+  await setFontScale(page, 1);
+
+  await saveToAccount(account, offers[0], { childAges: [8] });
+  await openList(page, account);
+  await expect(getFavouriteCard(page, offers[0])).toContainText('1 bambino');
+  await selectForComparison(page, [offers[0], offers[2]]);
+  await pressButton(page, 'Confronta 2 vacanze');
+  await captureContent(page, 'comparison-parties');
+  await setOffline(page, true);
+  await captureState(page, 'comparison-offline');
+});
+
+test('guest list and comparison fallbacks', async ({ page, backend }) => {
+  await saveFromProperty(page, await findOffer(backend, 'greece'));
+  await captureState(page, 'favourites-saved-toast');
+  await saveFromProperty(page, await findOffer(backend, 'maldives'));
+  await stallRequests(page, '/favourites/prices');
+  await page.goto('/favourites');
+  await expect(getFavouriteCards(page)).toHaveCount(2);
+  await captureState(page, 'favourites-guest');
+
+  await pressButton(page, 'Confronta');
+  await pressButton(page, 'Confronta 2 vacanze');
+  await captureState(page, 'comparison-loading');
+
+  await failRequests(page, '/favourites/prices');
+  await page.goto('/favourites');
+  await pressButton(page, 'Confronta');
+  await pressButton(page, 'Confronta 2 vacanze');
+  await captureState(page, 'comparison-error');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await pressButton(page, 'Riprova');
+  await page.getByRole('button', { name: 'Vedi i dettagli' }).first().click();
+  await pressButton(page, /^Rimuovi dai preferiti/);
+  await pressButton(page, 'Indietro');
+  await captureState(page, 'comparison-empty');
+});
