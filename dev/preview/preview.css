@@ -54,3 +54,9 @@ dialog iframe {
     width: 400px;
   }
 }
+
+/* A phone keeps the layout of the screens below the top one, and so their scroll position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
