@@ -29,23 +29,26 @@ async function scrollToTop(locator: Locator) {
   await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
-/** Captures the loading, error and offline states of the screen that `buttonName` opens. */
+type Opener = { path: string; buttonName: RegExp };
+
+/** Captures the loading, error and offline states of a screen, each after a cold start. */
 async function captureFallbacks(
   page: Page,
   screenName: string,
-  buttonName: string | RegExp,
-  pathPrefix: string,
+  apiPathPrefix: string,
+  { path, buttonName }: Opener = { path: '/', buttonName: /^Completa la prenotazione/ },
 ) {
   const faults = {
-    loading: () => stallRequests(page, pathPrefix),
-    error: () => failRequests(page, pathPrefix),
+    loading: () => stallRequests(page, apiPathPrefix),
+    error: () => failRequests(page, apiPathPrefix),
     offline: () => setOffline(page, true),
   };
   for (const [stateName, startFault] of Object.entries(faults)) {
+    await page.goto(path);
+    await page.getByRole('button', { name: buttonName }).waitFor();
     await startFault();
     await pressButton(page, buttonName);
     await captureState(page, `${screenName}-${stateName}`);
-    await pressButton(page, 'Indietro');
     await page.unrouteAll();
   }
   await setOffline(page, false);
@@ -65,7 +68,6 @@ test('checkout steps', async ({ page, backend }) => {
   await pressButton(page, 'Continua');
   await page.getByRole('checkbox', { name: 'Assicurazione' }).click();
   await captureContent(page, 'checkout-extras');
-  await captureFallbacks(page, 'checkout-plan', 'Continua', '/quotes');
 
   await pressButton(page, 'Continua');
   await page.getByRole('radio', { name: '3 rate' }).click();
@@ -131,11 +133,28 @@ test('checkout plan 20 days out, and terms that fail to load', async ({ page, ba
   await captureState(page, 'checkout-plan-full-only');
 });
 
+test('checkout steps without data', async ({ page, backend }) => {
+  await bookOffer(backend, await openOffer(page, backend));
+  await pressButton(page, 'Prenota');
+  await pressButton(page, 'Continua');
+  await waitForHeading(page, 'Vuoi qualche extra?');
+  await captureFallbacks(page, 'checkout-extras', '/departures');
+  await pressButton(page, 'Continua');
+  await waitForHeading(page, 'Condizioni di pagamento');
+  await captureFallbacks(page, 'checkout-plan', '/quotes');
+  await acceptPlan(page, 'Tutto subito');
+  await captureFallbacks(page, 'checkout-method', '/quotes');
+
+  await backend.setFaults([{ kind: 'unauthorized', pathPrefix: '/bookings' }]);
+  await pressButton(page, SUBMIT_LABEL);
+  await signIn(page, backend);
+  await captureState(page, 'checkout-missing-draft');
+});
+
 test('terms without data', async ({ page, backend }) => {
   const booking = await bookOffer(backend, await openOffer(page, backend));
-  await page.goto(`/bookings/${booking.id}`);
-  await waitForHeading(page, 'Il viaggio');
-  await captureFallbacks(page, 'terms', /^Condizioni di viaggio/, '/terms');
+  const opener = { path: `/bookings/${booking.id}`, buttonName: /^Condizioni di viaggio/ };
+  await captureFallbacks(page, 'terms', '/terms', opener);
 });
 
 test('checkout with a changed price, then sold out', async ({ page, backend }) => {
@@ -179,7 +198,7 @@ test('checkout submission states', async ({ page, backend }) => {
   await expect(page.getByText(/Non sappiamo se/)).toBeVisible({ timeout: 2 * REQUEST_TIMEOUT_MS });
   await captureState(page, 'checkout-unanswered');
   await setOffline(page, true);
-  await captureState(page, 'checkout-method-offline');
+  await captureState(page, 'checkout-payment-offline');
 
   await backend.setClock(moment().add(2, 'days').toISOString());
   await setOffline(page, false);

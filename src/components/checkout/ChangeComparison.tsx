@@ -5,8 +5,6 @@ import { createThemedStyles, radii, spacing } from '../../theme';
 import type { Difference } from '../../utils/quoteChanges';
 import { Column, Row, Text } from '../ui';
 
-const MIN_PANEL_WIDTH = 150;
-
 type Props<Value> = {
   reason: string;
   difference: Difference<Value>;
@@ -41,11 +39,11 @@ export function ChangeComparison<Value>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fontScale }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: MIN_PANEL_WIDTH * fontScale,
+    minWidth: '48%',
     padding: spacing.md,
     borderRadius: radii.button,
     borderWidth: 1,

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StackNavigation } from '../../navigation/routes';
+import { useCheckoutStack } from '../../hooks/checkout/useCheckoutStack';
 import { useBookingDraftStore } from '../../store/bookingDraft';
 import type { BookingDraft } from '../../utils/bookingDraft';
 import { Screen, ScrollContent } from '../common';
@@ -13,19 +12,13 @@ type Props = { children: (draft: BookingDraft) => ReactNode };
 /** Renders a step with the draft. There is none after another account has signed in. */
 export function DraftGate({ children }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation<StackNavigation>();
+  const rebuildStack = useCheckoutStack();
   const draft = useBookingDraftStore((state) => state.draft);
   if (draft) {
     return children(draft);
   }
 
-  function leaveCheckout(): void {
-    const stepRoutes = navigation
-      .getState()
-      .routes.filter(({ name }) => name.startsWith('Checkout'));
-    navigation.pop(stepRoutes.length);
-  }
-
+  const leaveCheckout = (): void => rebuildStack((otherRoutes) => otherRoutes);
   return (
     <Screen title={t('checkout.missingDraft.screenTitle')}>
       <ScrollContent>

@@ -27,6 +27,8 @@ function getChangeKind({
 export function QuoteChangeSheet({ change, plan, onConfirm, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { totalCents, schedule, termsVersion, ageChanges = [] } = change;
+  // The only entry of a full payment is the total itself.
+  const isScheduleRedundant = plan === 'full' && totalCents !== undefined;
 
   function getScheduleReason(): string {
     if (schedule?.newValue.length === 0) {
@@ -59,7 +61,9 @@ export function QuoteChangeSheet({ change, plan, onConfirm, onClose }: Props): R
       }
     >
       {totalCents && <TotalChange totalCents={totalCents} ageChanges={ageChanges} />}
-      {schedule && <ScheduleChange schedule={schedule} reason={getScheduleReason()} />}
+      {schedule && !isScheduleRedundant && (
+        <ScheduleChange schedule={schedule} reason={getScheduleReason()} />
+      )}
       {termsVersion && (
         <ChangeComparison
           reason={t('checkout.change.termsReason')}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { useSavedTravellers } from '../../hooks/travellers/useSavedTravellers';
 import type { TravellerForm } from '../../hooks/travellers/useTravellerForm';
+import { spacing } from '../../theme';
 import {
   createTravellerValues,
   EMPTY_TRAVELLER_VALUES,
@@ -57,6 +59,7 @@ export function SavedTravellerPicker({ form, slotIndex, slotTitle }: Props): Rea
         label={t('checkout.travellers.choose')}
         accessibilityLabel={t('checkout.travellers.chooseFor', { slotTitle })}
         onPress={sheet.onOpen}
+        style={styles.button}
       />
       <Sheet
         {...sheet}
@@ -86,3 +89,5 @@ export function SavedTravellerPicker({ form, slotIndex, slotTitle }: Props): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginVertical: -spacing.sm } });

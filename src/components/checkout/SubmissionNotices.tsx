@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { UnansweredRequestNotice } from './UnansweredRequestNotice';
 import { useBookingsAction } from './useBookingsAction';
-import { getErrorCode, type ApiErrorCode } from '../../../api/errors';
+import { getErrorCode, isRefusal, type ApiErrorCode } from '../../../api/errors';
 import { ExpiredSessionNotice } from '../account';
 import { Notice } from '../ui';
 
@@ -19,17 +19,19 @@ export function SubmissionNotices({ error }: Props): ReactNode {
   const { t } = useTranslation();
   const bookingsAction = useBookingsAction();
   const errorCode = getErrorCode(error);
+  const errorMessage = t(`errors.${errorCode}`);
+  const advice = error && !isRefusal(error) ? errorMessage : t('checkout.unanswered.retry');
   return (
     <>
       <ExpiredSessionNotice message={t('checkout.method.signInToBook')} />
-      {error && errorCode !== 'unauthorized' && (
+      {isRefusal(error) && errorCode !== 'unauthorized' && (
         <Notice
           tone="error"
-          message={t(`errors.${errorCode}`)}
+          message={errorMessage}
           action={CODES_LEADING_TO_BOOKINGS.includes(errorCode) ? bookingsAction : undefined}
         />
       )}
-      <UnansweredRequestNotice message={t('checkout.unanswered.retryIsSafe')} />
+      <UnansweredRequestNotice message={`${advice} ${t('checkout.unanswered.noSecondBooking')}`} />
     </>
   );
 }

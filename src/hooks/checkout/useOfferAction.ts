@@ -1,17 +1,17 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCheckoutStack } from './useCheckoutStack';
 import type { UnbookableReason } from '../../../api/generated';
 import type { RootStackParamList } from '../../navigation/routes';
-import { getStepNumber, type BookingDraft } from '../../utils/bookingDraft';
+import type { BookingDraft } from '../../utils/bookingDraft';
 
 /** The next step for an unbookable draft: its Property page, on other dates if those can help. */
 export function useOfferAction(
-  { departure, party, roomCode, board, step }: BookingDraft,
+  { departure, party, roomCode, board }: BookingDraft,
   reason: UnbookableReason | undefined,
 ): { label: string; onPress: () => void } | undefined {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const rebuildStack = useCheckoutStack();
   const shouldOpenDates = reason !== 'option_unavailable' && reason !== 'party_too_large';
   const params: RootStackParamList['Property'] = {
     departureId: departure.id,
@@ -23,16 +23,12 @@ export function useOfferAction(
 
   // A new Property page replaces the steps and, unless checkout was resumed, the page below them.
   const openProperty = (): void =>
-    navigation.dispatch((state) => {
-      const earlierRoutes = state.routes.slice(0, -getStepNumber(step));
-      const hasProperty = earlierRoutes.at(-1)?.name === 'Property';
-      const keptRoutes = hasProperty ? earlierRoutes.slice(0, -1) : earlierRoutes;
-      return CommonActions.reset({
-        routes: [
-          ...keptRoutes.map(({ key, name, params }) => ({ key, name, params })),
-          { name: 'Property', params },
-        ],
-      });
+    rebuildStack((otherRoutes) => {
+      const hasProperty = otherRoutes.at(-1)?.name === 'Property';
+      return [
+        ...(hasProperty ? otherRoutes.slice(0, -1) : otherRoutes),
+        { name: 'Property', params },
+      ];
     });
 
   const label = t(shouldOpenDates ? 'checkout.seeOtherDates' : 'checkout.reviewOffer');

@@ -1,24 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
-
-import type { StackNavigation } from '../../navigation/routes';
+import { useCheckoutStack } from './useCheckoutStack';
 import { useIsSignedIn } from '../../store/session';
 import { CHECKOUT_STEPS, getStepNumber, type CheckoutStep } from '../../utils/bookingDraft';
 
+const SIGN_IN_ROUTE = { name: 'SignIn', params: { nextRoute: 'CheckoutTravellers' } } as const;
+
 /** Returns the function that opens the stored draft on `step`, or sign-in for a guest. */
 export function useResumeCheckout(): (step: CheckoutStep) => void {
-  const navigation = useNavigation<StackNavigation>();
+  const rebuildStack = useCheckoutStack();
   const isSignedIn = useIsSignedIn();
 
   return (step) => {
-    // The second tap of a double tap would push the steps again.
-    if (!navigation.isFocused()) {
-      return;
-    }
-    if (isSignedIn) {
-      // The earlier steps go on the stack too, so that Back moves one step at a time.
-      CHECKOUT_STEPS.slice(0, getStepNumber(step)).forEach((name) => navigation.push(name));
-    } else {
-      navigation.navigate('SignIn', { nextRoute: 'CheckoutTravellers' });
-    }
+    // The earlier steps go on the stack too, so that Back moves one step at a time.
+    const stepRoutes = CHECKOUT_STEPS.slice(0, getStepNumber(step)).map((name) => ({ name }));
+    rebuildStack((otherRoutes) => [...otherRoutes, ...(isSignedIn ? stepRoutes : [SIGN_IN_ROUTE])]);
   };
 }

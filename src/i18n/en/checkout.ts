@@ -44,7 +44,7 @@ export const checkout: Translations['checkout'] = {
       instalments: '3 equal instalments',
     },
     summaries: {
-      full: 'One payment, today',
+      full: 'One payment',
       deposit: '{{secondAmount}} by {{secondDate}}',
       instalments: 'Then {{secondDate}} and {{thirdDate}}',
     },
@@ -63,7 +63,7 @@ export const checkout: Translations['checkout'] = {
   },
   method: {
     dueToday: 'Due today',
-    totalLabel: '{{amount}} today, of a total of',
+    totalLabel: 'Total ({{amount}} today)',
     itinerary: 'Itinerary',
     transfersIncluded: 'Transfers included',
     travellers: 'Travellers',
@@ -78,8 +78,8 @@ export const checkout: Translations['checkout'] = {
   },
   unanswered: {
     title: 'We don’t know if your request arrived',
-    retryIsSafe:
-      'You have paid nothing. It is safe to try again: we will not make a second booking.',
+    retry: 'It is safe to try again.',
+    noSecondBooking: 'We will not make a second booking.',
     checkBookings: 'Your booking may already exist. Check before you choose another date.',
   },
   change: {

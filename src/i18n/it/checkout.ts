@@ -41,7 +41,7 @@ export const checkout = {
     title: 'Piano di pagamento',
     names: { full: 'Tutto subito', deposit: 'Acconto e saldo', instalments: '3 rate uguali' },
     summaries: {
-      full: 'Un solo pagamento, oggi',
+      full: 'Un solo pagamento',
       deposit: '{{secondAmount}} entro {{secondDate}}',
       instalments: 'Poi {{secondDate}} e {{thirdDate}}',
     },
@@ -60,7 +60,7 @@ export const checkout = {
   },
   method: {
     dueToday: 'Da pagare oggi',
-    totalLabel: 'Oggi {{amount}} su un totale di',
+    totalLabel: 'Totale (oggi {{amount}})',
     itinerary: 'Itinerario',
     transfersIncluded: 'Trasferimenti inclusi',
     travellers: 'Viaggiatori',
@@ -75,7 +75,8 @@ export const checkout = {
   },
   unanswered: {
     title: 'Non sappiamo se la richiesta è arrivata',
-    retryIsSafe: 'Non hai pagato nulla. Riprova pure: non creeremo una seconda prenotazione.',
+    retry: 'Riprova pure.',
+    noSecondBooking: 'Non creeremo una seconda prenotazione.',
     checkBookings: 'La tua prenotazione potrebbe esistere già. Controlla prima di cambiare data.',
   },
   change: {

@@ -11,9 +11,10 @@ import {
   openCheckout,
   pressControl,
 } from '../../testing/checkout';
-import { createUnpaidBooking } from '../../testing/fixtures/bookings';
+import { createCancelledBooking, createUnpaidBooking } from '../../testing/fixtures/bookings';
 import { mockApi, navigationRef, renderApp, stopApp, TEST_USER } from '../../testing/renderApp';
 import { createTestServices } from '../../testing/services';
+import { CHECKOUT_STEPS } from '../../utils/bookingDraft';
 
 const SUBMIT_LABEL = 'Prenota con obbligo di pagamento';
 const PAYMENTS_PATH = '/bookings/booking-1/payments';
@@ -108,7 +109,9 @@ describe('submitting', () => {
 
     await pressControl(SUBMIT_LABEL);
 
-    expect(screen.getByText(/non creeremo una seconda prenotazione/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/non ha risposto in tempo.*Non creeremo una seconda prenotazione/),
+    ).toBeOnTheScreen();
   });
 
   test('starts no payment for a booking that an earlier, different request made', async () => {
@@ -218,6 +221,37 @@ describe('a refusal', () => {
     await completeSignIn({ ...TEST_USER, id: 'user-2' });
 
     expect(screen.getByText('Nessuna prenotazione in corso')).toBeOnTheScreen();
+  });
+});
+
+describe('booking again', () => {
+  async function bookAgainAboveCheckout() {
+    mockApi.onGet('/me/bookings').reply(200, { items: [createCancelledBooking()] });
+    await openCheckout('CheckoutPlan');
+    act(() => navigationRef.navigate('BookingDetail', { bookingId: 'booking-1' }));
+    await flushResponses();
+    await pressControl('Prenota di nuovo');
+  }
+
+  test('opens the last step with the cancelled booking’s travellers and plan', async () => {
+    await bookAgainAboveCheckout();
+
+    expect(screen.getByText('Marco Rossi')).toBeOnTheScreen();
+    expect(screen.getByTestId('amount-due')).toHaveTextContent(/Acconto400,00/);
+  });
+
+  test('removes the steps of another checkout from the stack', async () => {
+    await bookAgainAboveCheckout();
+
+    expect(listRouteNames()).toEqual(['BookingDetail', ...CHECKOUT_STEPS]);
+  });
+
+  test('reports a price that has changed since the booking', async () => {
+    catalogue.adultCents = 85_000;
+
+    await bookAgainAboveCheckout();
+
+    expect(screen.getByText('Il prezzo è aumentato')).toBeOnTheScreen();
   });
 });
 

@@ -45,7 +45,7 @@ function MethodStep({ draft }: StepProps): ReactNode {
 
   // Confirming a change resets the acceptance, which only the plan step can give again.
   useEffect(() => {
-    if (!draft.acceptance) {
+    if (!draft.acceptance && navigation.isFocused()) {
       navigation.popTo('CheckoutPlan');
     }
   }, [draft.acceptance, navigation]);
