@@ -16,12 +16,7 @@ import { joinDetails } from '../../utils/lists';
 import { Column, Divider, Icon, Row, Text } from '../ui';
 
 type Props = { leg: FlightLeg };
-type EndpointProps = {
-  localTime: string;
-  dayOffset?: number;
-  airport: AirportSummary;
-  align: 'left' | 'right';
-};
+type TimeProps = { localTime: string; dayOffset?: number };
 
 export function FlightLegRow({ leg }: Props): ReactNode {
   const { t } = useTranslation();
@@ -35,6 +30,10 @@ export function FlightLegRow({ leg }: Props): ReactNode {
     </Text>
   );
 
+  function formatAirport({ iata, shortName }: AirportSummary): string {
+    return isLargeText ? iata : shortName;
+  }
+
   return (
     <Column accessible role="group" aria-label={describeLeg(leg)} gap="sm" style={styles.leg}>
       <Row wrap justify="space-between" style={styles.header}>
@@ -45,41 +44,41 @@ export function FlightLegRow({ leg }: Props): ReactNode {
           {leg.carrier}
         </Text>
       </Row>
-      <Row align="flex-start">
-        <Endpoint localTime={leg.depart} airport={leg.fromAirport} align="left" />
-        <Column gap="xs" style={[styles.route, !isLargeText && styles.wideRoute]}>
-          <RouteLine />
-          {!isLargeText && routeSummary}
-        </Column>
-        <Endpoint
-          localTime={leg.arrive}
-          dayOffset={leg.arrivalDayOffset}
-          airport={leg.toAirport}
-          align="right"
-        />
-      </Row>
+      <Column>
+        <Row gap={isLargeText ? 'xs' : 'md'} align="flex-end">
+          <FlightTime localTime={leg.depart} />
+          <Column flex={1} style={styles.route}>
+            {!isLargeText && routeSummary}
+            <RouteLine />
+          </Column>
+          <FlightTime localTime={leg.arrive} dayOffset={leg.arrivalDayOffset} />
+        </Row>
+        <Row justify="space-between" align="flex-start">
+          <Text variant="caption" color="textSecondary">
+            {formatAirport(leg.fromAirport)}
+          </Text>
+          <Text variant="caption" color="textSecondary" align="right">
+            {formatAirport(leg.toAirport)}
+          </Text>
+        </Row>
+      </Column>
       {isLargeText && routeSummary}
     </Column>
   );
 }
 
-function Endpoint({ localTime, dayOffset = 0, airport, align }: EndpointProps): ReactNode {
+function FlightTime({ localTime, dayOffset = 0 }: TimeProps): ReactNode {
   return (
-    <Column flex={1} align={align === 'left' ? 'flex-start' : 'flex-end'}>
-      <Row wrap gap="none" align="flex-start" justify="flex-end">
-        <Text variant="title" weight="bold">
-          {formatFlightTime(localTime)}
-        </Text>
-        {dayOffset !== 0 && (
-          <Text variant="small" weight="bold" color="accent">
-            {formatDayOffset(dayOffset)}
-          </Text>
-        )}
-      </Row>
-      <Text variant="caption" color="textSecondary" align={align}>
-        {airport.shortName}
+    <Row gap="none" align="flex-start">
+      <Text variant="title" weight="bold">
+        {formatFlightTime(localTime)}
       </Text>
-    </Column>
+      {dayOffset !== 0 && (
+        <Text variant="small" weight="bold" color="accent">
+          {formatDayOffset(dayOffset)}
+        </Text>
+      )}
+    </Row>
   );
 }
 
@@ -100,6 +99,5 @@ function RouteLine(): ReactNode {
 const styles = StyleSheet.create({
   leg: { paddingVertical: spacing.md },
   header: { rowGap: 0 },
-  route: { width: spacing.xl, paddingTop: 6 },
-  wideRoute: { width: '36%' },
+  route: { alignSelf: 'center', overflow: 'hidden' },
 });

@@ -61,4 +61,6 @@ function NoReviews(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: spacing.md } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm },
+});

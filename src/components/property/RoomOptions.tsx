@@ -6,7 +6,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { isRoomCountScarce } from '../../utils/offers';
 import { ScarcityBadge } from '../offer';
 import { OptionDetails } from '../price/OptionDetails';
-import { Column, OptionCard, Section } from '../ui';
+import { Badge, Column, OptionCard, Section } from '../ui';
 
 type Props = {
   rooms: RoomOption[];
@@ -18,10 +18,9 @@ export function RoomOptions({ rooms, selectedCode, onSelect }: Props): ReactNode
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
 
-  function formatValue({ unbookableReason, amountCents }: RoomOption): string {
+  function formatValue({ unbookableReason, amountCents }: RoomOption): string | undefined {
     if (unbookableReason) {
-      const isTooSmall = unbookableReason === 'party_too_large';
-      return t(isTooSmall ? 'property.rooms.tooSmall' : 'property.rooms.soldOut');
+      return undefined;
     }
     return amountCents > 0 ? `+${formatPrice(amountCents)}` : t('property.rooms.included');
   }
@@ -40,7 +39,7 @@ export function RoomOptions({ rooms, selectedCode, onSelect }: Props): ReactNode
             isDisabled={room.unbookableReason !== null}
             onPress={() => onSelect(room.code)}
           >
-            {!room.unbookableReason && <RoomDetails {...room} />}
+            <RoomDetails {...room} />
           </OptionCard>
         ))}
       </Column>
@@ -48,7 +47,15 @@ export function RoomOptions({ rooms, selectedCode, onSelect }: Props): ReactNode
   );
 }
 
-function RoomDetails({ description, availableCount }: RoomOption): ReactNode {
+function RoomDetails({ description, availableCount, unbookableReason }: RoomOption): ReactNode {
+  const { t } = useTranslation();
+
+  if (unbookableReason) {
+    const isTooSmall = unbookableReason === 'party_too_large';
+    const label = t(isTooSmall ? 'property.rooms.tooSmall' : 'property.rooms.soldOut');
+    return <OptionDetails description={null} badge={<Badge tone="error" label={label} />} />;
+  }
+
   const badge = isRoomCountScarce(availableCount) && (
     <ScarcityBadge availableRoomCount={availableCount} />
   );

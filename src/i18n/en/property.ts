@@ -16,7 +16,7 @@ export const property: Translations['property'] = {
     title: 'Dates and airports',
     sameAirport: '{{airport}} only',
     sameNights: '{{nights}} only',
-    priceNote: 'Prices per person',
+    priceNote: 'Starting prices per person',
     selectDay: 'Choose a day to see its airports and trip lengths.',
     dayDepartures: 'Departures on {{date}}',
     dayNote: 'Totals for {{party}}, with the cheapest room and board.',
@@ -30,7 +30,7 @@ export const property: Translations['property'] = {
     occupancy_one: 'For {{count}} person',
     occupancy_other: 'Up to {{count}} people',
     included: 'Included',
-    tooSmall: 'Too small',
+    tooSmall: 'Too small for your party',
     soldOut: 'Sold out',
   },
   boards: {

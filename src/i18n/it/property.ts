@@ -14,7 +14,7 @@ export const property = {
     title: 'Date e aeroporti',
     sameAirport: 'Solo da {{airport}}',
     sameNights: 'Solo {{nights}}',
-    priceNote: 'Prezzi a persona',
+    priceNote: 'Prezzi minimi a persona',
     selectDay: 'Scegli un giorno per vedere aeroporti e durate.',
     dayDepartures: 'Partenze di {{date}}',
     dayNote: 'Totali per {{party}}, con camera e trattamento base.',
@@ -28,7 +28,7 @@ export const property = {
     occupancy_one: 'Per {{count}} persona',
     occupancy_other: 'Fino a {{count}} persone',
     included: 'Inclusa',
-    tooSmall: 'Troppo piccola',
+    tooSmall: 'Troppo piccola per il gruppo',
     soldOut: 'Esaurita',
   },
   boards: {
