@@ -26,7 +26,7 @@ export const OfferCard = memo(function OfferCard({ offer, party }: OfferProps): 
         </OfferBadgeRow>
       </RemotePicture>
       <Column gap="sm" style={styles.body}>
-        <Column style={styles.titles}>
+        <Column>
           <SplitRow trailing={<StarRating stars={property.stars} />}>
             <Text variant="heading">{property.name}</Text>
           </SplitRow>
@@ -66,7 +66,6 @@ export function OfferCardSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  picture: { minHeight: PICTURE_HEIGHT },
-  body: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
-  titles: { flexGrow: 1 },
+  picture: { flexGrow: 1, minHeight: PICTURE_HEIGHT },
+  body: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
 });
