@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,8 +19,9 @@ type Props = {
 export function SearchButton({ criteria, relaxation, onSubmit }: Props): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const changes = relaxation?.changes ?? {};
-  const { data: count, isPlaceholderData } = useOfferCount({ ...criteria, ...changes });
+  const { data: count, isPlaceholderData } = useOfferCount({ ...criteria, ...changes }, isFocused);
   const isEmpty = count === 0 && !isPlaceholderData;
   const label = joinDetails(
     relaxation ? t(`search.relaxations.${relaxation.name}.submit`) : t('search.submit'),
