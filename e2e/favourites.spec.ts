@@ -1,3 +1,4 @@
+import type { Account } from './support/backend';
 import { setAdultRate, sellOutFlight } from './support/checkout';
 import {
   findOffer,
@@ -14,7 +15,6 @@ import { openSignedIn, setOffline } from './support/phone';
 import { getLiveTotal } from './support/property';
 import { pressButton } from './support/search';
 import { signIn } from './support/signIn';
-import type { Account } from './support/backend';
 import { getStaffDeparture, type Offer } from '../api/generated';
 import { formatPrice } from '../src/utils/numbers';
 
@@ -73,7 +73,9 @@ test('a merge whose answer is lost is retried without duplicates', async ({ page
   expect(await listAccountDepartureIds(account)).toHaveLength(2);
 });
 
-test('an offline addition and removal outlive a restart and reach the account', async ({ page }) => {
+test('an offline addition and removal outlive a restart and reach the account', async ({
+  page,
+}) => {
   await openSignedIn(page, account, '/favourites');
   await expect(getFavouriteCard(page, savedOffer)).toBeVisible();
   await page.goto(`/departures/${otherOffer.departureId}`);
@@ -124,13 +126,18 @@ test('undo restores a favourite whose removal has reached the server', async ({ 
 test('a price change appears in the list', async ({ page, backend }) => {
   await saveFromProperty(page, otherOffer);
   const client = await backend.getStaffClient();
-  const { data } = await getStaffDeparture({ client, path: { departureId: otherOffer.departureId } });
+  const { data } = await getStaffDeparture({
+    client,
+    path: { departureId: otherOffer.departureId },
+  });
 
   await setAdultRate(backend, otherOffer, data.adultCents - 6_000);
   await page.goto('/favourites');
 
   await expect(getFavouriteCards(page)).toContainText('Sceso di 120,00 €');
-  await expect(getFavouriteCards(page)).toContainText(formatPrice(otherOffer.totalCents - 12_000, 'it'));
+  await expect(getFavouriteCards(page)).toContainText(
+    formatPrice(otherOffer.totalCents - 12_000, 'it'),
+  );
 });
 
 test('a sell-out appears in the list and leads to other dates', async ({ page, backend }) => {
@@ -164,6 +171,7 @@ test('sign-out leaves none of the account’s favourites', async ({ page }) => {
   await expect(getFavouriteCards(page)).toHaveCount(1);
   await page.goto('/account');
 
+  await pressButton(page, /^Profilo/);
   await pressButton(page, 'Esci dall’account');
   await pressButton(page, 'Esci');
   await expect(page).toHaveURL('/');

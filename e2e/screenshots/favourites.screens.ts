@@ -14,7 +14,13 @@ import {
   selectForComparison,
 } from '../support/favourites';
 import { expect, test } from '../support/fixtures';
-import { failRequests, openSignedIn, setFontScale, setOffline, stallRequests } from '../support/phone';
+import {
+  failRequests,
+  openSignedIn,
+  setFontScale,
+  setOffline,
+  stallRequests,
+} from '../support/phone';
 import { findDeparture, isFlightSoldOut } from '../support/property';
 import { pressButton } from '../support/search';
 
@@ -120,8 +126,9 @@ test('comparison', async ({ page, backend }) => {
   await scrollToRow(page, 'Servizi');
   await captureState(page, 'comparison-end');
   await setFontScale(page, 2);
-  await page.getByText(`Prenota: ${offers[2].property.name}`).scrollIntoViewIfNeeded();
-  await captureState(page, 'comparison-end-large-text');
+  await pressButton(page, 'Scegli e prenota');
+  await captureState(page, 'comparison-booking-sheet');
+  await pressButton(page, 'Chiudi');
   await setFontScale(page, 1);
 
   await saveToAccount(account, offers[0], { childAges: [8] });

@@ -29,7 +29,11 @@ test.each<[string, Criterion, Partial<PricedFavourite>]>([
   ['full board against all inclusive', 'board', { board: 'FB' }],
   ['a shorter flight with a stop', 'out', changeFlights({ stops: 1, durationMinutes: 120 })],
   ['an offer without a deposit plan', 'deposit', { depositCents: null }],
-  ['a rating without reviews', 'rating', { property: createPropertySummary({ rating: 10, reviewCount: 0 }) }],
+  [
+    'a rating without reviews',
+    'rating',
+    { property: createPropertySummary({ rating: 10, reviewCount: 0 }) },
+  ],
 ])('%s is not the best', (_description, criterion, overrides) => {
   const entries = [createEntry(1), createEntry(2, overrides)];
 

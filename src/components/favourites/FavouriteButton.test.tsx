@@ -10,7 +10,10 @@ import { createNumberedOffer } from '../../testing/fixtures/favourites';
 import { renderApp, stopApp } from '../../testing/renderApp';
 import { OfferCard } from '../offer';
 
-jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+}));
 
 const PARTY = { adultCount: 2, childAges: [5] };
 const onRender = jest.fn();

@@ -11,7 +11,7 @@ import { spacing, useTheme } from '../../theme';
 import { MAX_FAVOURITE_COUNT } from '../../utils/favouriteChanges';
 import type { FavouriteEntry } from '../../utils/favouriteEntries';
 import { ExpiredSessionNotice } from '../account';
-import { Column, Icon, Notice, Row, Text } from '../ui';
+import { Column, Notice, Row, Text } from '../ui';
 
 type Props = SortProps & {
   entries: FavouriteEntry[];
@@ -29,6 +29,9 @@ export function FavouriteListHeader({
   const { isLargeText } = useTheme();
   const favouriteCount = useFavouriteCount();
   const hasPriceStatus = useIsOnline() && (pricesQuery.isFetching || pricesQuery.isSuccess);
+  const priceStatus = t(
+    pricesQuery.isFetching ? 'favourites.checkingPrices' : 'favourites.pricesCurrent',
+  );
 
   return (
     <Column gap="md" style={styles.header}>
@@ -38,9 +41,9 @@ export function FavouriteListHeader({
           <Text variant="caption" weight="bold">
             {t('favourites.holidayCount', { count: favouriteCount })}
           </Text>
-          {hasPriceStatus && (
-            <Text variant="caption" color="textSecondary">
-              {t(pricesQuery.isFetching ? 'favourites.checkingPrices' : 'favourites.pricesCurrent')}
+          {(hasDelayedChanges || hasPriceStatus) && (
+            <Text variant="caption" color={hasDelayedChanges ? 'warning' : 'textSecondary'}>
+              {hasDelayedChanges ? t('favourites.delayedChanges') : priceStatus}
             </Text>
           )}
         </Column>
@@ -53,14 +56,6 @@ export function FavouriteListHeader({
           title={t('favourites.limit.title')}
           message={t('favourites.limit.message', { limit: MAX_FAVOURITE_COUNT })}
         />
-      )}
-      {hasDelayedChanges && (
-        <Row>
-          <Icon name="cloud-upload-outline" color="textSecondary" />
-          <Text variant="caption" color="textSecondary">
-            {t('favourites.delayedChanges')}
-          </Text>
-        </Row>
       )}
     </Column>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 
@@ -31,9 +32,9 @@ const pricesQuery = queryOptions({
   staleTime: 0,
 });
 
-/** Refreshes the snapshots while mounted. The result holds only the state of the request. */
+/** Refreshes the snapshots whenever the screen gains focus. The result is the request's state. */
 export function useFavouritePrices(): UseQueryResult<null> {
-  return useQuery(pricesQuery);
+  return useQuery({ ...pricesQuery, subscribed: useIsFocused() });
 }
 
 function listPictureUrls(): string[] {

@@ -59,7 +59,11 @@ function delaySyncResponse(items: Favourite[]) {
 beforeEach(() => mockPrices());
 
 describe('a guest with departures 1 and 2', () => {
-  const mergedList = [createFavourite(1), createFavourite(2, { adultCount: 3 }), createFavourite(3)];
+  const mergedList = [
+    createFavourite(1),
+    createFavourite(2, { adultCount: 3 }),
+    createFavourite(3),
+  ];
   let services: ReturnType<typeof createTestServices>;
 
   beforeEach(async () => {

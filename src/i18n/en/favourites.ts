@@ -21,8 +21,7 @@ export const favourites: Translations['favourites'] = {
   pricesOutdated: 'They may have changed. We’ll update them when you’re back online.',
   priceNote:
     'Totals include flights, hotel, transfers and taxes. Rises and drops are counted from when you saved the holiday.',
-  delayedChanges:
-    'Your latest changes are saved on this phone. We’ll send them to your account as soon as we can.',
+  delayedChanges: 'Changes waiting to be sent',
   expiredSession: 'Sign in again to keep your favourites up to date on all your phones.',
   unloadedCount_one: 'One more favourite has yet to load.',
   unloadedCount_other: '{{count}} more favourites have yet to load.',
@@ -97,6 +96,8 @@ export const favourites: Translations['favourites'] = {
     amenityCount_other: '{{count}} amenities',
     sharedAmenities: 'In common: {{amenities}}',
     openProperty: 'See details: {{name}}',
+    choose: 'Choose and book',
+    chooseTitle: 'Which one?',
     book: 'Book',
     alternatives: 'Options',
     differentPartiesTitle: 'The travellers are not the same',

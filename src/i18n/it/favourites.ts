@@ -19,8 +19,7 @@ export const favourites = {
   pricesOutdated: 'Potrebbero essere cambiati: li aggiorniamo appena torni online.',
   priceNote:
     'Totali con volo, hotel, trasferimenti e tasse. Aumenti e ribassi sono calcolati da quando hai salvato la vacanza.',
-  delayedChanges:
-    'Le ultime modifiche sono salvate sul telefono: le invieremo al tuo account appena possibile.',
+  delayedChanges: 'Modifiche in attesa di invio',
   expiredSession: 'Accedi di nuovo per tenere i preferiti aggiornati su tutti i tuoi telefoni.',
   unloadedCount_one: 'C’è un altro preferito ancora da caricare.',
   unloadedCount_other: 'Ci sono altri {{count}} preferiti ancora da caricare.',
@@ -95,6 +94,8 @@ export const favourites = {
     amenityCount_other: '{{count}} servizi',
     sharedAmenities: 'In comune: {{amenities}}',
     openProperty: 'Vedi i dettagli: {{name}}',
+    choose: 'Scegli e prenota',
+    chooseTitle: 'Quale prenoti?',
     book: 'Prenota',
     alternatives: 'Alternative',
     differentPartiesTitle: 'I viaggiatori non sono gli stessi',

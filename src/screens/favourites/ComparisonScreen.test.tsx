@@ -27,10 +27,10 @@ test('every row shows its value', async () => {
   await renderComparison();
 
   const expectedTexts = {
-    total: /1\.600,00\s€per 2 adulti/,
+    total: /1\.600,00\s€per 2\sadulti/,
     pricePerPerson: /800,00/,
     deposit: /400,00/,
-    dates: /12 – 19 giugno7 notti/,
+    dates: /12 giu – 19 giu7 notti/,
     airport: /Malpensa/,
     out: /07:10 – 12:35Diretto/,
     back: /13:30 – 17:10Diretto/,
@@ -65,7 +65,7 @@ test('different parties are named and no price is marked', async () => {
   });
 
   expect(screen.getByText('I viaggiatori non sono gli stessi')).toBeOnTheScreen();
-  expect(getCells('total')[2]).toHaveTextContent(/per 2 adulti, 1 bambino \(8 anni\)/);
+  expect(getCells('total')[2]).toHaveTextContent(/per 2\sadulti, 1\sbambino \(8\sanni\)/);
   expect(screen.queryByText('Più basso')).toBeNull();
 });
 
@@ -103,11 +103,17 @@ test('two departures of one property are told apart by date and airport', async 
 test.each([
   [320, 1],
   [390, 2],
-])('at width %d and font scale %d the buttons stack, each with its name', async (width, fontScale) => {
-  await renderComparison({ services: createTestServices({ fontScale }) }, width);
+])(
+  'at width %d and font scale %d booking goes through a sheet of names',
+  async (width, fontScale) => {
+    const user = await renderComparison({ services: createTestServices({ fontScale }) }, width);
 
-  expect(screen.getByText('Prenota: Hotel 3')).toBeOnTheScreen();
-});
+    await user.press(screen.getByLabelText('Scegli e prenota'));
+    await user.press(await screen.findByText('Prenota: Hotel 3'));
+
+    expect(useBookingDraftStore.getState().draft).toMatchObject({ departure: { id: 3 } });
+  },
+);
 
 test('booking is disabled offline', async () => {
   const services = createTestServices();

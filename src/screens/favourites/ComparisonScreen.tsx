@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/common';
-import { BookButtons } from '../../components/favourites/comparison/BookButtons';
+import { BookingBar } from '../../components/favourites/comparison/BookingBar';
 import { ComparisonFallback } from '../../components/favourites/comparison/ComparisonFallback';
 import { ComparisonTable } from '../../components/favourites/comparison/ComparisonTable';
 import { useComparison } from '../../hooks/favourites/useComparison';
@@ -16,7 +16,7 @@ export function ComparisonScreen({ route }: ScreenProps<'Comparison'>): ReactNod
   return (
     <Screen
       title={t('favourites.comparison.title')}
-      footer={entries && !isStacked && <BookButtons entries={entries} isStacked={false} />}
+      footer={entries && <BookingBar entries={entries} isStacked={isStacked} />}
     >
       {entries ? (
         <ComparisonTable entries={entries} isStacked={isStacked} pricesQuery={pricesQuery} />

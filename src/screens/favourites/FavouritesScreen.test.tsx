@@ -9,7 +9,11 @@ import {
   PRICES_PATH,
   saveOffers,
 } from '../../testing/favourites';
-import { CHECKED_AT, createFavourite, createNumberedOffer } from '../../testing/fixtures/favourites';
+import {
+  CHECKED_AT,
+  createFavourite,
+  createNumberedOffer,
+} from '../../testing/fixtures/favourites';
 import { advanceTime, mockApi, navigationRef, renderApp, stopApp } from '../../testing/renderApp';
 import { createTestServices } from '../../testing/services';
 
@@ -79,6 +83,16 @@ describe('the list', () => {
     await renderList(200);
 
     expect(listPriceRequests().map(({ items }) => items.length)).toEqual([200]);
+  });
+
+  test('refreshes its prices on return from Property', async () => {
+    const user = await renderList(1);
+    await user.press(getCard());
+    mockPrices({ 1: { totalCents: 148_000 } });
+
+    await user.press(screen.getByLabelText('Indietro'));
+
+    expect(await screen.findByText(/Sceso di/)).toBeOnTheScreen();
   });
 
   test('mounts few of 200 cards', async () => {
@@ -179,7 +193,7 @@ describe('without an answer from the server', () => {
 
     await renderList(1, { isSignedIn: true });
 
-    expect(await screen.findByText(/modifiche sono salvate sul telefono/)).toBeOnTheScreen();
+    expect(await screen.findByText('Modifiche in attesa di invio')).toBeOnTheScreen();
   });
 });
 
@@ -197,6 +211,15 @@ describe('the selection for comparison', () => {
     await advanceTime(0);
 
     expect(navigationRef.getCurrentRoute()?.params).toEqual({ departureIds: [1, 3] });
+  });
+
+  test('ends on Back, which stays on the list', async () => {
+    const user = await renderList(2, { routes: [{ name: 'Home' }, { name: 'Favourites' }] });
+    await user.press(screen.getByLabelText('Confronta'));
+
+    await user.press(screen.getByLabelText('Indietro'));
+
+    expect(screen.getByLabelText('Confronta')).toBeOnTheScreen();
   });
 
   test('refuses a fourth favourite', async () => {

@@ -8,36 +8,50 @@ import { useIsOnline } from '../../../hooks/common/useIsOnline';
 import { useOfferNameFormatter } from '../../../hooks/favourites/useOfferNameFormatter';
 import { useOpenFavourite } from '../../../hooks/favourites/useOpenFavourite';
 import { spacing } from '../../../theme';
-import { getBookableOffer, type PricedEntry } from '../../../utils/favouriteEntries';
+import {
+  getBookableOffer,
+  isBookableEntry,
+  type PricedEntry,
+} from '../../../utils/favouriteEntries';
 import { getParty } from '../../../utils/searchCriteria';
 import { Button } from '../../ui';
 
+type Props = ColumnsProps & { onNavigate?: () => void };
+
 /** Starts checkout with the saved selection, or opens Property for one that cannot be booked. */
-export function BookButtons({ entries, isStacked }: ColumnsProps): ReactNode {
+export function BookButtons({ entries, isStacked, onNavigate }: Props): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const startCheckout = useStartCheckout();
   const openFavourite = useOpenFavourite();
   const formatOfferName = useOfferNameFormatter(entries);
 
-  function bookEntry({ favourite, offer }: PricedEntry, totalCents: number): void {
-    const { departureId: id, property, date, returnDate, nights, roomCode, board } = offer;
-    const departure = { id, property, date, returnDate, nights };
-    const party = getParty(favourite);
+  function openEntry(entry: PricedEntry): void {
+    onNavigate?.();
+    const offer = getBookableOffer(entry.offer);
+    if (!offer) {
+      openFavourite(entry);
+      return;
+    }
+    const { departureId: id, property, date, nights, roomCode, board, totalCents } = offer;
+    const departure = { id, property, date, nights, returnDate: entry.offer.returnDate };
+    const party = getParty(entry.favourite);
     startCheckout({ departure, party, roomCode, board, extraIds: [], totalCents });
   }
 
   function renderButton(entry: PricedEntry): ReactNode {
-    const offer = getBookableOffer(entry.offer);
-    const action = t(offer ? 'favourites.comparison.book' : 'favourites.comparison.alternatives');
+    const isBookable = isBookableEntry(entry);
+    const action = t(
+      isBookable ? 'favourites.comparison.book' : 'favourites.comparison.alternatives',
+    );
     const namedAction = `${action}: ${formatOfferName(entry.offer)}`;
     return (
       <Button
-        variant={offer ? 'primary' : 'secondary'}
+        variant={isBookable ? 'primary' : 'secondary'}
         label={isStacked ? namedAction : action}
         accessibilityLabel={namedAction}
         isDisabled={!isOnline}
-        onPress={() => (offer ? bookEntry(entry, offer.totalCents) : openFavourite(entry))}
+        onPress={() => openEntry(entry)}
         style={!isStacked && styles.columnButton}
       />
     );

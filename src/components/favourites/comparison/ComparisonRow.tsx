@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CriterionValue } from './CriterionValue';
 import { EntryColumns, type ColumnsProps } from './EntryColumns';
@@ -64,7 +64,9 @@ export function ComparisonRow({ criterion, entries, isStacked }: Props): ReactNo
 /** A screen reader has no column header to refer to, so every cell starts with its name. */
 function CellName({ name, isVisible }: { name: string; isVisible: boolean }): ReactNode {
   if (!isVisible) {
-    return <View role="img" aria-label={name} />;
+    return (
+      <View role="img" aria-label={name} collapsable={false} style={StyleSheet.absoluteFill} />
+    );
   }
   return (
     <Text variant="small" color="textSecondary">

@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { BookButtons } from './BookButtons';
 import { ColumnTitles, EntryLinks } from './ComparisonHeader';
 import { ComparisonRow } from './ComparisonRow';
 import type { ColumnsProps } from './EntryColumns';
@@ -43,11 +42,6 @@ export function ComparisonTable({ pricesQuery, ...columns }: Props): ReactNode {
       {CRITERIA.map((criterion) => (
         <ComparisonRow key={criterion} criterion={criterion} {...columns} />
       ))}
-      {isStacked && (
-        <View style={[styles.section, styles.stackedButtons]}>
-          <BookButtons {...columns} />
-        </View>
-      )}
     </ScrollContent>
   );
 }
@@ -56,5 +50,4 @@ const styles = StyleSheet.create({
   content: { gap: 0, paddingHorizontal: 0 },
   section: { paddingHorizontal: spacing.gutter },
   stackedLinks: { paddingBottom: spacing.lg },
-  stackedButtons: { paddingTop: spacing.lg },
 });

@@ -48,7 +48,7 @@ export function CriterionValue({ criterion, entry, sharedAmenities }: Props): Re
     case 'stars':
       return <StarRating stars={stars} size={16} />;
     case 'rating':
-      return <RatingSummary rating={rating} reviewCount={reviewCount} />;
+      return <RatingSummary isCompact rating={rating} reviewCount={reviewCount} />;
     case 'beach':
       return <ValueLines details={[offer.beach ?? t('favourites.comparison.noBeach')]} />;
     case 'amenities':
@@ -58,10 +58,10 @@ export function CriterionValue({ criterion, entry, sharedAmenities }: Props): Re
 
 function DatesValue({ offer }: OfferProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange } = useFormatters();
+  const { formatDate } = useFormatters();
   return (
     <ValueLines
-      value={formatDateRange(offer.date, offer.returnDate)}
+      value={`${formatDate(offer.date, 'short')} – ${formatDate(offer.returnDate, 'short')}`}
       details={[t('common.nightCount', { count: offer.nights })]}
     />
   );

@@ -29,13 +29,9 @@ export function TotalValue({ entry }: Props): ReactNode {
   const { favourite, offer } = entry;
   const party = t('favourites.forParty', { party: formatParty(favourite) });
   const ages = favourite.childAges.map((age) => formatAge(age)).join(', ');
-  return (
-    <Amount
-      entry={entry}
-      cents={offer.totalCents}
-      details={[ages ? `${party} (${ages})` : party]}
-    />
-  );
+  // A narrow column would otherwise wrap between a number and its noun.
+  const description = (ages ? `${party} (${ages})` : party).replace(/(\d) /g, '$1\u00A0');
+  return <Amount entry={entry} cents={offer.totalCents} details={[description]} />;
 }
 
 export function PricePerPersonValue({ entry }: Props): ReactNode {
