@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { useTheme } from '../../theme';
 import { ListRow } from '../ui';
 
 type Props = { label: string; email: string; onPress?: () => void };
 
 export function EmailRow({ email, ...rowProps }: Props): ReactNode {
   // A zero-width space lets the address wrap before "@" instead of inside a word.
-  const title = useTheme().isLargeText ? email.replace('@', '\u200B@') : email;
+  const title = email.replace('@', '\u200B@');
   return <ListRow {...rowProps} icon="mail-outline" title={title} />;
 }

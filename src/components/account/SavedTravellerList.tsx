@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from './Avatar';
+import { CardFallback } from './CardFallback';
 import { useSavedTravellers } from '../../hooks/travellers/useSavedTravellers';
 import { useFormatters } from '../../i18n/useFormatters';
 import { MAX_SAVED_TRAVELLER_COUNT } from '../../utils/savedTravellers';
 import { formatFullName } from '../../utils/travellers';
-import { QueryFallback } from '../common';
-import { Button, ListCard, ListRow, Notice, Skeleton, SkeletonBlock } from '../ui';
+import { Button, ListCard, ListRow, Notice } from '../ui';
 
 export function SavedTravellerList(): ReactNode {
   const { t } = useTranslation();
@@ -18,12 +18,7 @@ export function SavedTravellerList(): ReactNode {
   const travellers = query.data;
 
   if (!travellers) {
-    const skeleton = (
-      <Skeleton>
-        <SkeletonBlock height={138} radius="card" />
-      </Skeleton>
-    );
-    return <QueryFallback isCompact query={query} skeleton={skeleton} />;
+    return <CardFallback query={query} />;
   }
   return (
     <>

@@ -6,9 +6,9 @@ import { Linking } from 'react-native';
 import { useSupportContacts } from '../../hooks/support/useSupportContacts';
 import { showToast } from '../../store/toast';
 import { normalizePhoneNumber } from '../../utils/travellers';
+import { CardFallback } from '../account/CardFallback';
 import { EmailRow } from '../account/EmailRow';
-import { QueryFallback } from '../common';
-import { ListCard, ListRow, Skeleton, SkeletonBlock } from '../ui';
+import { ListCard, ListRow } from '../ui';
 
 type Props = { onSelect?: () => void };
 
@@ -28,12 +28,7 @@ export function ContactList({ onSelect }: Props): ReactNode {
   }
 
   if (!query.data) {
-    const skeleton = (
-      <Skeleton>
-        <SkeletonBlock height={138} radius="card" />
-      </Skeleton>
-    );
-    return <QueryFallback isCompact query={query} skeleton={skeleton} />;
+    return <CardFallback query={query} />;
   }
   const { phone, email } = query.data;
   return (

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardFallback } from '../../components/account/CardFallback';
 import { TravellerEditor } from '../../components/account/TravellerEditor';
-import { QueryFallback, Screen, ScrollContent } from '../../components/common';
-import { Skeleton, SkeletonBlock } from '../../components/ui';
+import { Screen, ScrollContent } from '../../components/common';
 import { useSavedTravellers } from '../../hooks/travellers/useSavedTravellers';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -19,15 +19,10 @@ export function SavedTravellerScreen({ route }: ScreenProps<'SavedTraveller'>): 
       <TravellerEditor title={title} travellers={query.data} travellerIndex={travellerIndex} />
     );
   }
-  const skeleton = (
-    <Skeleton>
-      <SkeletonBlock height={360} radius="card" />
-    </Skeleton>
-  );
   return (
     <Screen title={title}>
       <ScrollContent>
-        <QueryFallback query={query} skeleton={skeleton} />
+        <CardFallback query={query} />
       </ScrollContent>
     </Screen>
   );

@@ -146,7 +146,7 @@ describe('the draft', () => {
 describe('a guest', () => {
   test.each([
     [SUPPORT_CONTACTS.phone, 'tel:+390200000000'],
-    [SUPPORT_CONTACTS.email, 'mailto:assistenza@salpa.example'],
+    ['Scrivici un’email', 'mailto:assistenza@salpa.example'],
   ])('taps %s to open %s', async (name, expectedUrl) => {
     const user = await openSupportAsGuest();
 
@@ -159,7 +159,7 @@ describe('a guest', () => {
     jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('Unable to open URL'));
     const user = await openSupportAsGuest();
 
-    await user.press(screen.getByRole('button', { name: SUPPORT_CONTACTS.email }));
+    await user.press(screen.getByRole('button', { name: 'Scrivici un’email' }));
 
     expect(await screen.findByText(/Copiato negli appunti/)).toBeOnTheScreen();
   });
