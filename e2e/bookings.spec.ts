@@ -7,6 +7,7 @@ import {
 } from './support/bookings';
 import { uploadPdf } from './support/documents';
 import { expect, test } from './support/fixtures';
+import { waitForStoredQuery } from './support/offlineCache';
 import { setOffline } from './support/phone';
 
 test('all three instalments are paid by card', async ({ page, backend }) => {
@@ -75,9 +76,7 @@ test('acceptance 11: an uploaded document appears and then opens offline', async
   await uploadPdf(browser, backend, booking, 'Voucher hotel');
   const documentRow = page.getByRole('button', { name: 'Voucher hotel' });
   await expect(documentRow).toContainText('Disponibile offline');
-  await page.waitForFunction(() =>
-    localStorage.getItem('salpa.queries')?.includes('Voucher hotel'),
-  );
+  await waitForStoredQuery(page, 'Voucher hotel');
 
   await setOffline(page, true);
   await page.reload();

@@ -8,7 +8,7 @@ import { getTripPhase } from '../../utils/bookings';
 
 type TripDates = { dateRange: string; countdown: string | undefined };
 
-/** A cancelled or completed trip has no countdown, and its dates carry the year instead. */
+/** A cancelled or completed trip has no countdown. Only this year's active trips omit the year. */
 export function useTripDates(booking: BookingDetail): TripDates {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
@@ -16,10 +16,13 @@ export function useTripDates(booking: BookingDetail): TripDates {
   // Offline, the server's day count can be several days old.
   const dayCount = booking.daysUntilDeparture - getBookingsAgeDays();
   const phase = getTripPhase(dayCount, booking.nights);
+  const isActive = booking.status !== 'cancelled' && phase !== 'completed';
+  const returnYear = moment(booking.returnDate).year();
+  const currentYear = moment(booking.date).subtract(dayCount, 'days').year();
   const dateRange = formatDateRange(booking.date, booking.returnDate);
 
-  if (booking.status === 'cancelled' || phase === 'completed') {
-    return { dateRange: `${dateRange} ${moment(booking.returnDate).year()}`, countdown: undefined };
-  }
-  return { dateRange, countdown: t(`bookings.countdown.${phase}`, { dayCount }) };
+  return {
+    dateRange: isActive && returnYear === currentYear ? dateRange : `${dateRange} ${returnYear}`,
+    countdown: isActive ? t(`bookings.countdown.${phase}`, { dayCount }) : undefined,
+  };
 }

@@ -19,6 +19,14 @@ import {
 import { mockApi, navigationRef, renderApp, stopApp } from '../../testing/renderApp';
 import { createTestServices } from '../../testing/services';
 
+test('a trip in another year shows that year', async () => {
+  await renderBookingDetail(createBooking({ daysUntilDeparture: 300 }));
+
+  expect(
+    await screen.findByText('12 – 19 giugno 2027 · si parte tra 300 giorni'),
+  ).toBeOnTheScreen();
+});
+
 describe('amounts', () => {
   test('a confirmed booking shows paid, remaining and the due date', async () => {
     await renderBookingDetail(createBooking());
