@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
 
@@ -26,25 +26,36 @@ const PARKS_PATH = 'M20 60q50-30 80 10t-30 60-50-70M70 290q60-20 70 30t-50 45-20
 const ROADS_PATH =
   'M230-10C190 60 230 90 196 140S156 210 190 256 250 320 236 410M-10 170Q90 150 176 184M-10 262Q100 236 190 256M120-10Q140 120 104 200T30 410';
 
-/** The size of a pin, as a fraction of the map's. */
-const PIN_WIDTH = 0.24;
-const PIN_HEIGHT = 0.07;
+const PIN_SIZE = { width: 78, height: 34 };
+const SHIFTS = [0, 1, -1, 2, -2, 3, -3];
 
-type PositionedPin = { pin: MapPin; x: number; y: number };
+type Size = { width: number; height: number };
+type Point = { x: number; y: number };
 
-/** The drawing cannot be zoomed, so a pin that would cover another moves up or down. */
-function positionPins(pins: MapPin[]): PositionedPin[] {
+function arePinsOverlapping(first: Point, second: Point): boolean {
+  return (
+    Math.abs(first.x - second.x) < PIN_SIZE.width - 1 &&
+    Math.abs(first.y - second.y) < PIN_SIZE.height - 1
+  );
+}
+
+/** The drawing cannot be zoomed, so a pin that would cover another moves to a free point. */
+function positionPins(pins: MapPin[], { width, height }: Size): (Point & { pin: MapPin })[] {
   const region = computeMapRegion(pins);
-  const positionedPins: PositionedPin[] = [];
+  const positionedPins: (Point & { pin: MapPin })[] = [];
   for (const pin of pins) {
-    const x = 0.5 + (pin.longitude - region.longitude) / region.longitudeDelta;
-    const exactY = 0.5 - (pin.latitude - region.latitude) / region.latitudeDelta;
-    const neighbours = positionedPins.filter((other) => Math.abs(other.x - x) < PIN_WIDTH);
-    const freeY = pins
-      .flatMap((_pin, rowCount) => [exactY + rowCount * PIN_HEIGHT, exactY - rowCount * PIN_HEIGHT])
-      .filter((y) => y > PIN_HEIGHT && y < 1)
-      .find((y) => neighbours.every((other) => Math.abs(other.y - y) > 0.95 * PIN_HEIGHT));
-    positionedPins.push({ pin, x, y: freeY ?? exactY });
+    const x = width * (0.5 + (pin.longitude - region.longitude) / region.longitudeDelta);
+    const y = height * (0.5 - (pin.latitude - region.latitude) / region.latitudeDelta);
+    const freePoint = SHIFTS.flatMap((columnShift) =>
+      SHIFTS.map((rowShift) => ({
+        x: x + columnShift * PIN_SIZE.width,
+        y: y + rowShift * PIN_SIZE.height,
+      })),
+    )
+      .filter((point) => point.y > PIN_SIZE.height && point.y < height)
+      .filter((point) => Math.abs(2 * point.x - width) < width - PIN_SIZE.width)
+      .find((point) => !positionedPins.some((other) => arePinsOverlapping(point, other)));
+    positionedPins.push({ pin, x, y, ...freePoint });
   }
   return positionedPins;
 }
@@ -52,21 +63,22 @@ function positionPins(pins: MapPin[]): PositionedPin[] {
 /** A drawn coastline with the real pins, in place of Google Maps. */
 export function MapView({ pins, onPinPress, onTilesLoaded }: MapProps): ReactNode {
   const colors = useTheme().isDark ? DARK_COLORS : LIGHT_COLORS;
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   useEffect(() => onTilesLoaded(), [onTilesLoaded]);
 
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      style={StyleSheet.absoluteFill}
+    >
       <Svg width="100%" height="100%" viewBox="0 0 400 400" preserveAspectRatio="xMidYMid slice">
         <Rect width={400} height={400} fill={colors.sea} />
         <Path d={COAST_PATH} fill={colors.land} stroke={colors.shallows} strokeWidth={14} />
         <Path d={PARKS_PATH} fill={colors.park} />
         <Path d={ROADS_PATH} fill="none" stroke={colors.road} strokeWidth={3} />
       </Svg>
-      {positionPins(pins).map(({ pin, x, y }) => (
-        <View
-          key={pin.id}
-          style={[styles.anchor, { left: `${x * 100}%`, bottom: `${(1 - y) * 100}%` }]}
-        >
+      {positionPins(pins, size).map(({ pin, x, y }) => (
+        <View key={pin.id} style={[styles.anchor, { left: x, bottom: size.height - y }]}>
           <Pressable
             role={onPinPress ? 'button' : 'img'}
             aria-label={pin.label}

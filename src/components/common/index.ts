@@ -1,4 +1,5 @@
 export * from './NextPageFallback';
+export * from './PictureLayout';
 export * from './QueryFallback';
 export * from './RemotePicture';
 export * from './Screen';

@@ -9,7 +9,7 @@ import type { DestinationOffers } from '../../hooks/discovery/useDestinationOffe
 import { spacing } from '../../theme';
 import { QueryFallback, Screen, ScrollContent } from '../common';
 import { OfferMap } from '../map';
-import { Button, Skeleton, SkeletonBlock } from '../ui';
+import { IconButton, Skeleton, SkeletonBlock } from '../ui';
 
 const MAX_PIN_COUNT = 100;
 
@@ -38,8 +38,8 @@ export function DestinationMap({ offers, onShowList }: Props): ReactNode {
       subtitle={t(query.hasNextPage ? 'discovery.map.partialNote' : 'discovery.map.priceNote', {
         pinCount,
       })}
-      footer={
-        <Button
+      headerAction={
+        <IconButton
           icon="list-outline"
           label={t('discovery.destination.showList')}
           onPress={onShowList}

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DurationBadge } from './DurationBadge';
 import type { ListingItem } from '../../hooks/discovery/useListing';
 import { radii } from '../../theme';
-import { RemotePicture, Screen, usePictureHeader } from '../common';
-import { PropertyLayout } from '../property/PropertyLayout';
+import { PictureLayout, RemotePicture, Screen, usePictureHeader } from '../common';
 import { Button, Row, Text } from '../ui';
 
 const PICTURE_HEIGHT = 280;
@@ -37,7 +36,7 @@ export function ListingDetail({ item, price, requestText, children }: Props): Re
 
   return (
     <Screen title={item.name} headerMode={headerMode} footer={footer}>
-      <PropertyLayout
+      <PictureLayout
         picture={
           <RemotePicture picture={item.picture} size="gallery" style={{ height: PICTURE_HEIGHT }} />
         }
@@ -54,7 +53,7 @@ export function ListingDetail({ item, price, requestText, children }: Props): Re
         </Text>
         <Text color="textSecondary">{item.description}</Text>
         {children}
-      </PropertyLayout>
+      </PictureLayout>
     </Screen>
   );
 }

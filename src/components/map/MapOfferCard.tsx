@@ -23,8 +23,8 @@ export function MapOfferCard({ offer, party, hasAddress = false }: Props): React
           </Column>
         </Row>
         {hasAddress && <Text variant="caption">{address}</Text>}
-        <OfferDetails offer={offer} />
         <OfferPrice offer={offer} layout="row" />
+        <OfferDetails offer={offer} />
       </Column>
     </OfferLink>
   );

@@ -9,9 +9,10 @@ import type { Offer } from '../../../api/generated';
 import { useMapTiles } from '../../hooks/discovery/useMapTiles';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { MapPin } from '../../services/map';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, spacing, useTheme } from '../../theme';
 import type { Party } from '../../utils/party';
-import { Text } from '../ui';
+import { useContentPadding } from '../common';
+import { Icon, Text } from '../ui';
 
 type Props = { offers: Offer[]; party: Party };
 
@@ -19,6 +20,8 @@ type Props = { offers: Offer[]; party: Party };
 export function OfferMap({ offers, party }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const contentPadding = useContentPadding();
+  const { isLargeText } = useTheme();
   const { formatPrice } = useFormatters();
   const { MapView, onTilesLoaded } = useMapTiles();
   const [selectedPropertyId, setSelectedPropertyId] = useState<string>();
@@ -31,9 +34,14 @@ export function OfferMap({ offers, party }: Props): ReactNode {
     const price = formatPrice(offer.pricePerPersonCents);
     const content = (
       <PinBubble isSelected={isSelected}>
-        <Text variant="small" weight="extrabold" color={isSelected ? 'onPrimary' : 'text'}>
-          {price}
-        </Text>
+        {isSelected || !isLargeText ? (
+          <Text variant="small" weight="extrabold" color={isSelected ? 'onPrimary' : 'text'}>
+            {price}
+          </Text>
+        ) : (
+          // Large prices would cover each other.
+          <Icon name="bed" size={16} color="primary" />
+        )}
       </PinBubble>
     );
     const label = t('discovery.map.pin', { name, price });
@@ -55,7 +63,7 @@ export function OfferMap({ offers, party }: Props): ReactNode {
       <ScrollView
         alwaysBounceVertical={false}
         style={styles.panel}
-        contentContainerStyle={styles.panelContent}
+        contentContainerStyle={[styles.panelContent, contentPadding]}
       >
         {selectedOffer && <MapOfferCard offer={selectedOffer} party={party} />}
       </ScrollView>
@@ -66,6 +74,6 @@ export function OfferMap({ offers, party }: Props): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   map: { flex: 1, overflow: 'hidden', backgroundColor: colors.surfaceMuted },
   // Below the map, not over it, so that Google's logo and legal link stay visible.
-  panel: { flexGrow: 0, maxHeight: '50%' },
-  panelContent: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  panel: { flexGrow: 0, maxHeight: '45%' },
+  panelContent: { paddingTop: spacing.md },
 }));

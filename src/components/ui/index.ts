@@ -23,6 +23,7 @@ export * from './Sheet';
 export * from './Skeleton';
 export * from './SplitRow';
 export * from './Stack';
+export * from './StatusBarScrim';
 export * from './Stepper';
 export * from './Text';
 export * from './TextButton';

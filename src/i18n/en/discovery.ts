@@ -5,7 +5,7 @@ export const discovery: Translations['discovery'] = {
   destination: {
     title: 'Destination',
     propertiesTitle: 'Where to stay',
-    priceNote: 'The cheapest departure of each property, for {{party}}',
+    priceNote: 'The best price of the year, for {{party}}',
     showMap: 'Show on the map',
     showList: 'Show the list',
     noMatchTitle: 'No property matches these filters',

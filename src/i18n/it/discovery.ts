@@ -3,7 +3,7 @@ export const discovery = {
   destination: {
     title: 'Destinazione',
     propertiesTitle: 'Dove soggiornare',
-    priceNote: 'La partenza più conveniente di ogni struttura, per {{party}}',
+    priceNote: 'Il prezzo migliore dell’anno, per {{party}}',
     showMap: 'Vedi sulla mappa',
     showList: 'Vedi l’elenco',
     noMatchTitle: 'Nessuna struttura con questi filtri',

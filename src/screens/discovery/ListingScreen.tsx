@@ -29,8 +29,8 @@ export function ListingScreen({ kind, countryCodes }: Props): ReactNode {
   const refreshControl = useRefreshControl(query.refetch);
   // The previous country's data keeps only the chips on screen.
   const items = query.isPlaceholderData ? undefined : query.data?.items;
-  const countries = (query.data?.countries ?? []).filter(({ countryCode }) =>
-    countryCodes.includes(countryCode),
+  const countries = countryCodes.flatMap(
+    (code) => query.data?.countries.find(({ countryCode }) => countryCode === code) ?? [],
   );
 
   const emptyState = (

@@ -1,24 +1,19 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
-import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
-import { ScrollContent } from '../common';
-import { Column } from '../ui';
+import { ScrollContent } from './ScrollContent';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { Column, StatusBarScrim } from '../ui';
 
 type Props = ScrollViewProps & { picture: ReactNode };
 
 /** A full-width `picture`, with `children` on a rounded panel over its lower edge. */
-export function PropertyLayout({ picture, children, ...scrollViewProps }: Props): ReactNode {
+export function PictureLayout({ picture, children, ...scrollViewProps }: Props): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
     <ScrollContent {...scrollViewProps} contentContainerStyle={styles.content}>
       {picture}
-      <LinearGradient
-        colors={[colors.backdrop, colors.pictureScrimTransparent]}
-        style={styles.statusBarScrim}
-      />
+      <StatusBarScrim />
       <Column gap="md" style={styles.panel}>
         {children}
       </Column>
@@ -28,7 +23,6 @@ export function PropertyLayout({ picture, children, ...scrollViewProps }: Props)
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { gap: 0, paddingHorizontal: 0 },
-  statusBarScrim: { position: 'absolute', width: '100%', height: 88, pointerEvents: 'none' },
   panel: {
     marginTop: -radii.sheet,
     paddingTop: spacing.gutter,

@@ -1,0 +1,49 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import { Platform, Text } from 'react-native';
+
+import { isGoogleMapsAvailable, MapView } from './MapView';
+
+jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn() }));
+jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  PROVIDER_GOOGLE: 'google',
+}));
+
+const PIN = { id: 'baia', label: 'Baia', latitude: 25, longitude: 34, content: <Text>800 €</Text> };
+
+test('Expo Go has a map on Android only', () => {
+  isRunningInExpoGo.mockReturnValue(true);
+
+  expect(isGoogleMapsAvailable()).toBe(Platform.OS === 'android');
+});
+
+test.each([true, false])('a build has a map only with the key of its platform: %s', (hasKey) => {
+  isRunningInExpoGo.mockReturnValue(false);
+  Constants.expoConfig.extra.hasGoogleMapsKey = {
+    ios: !hasKey,
+    android: !hasKey,
+    [Platform.OS]: hasKey,
+  };
+
+  expect(isGoogleMapsAvailable()).toBe(hasKey);
+});
+
+test('the map uses the Google provider', () => {
+  render(<MapView pins={[PIN]} onTilesLoaded={jest.fn()} />);
+
+  expect(screen.root).toHaveProp('provider', 'google');
+});
+
+test('a pressed marker reports its pin', () => {
+  const onPinPress = jest.fn();
+  render(<MapView pins={[PIN]} onPinPress={onPinPress} onTilesLoaded={jest.fn()} />);
+
+  fireEvent.press(screen.getByText('800 €'));
+
+  expect(onPinPress).toHaveBeenCalledWith('baia');
+});
