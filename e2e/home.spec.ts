@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { submitDescription } from './support/assistant';
 import { expect, test } from './support/fixtures';
+import { waitForStoredQuery } from './support/offlineCache';
 import { setOffline } from './support/phone';
 
 function getCards(page: Page): Locator {
@@ -47,7 +48,7 @@ test('"see all" lists the deals in Results, from the same first offer', async ({
 test('Home shows its offers on an offline cold start', async ({ page }) => {
   await page.goto('/');
   const total = await readFirstTotal(page);
-  await page.waitForFunction(() => localStorage.getItem('salpa.queries')?.includes('"home"'));
+  await waitForStoredQuery(page, '"home"');
   await setOffline(page, true);
 
   await page.reload();

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { captureContent, captureState } from '../support/capture';
 import { expect, test } from '../support/fixtures';
+import { waitForStoredQuery } from '../support/offlineCache';
 import { failRequests, setOffline, stallRequests } from '../support/phone';
 
 const HEADER_HEIGHT = 124;
@@ -93,7 +94,7 @@ test('home with an empty catalogue', async ({ page, backend }) => {
 
 test('home offline', async ({ page }) => {
   await openHome(page);
-  await page.waitForFunction(() => localStorage.getItem('salpa.queries')?.includes('"home"'));
+  await waitForStoredQuery(page, '"home"');
   await setOffline(page, true);
   await openHome(page);
   await captureState(page, 'home-offline');
