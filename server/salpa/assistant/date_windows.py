@@ -42,16 +42,6 @@ def find_next_window(get_window: Callable[[int], DateWindow], earliest: date) ->
     return next(window for window in windows if window.end >= earliest)
 
 
-def find_next_date(day: int, month: int, year: int | None, earliest: date) -> date | None:
-    """Return the first such date from `earliest` on, or None if the calendar has none."""
-    for candidate_year in [year] if year else [earliest.year, earliest.year + 1]:
-        if 1 <= month <= 12 and 1 <= day <= monthrange(candidate_year, month)[1]:
-            candidate = date(candidate_year, month, day)
-            if candidate >= earliest:
-                return candidate
-    return None
-
-
 def get_month_window(month: int, day_range: tuple[int, int], year: int) -> DateWindow:
     """A negative day of `day_range` counts from the end of the month."""
     day_count = monthrange(year, month)[1]

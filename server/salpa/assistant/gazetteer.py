@@ -2,7 +2,7 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, field
 
 from rapidfuzz import process
@@ -25,8 +25,6 @@ class Place:
     region: Region
     path: tuple[str, ...] = ()
     """Destination ids from the country down to this place. Empty for a whole region."""
-    island_ids: tuple[str, ...] | None = None
-    """For an archipelago, the localities of the region that belong to it."""
 
     def get_criteria(self) -> DestinationCriteria:
         if self.path:
@@ -51,14 +49,16 @@ class Entry:
 
     requires_cue: bool
     """The name could be ordinary language, so it counts only after a preposition."""
-    place: Place | None = None
+    places: list[Place] = field(default_factory=list)
+    """Several destinations may share a name: "Spagna" is both the Canaries and the Balearics."""
     airport_codes: list[str] = field(default_factory=list)
 
 
 class Gazetteer:
-    """Keys omit spaces, so "capoverde" finds "Capo Verde". The first place with a name keeps it."""
+    """Keys omit spaces, so "capoverde" finds "Capo Verde"."""
 
-    def __init__(self) -> None:
+    def __init__(self, latitude_by_country_id: Mapping[str, float]) -> None:
+        self.latitude_by_country_id = latitude_by_country_id
         self.destinations: list[Place] = []
         self.entry_by_key: dict[str, Entry] = {}
         self.correctable_keys_by_initial: dict[str, list[str]] = defaultdict(list)
@@ -79,31 +79,31 @@ class Gazetteer:
                     self.correctable_keys_by_initial[key[0]].append(key)
         return [self.entry_by_key[key] for key in keys]
 
-    def add_place(self, place: Place, normalized_name: str, *, requires_cue: bool = False) -> None:
+    def add_fallback_place(
+        self, place: Place, normalized_name: str, *, requires_cue: bool = False
+    ) -> None:
+        """Index `place` under `normalized_name`, unless another place already has that name."""
         for entry in self.add_entries(normalized_name, requires_cue=requires_cue):
-            entry.place = entry.place or place
+            entry.places = entry.places or [place]
 
     def add_destination(self, place: Place, names: Iterable[str]) -> None:
         self.destinations.append(place)
         for name in names:
-            self.add_place(place, normalize_description(name))
+            for entry in self.add_entries(normalize_description(name)):
+                if place not in entry.places:
+                    entry.places.append(place)
 
     def add_regions(self) -> None:
         for region, names in terms.NAMES_BY_REGION.items():
             for name in names:
-                self.add_place(Place(region), name)
-        for names, island_names in terms.ISLANDS_BY_ARCHIPELAGO_NAMES.items():
-            entries = (self.entry_by_key.get(create_key(name)) for name in island_names)
-            island_ids = tuple(entry.place.path[-1] for entry in entries if entry and entry.place)
-            for name in names:
-                self.add_place(Place(terms.ARCHIPELAGO_REGION, island_ids=island_ids), name)
+                self.add_fallback_place(Place(region), name)
 
     def add_resort(self, place: Place, name: str) -> None:
         full_name = normalize_description(name)
-        self.add_place(place, full_name, requires_cue=" " not in full_name)
+        self.add_fallback_place(place, full_name, requires_cue=" " not in full_name)
         short_name = " ".join(PROPERTY_TYPE.sub("", full_name).split())
         if " " in short_name:
-            self.add_place(place, short_name, requires_cue=True)
+            self.add_fallback_place(place, short_name, requires_cue=True)
 
     def add_airport(self, iata: str, names: Iterable[str]) -> None:
         for name in (iata, *names):
@@ -121,8 +121,6 @@ class Gazetteer:
         """Return the fewest destination ids that cover `place`, which may be a whole region."""
         if place.path:
             return [place.path[-1]]
-        if place.island_ids is not None:
-            return list(place.island_ids)
         shared_country_ids = {
             other.path[0] for other in self.destinations if other.region != place.region
         }
@@ -133,16 +131,11 @@ class Gazetteer:
             and len(other.path) == (2 if other.path[0] in shared_country_ids else 1)
         ]
 
-    def list_other_island_ids(self, archipelago: Place) -> list[str]:
-        """Return the localities to exclude from the region so that `archipelago` remains."""
-        if archipelago.island_ids is None:
-            return []
-        return [
-            locality_id
-            for other in self.destinations
-            for locality_id in other.path[1:]
-            if other.region == archipelago.region and locality_id not in archipelago.island_ids
-        ]
+    def list_country_ids(self, region: Region | None) -> list[str]:
+        """Return the countries of `region`, or every country if it is None."""
+        return sorted(
+            {place.path[0] for place in self.destinations if region in (None, place.region)}
+        )
 
 
 def create_key(normalized_name: str) -> str:

@@ -8,6 +8,7 @@ from salpa.assistant.parser import parse_description
 from salpa.assistant.place_catalogue import (
     get_gazetteer,
     label_criteria,
+    load_country_latitudes,
     load_place_catalogue,
 )
 from salpa.assistant.schemas import Interpretation
@@ -18,10 +19,12 @@ from salpa.search.directory import load_resort_listing
 async def interpret_text(
     session: AsyncSession, text: str, today: date, language: Language
 ) -> Interpretation:
-    # In this order, a concurrent publication cannot list a resort whose locality is missing.
+    # In this order, a concurrent publication cannot list a resort without its locality, nor a
+    # country without its latitude.
     resort_listing = await load_resort_listing(session)
     catalogue = await load_place_catalogue(session)
-    parsed = parse_description(text, get_gazetteer(catalogue, resort_listing), today)
+    gazetteer = get_gazetteer(catalogue, resort_listing, await load_country_latitudes(session))
+    parsed = parse_description(text, gazetteer, today)
     await catalogue.load_resorts(session, parsed.criteria)
     return Interpretation(
         **dict(label_criteria(parsed.criteria, catalogue, language)),

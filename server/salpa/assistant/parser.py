@@ -5,6 +5,7 @@ from datetime import date
 
 from pydantic import ValidationError
 
+from salpa.assistant.climate import list_cold_country_ids
 from salpa.assistant.extractors.budget import Budget, extract_budget, get_price_limits
 from salpa.assistant.extractors.dates import TravelDates, extract_travel_dates
 from salpa.assistant.extractors.filters import OfferFilters, extract_filters
@@ -47,7 +48,16 @@ def run_extractors(text: str, gazetteer: Gazetteer, today: date) -> Extraction:
     )
 
 
-def build_criteria(extraction: Extraction) -> SearchCriteria:
+def list_implied_exclusions(extraction: Extraction, gazetteer: Gazetteer) -> list[str]:
+    """Return the countries that "al caldo" rules out, besides those that the text excludes."""
+    places, dates = extraction.places, extraction.dates
+    if not (extraction.filters.requires_warm_weather and dates.date_from and dates.date_to):
+        return []
+    cold_ids = list_cold_country_ids(gazetteer, places.destination, dates.date_from, dates.date_to)
+    return sorted(set(cold_ids) - set(places.excluded_destination_ids))
+
+
+def build_criteria(extraction: Extraction, implied_exclusions: list[str]) -> SearchCriteria:
     places, filters, dates = extraction.places, extraction.filters, extraction.dates
     adult_count = extraction.party.adult_count or DEFAULT_ADULT_COUNT
     party = create_party(adult_count, extraction.party.child_ages)
@@ -55,7 +65,7 @@ def build_criteria(extraction: Extraction) -> SearchCriteria:
     return SearchCriteria(
         destination_id=places.destination.destination_id,
         region=places.destination.region,
-        excluded_destination_ids=places.excluded_destination_ids,
+        excluded_destination_ids=places.excluded_destination_ids + implied_exclusions,
         airports=places.airport_codes,
         date_from=dates.date_from,
         date_to=dates.date_to,
@@ -75,12 +85,14 @@ def build_criteria(extraction: Extraction) -> SearchCriteria:
     )
 
 
-def list_assumed_fields(extraction: Extraction) -> list[AssumedField]:
+def list_assumed_fields(
+    extraction: Extraction, implied_exclusions: list[str]
+) -> list[AssumedField]:
     places, filters, budget = extraction.places, extraction.filters, extraction.budget
     is_assumed_by_field = {
         AssumedField.DESTINATION_ID: places.destination.destination_id and places.has_alternatives,
         AssumedField.REGION: places.destination.region and places.has_alternatives,
-        AssumedField.EXCLUDED_DESTINATION_IDS: places.has_implied_exclusions,
+        AssumedField.EXCLUDED_DESTINATION_IDS: implied_exclusions,
         AssumedField.NIGHTS: extraction.dates.has_default_nights,
         AssumedField.ADULT_COUNT: extraction.party.adult_count is None,
         AssumedField.CHILD_AGES: extraction.party.has_default_ages,
@@ -94,13 +106,17 @@ def list_assumed_fields(extraction: Extraction) -> list[AssumedField]:
 
 
 def parse_description(text: str, gazetteer: Gazetteer, today: date) -> ParsedDescription:
-    """Return the criteria of `text`, or raise `text_not_understood` or `invalid_party`."""
+    """Return the criteria of `text`.
+
+    Raises `text_not_understood`, `invalid_party` or `invalid_date`.
+    """
     extraction = run_extractors(text, gazetteer, today)
+    implied_exclusions = list_implied_exclusions(extraction, gazetteer)
     try:
-        criteria = build_criteria(extraction)
+        criteria = build_criteria(extraction, implied_exclusions)
     except ValidationError as error:
         message = f"text exceeds the limit of the criterion {error.errors()[0]['loc'][0]}"
         raise ApiError(ErrorCode.TEXT_NOT_UNDERSTOOD, message) from error
     if criteria == SearchCriteria() and not (extraction.party.is_stated or extraction.filters.sort):
         raise ApiError(ErrorCode.TEXT_NOT_UNDERSTOOD, "text states no search criterion")
-    return ParsedDescription(criteria, list_assumed_fields(extraction))
+    return ParsedDescription(criteria, list_assumed_fields(extraction, implied_exclusions))

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.assistant.gazetteer import Gazetteer, Place
 from salpa.assistant.schemas import LabelledCriteria
-from salpa.catalogue.models import Airport
+from salpa.catalogue.models import Airport, Destination
 from salpa.catalogue.serializers import build_airport_summary
 from salpa.core.language import Language
 from salpa.search.criteria import SearchCriteria
@@ -24,8 +24,14 @@ from salpa.search.directory import (
 )
 
 SELECT_AIRPORTS = select(Airport).where(Airport.is_origin).order_by(Airport.iata)
+SELECT_COUNTRY_LATITUDES = (
+    select(Destination.id, Destination.latitude)
+    .where(Destination.parent_id.is_(None))
+    .order_by(Destination.id)
+)
 
 Names = tuple[str, ...]
+CountryLatitudes = tuple[tuple[str, float], ...]
 
 
 @dataclass(frozen=True)
@@ -61,6 +67,10 @@ async def load_place_catalogue(session: AsyncSession) -> PlaceCatalogue:
     )
 
 
+async def load_country_latitudes(session: AsyncSession) -> CountryLatitudes:
+    return tuple((row.id, row.latitude) for row in await session.execute(SELECT_COUNTRY_LATITUDES))
+
+
 def get_path(entry: DirectoryEntry | None) -> Names:
     return (*get_path(entry.parent), entry.destination_id) if entry and entry.destination_id else ()
 
@@ -80,8 +90,9 @@ def build_gazetteer(
     destinations: tuple[tuple[Place, Names], ...],
     airports: tuple[tuple[str, Names], ...],
     resort_listing: str,
+    country_latitudes: CountryLatitudes,
 ) -> Gazetteer:
-    gazetteer = Gazetteer()
+    gazetteer = Gazetteer(dict(country_latitudes))
     for place, names in destinations:
         gazetteer.add_destination(place, names)
     gazetteer.add_regions()
@@ -94,13 +105,15 @@ def build_gazetteer(
     return gazetteer
 
 
-def get_gazetteer(catalogue: PlaceCatalogue, resort_listing: str) -> Gazetteer:
+def get_gazetteer(
+    catalogue: PlaceCatalogue, resort_listing: str, country_latitudes: CountryLatitudes
+) -> Gazetteer:
     destinations = tuple(
         (create_place(entry), (*entry.name.values(), *entry.aliases))
         for entry in catalogue.directory.values()
     )
     airports = tuple((airport.iata, list_airport_names(airport)) for airport in catalogue.airports)
-    return build_gazetteer(destinations, airports, resort_listing)
+    return build_gazetteer(destinations, airports, resort_listing, country_latitudes)
 
 
 def label_criteria(

@@ -10,9 +10,10 @@ DESTINATIONS = [
     (Region.MEDITERRANEAN, "greece", "Grecia, Greece"),
     (Region.MEDITERRANEAN, "greece/crete", "Creta, Crete"),
     (Region.MEDITERRANEAN, "greece/rhodes", "Rodi, Rhodes"),
-    (Region.CANARIES_BALEARICS, "spain", "Spagna, Spain"),
-    (Region.CANARIES_BALEARICS, "spain/tenerife", "Tenerife"),
-    (Region.CANARIES_BALEARICS, "spain/majorca", "Maiorca"),
+    (Region.CANARIES_BALEARICS, "balearics", "Baleari, Balearics, Spagna, Spain"),
+    (Region.CANARIES_BALEARICS, "balearics/majorca", "Maiorca"),
+    (Region.CANARIES_BALEARICS, "canaries", "Canarie, Canary Islands, Spagna, Spain"),
+    (Region.CANARIES_BALEARICS, "canaries/tenerife", "Tenerife"),
     (Region.INDIAN_OCEAN, "maldives", "Maldive, Maldives"),
     (Region.INDIAN_OCEAN, "tanzania", "Tanzania"),
     (Region.INDIAN_OCEAN, "tanzania/zanzibar", "Zanzibar"),
@@ -23,6 +24,18 @@ DESTINATIONS = [
     (Region.ITALY, "italy", "Italia, Italy"),
     (Region.ITALY, "italy/sardinia", "Sardegna, Sardinia"),
 ]
+LATITUDE_BY_COUNTRY_ID = {
+    "balearics": 39.5,
+    "canaries": 28.4,
+    "cape-verde": 16.0,
+    "egypt": 26.8,
+    "greece": 37.5,
+    "italy": 41.9,
+    "maldives": 3.2,
+    "mexico": 20.7,
+    "tanzania": -6.4,
+    "tunisia": 34.9,
+}
 NAMES_BY_AIRPORT = {
     "BGY": "Bergamo, Orio al Serio",
     "BLQ": "Bologna",
@@ -37,7 +50,7 @@ NAMES_BY_AIRPORT = {
 
 @pytest.fixture(scope="session")
 def gazetteer():
-    gazetteer = Gazetteer()
+    gazetteer = Gazetteer(LATITUDE_BY_COUNTRY_ID)
     for region, path, names in DESTINATIONS:
         gazetteer.add_destination(Place(region, tuple(path.split("/"))), names.split(", "))
     gazetteer.add_regions()

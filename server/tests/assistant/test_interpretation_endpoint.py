@@ -45,6 +45,14 @@ async def test_excluded_destinations_are_named(client, catalogue):
     assert [place["name"] for place in response.json()["excludedDestinations"]] == ["Egitto"]
 
 
+async def test_warm_weather_excludes_countries_by_their_published_latitude(client, catalogue):
+    await catalogue.add_destination(level="country", id="croatia", country_code="HR", latitude=44.5)
+
+    response = await post_description(client, "a capodanno al caldo")
+
+    assert response.json()["criteria"]["excludedDestinationIds"] == ["croatia"]
+
+
 async def test_airports_are_named(client, catalogue):
     response = await post_description(client, "from Rome")
 
@@ -62,8 +70,12 @@ async def test_resort_is_understood_as_soon_as_it_is_published(client, catalogue
 
 @pytest.mark.parametrize(
     ("text", "expected_code"),
-    [("buongiorno", "text_not_understood"), ("x" * 1_001, "validation_failed")],
-    ids=["no criteria", "too long"],
+    [
+        ("buongiorno", "text_not_understood"),
+        ("31 febbraio", "invalid_date"),
+        ("x" * 1_001, "validation_failed"),
+    ],
+    ids=["no criteria", "nonexistent date", "too long"],
 )
 async def test_unusable_text_is_refused_with_its_code(client, text, expected_code):
     response = await post_description(client, text)

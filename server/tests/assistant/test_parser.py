@@ -1,3 +1,5 @@
+from datetime import date
+
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
@@ -25,7 +27,11 @@ KNOWN_WORDS = sorted({word for phrase in load_phrases("*") for word in phrase.te
         ("in 2, ponte del 2 giugno", ["nights"]),
         ("in 2, Grecia o Egitto", ["destinationId"]),
         ("in 2, Maldive o Zanzibar", ["region"]),
-        ("in 2 alle Canarie", ["excludedDestinationIds"]),
+        ("in 2, prima settimana di settembre", ["nights"]),
+        ("in 2, dal 10 al 17 agosto", []),
+        ("in 2, primo weekend di giugno", []),
+        ("in 2 in Spagna", []),
+        ("in 2 a capodanno al caldo", ["excludedDestinationIds", "isSeaside"]),
     ],
 )
 def test_only_undetermined_fields_are_marked_as_assumed(gazetteer, text, expected_fields):
@@ -41,7 +47,7 @@ def test_preference_for_price_or_reviews_sets_the_sort(gazetteer, text, expected
 
 @pytest.mark.parametrize(
     "text",
-    ["", "ciao, come stai?", "asdf qwerty", "🙂", "tu chi sei?", "I may need help", "31 febbraio"],
+    ["", "ciao, come stai?", "asdf qwerty", "🙂", "tu chi sei?", "I may need help"],
 )
 def test_text_without_criteria_is_not_understood(gazetteer, text):
     with pytest.raises(ApiError) as error:
@@ -66,12 +72,40 @@ def get_refusal_code(text, gazetteer, today):
     return None
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "31 febbraio",
+        "in Grecia il 31 giugno",
+        "dal 24 al 31 giugno",
+        "dal 31 al 7 luglio",
+        "September 31 for a week",
+        "partenza 32/08",
+        "29 febbraio 2029",
+        "Sharm il 10 agosto 2026",
+    ],
+)
+def test_nonexistent_or_past_date_is_refused(gazetteer, text):
+    assert get_refusal_code(text, gazetteer, TODAY) is ErrorCode.INVALID_DATE
+
+
+def test_range_does_not_extend_to_the_next_leap_day(gazetteer):
+    code = get_refusal_code("dal 22 al 29 febbraio", gazetteer, date(2027, 1, 8))
+
+    assert code is ErrorCode.INVALID_DATE
+
+
 @settings(deadline=None)
 @given(
     text=st.text() | st.lists(st.sampled_from(KNOWN_WORDS)).map(" ".join),
     today=st.dates(TODAY, TODAY.replace(year=TODAY.year + 4)),
 )
 def test_any_text_gives_searchable_criteria_or_a_documented_refusal(gazetteer, text, today):
-    expected_codes = (None, ErrorCode.TEXT_NOT_UNDERSTOOD, ErrorCode.INVALID_PARTY)
+    expected_codes = (
+        None,
+        ErrorCode.TEXT_NOT_UNDERSTOOD,
+        ErrorCode.INVALID_PARTY,
+        ErrorCode.INVALID_DATE,
+    )
 
     assert get_refusal_code(text, gazetteer, today) in expected_codes

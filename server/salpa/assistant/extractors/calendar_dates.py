@@ -4,14 +4,15 @@ import re
 from dataclasses import dataclass
 from datetime import date
 
-from salpa.assistant.date_windows import DateMatch, DateWindow, find_next_date
+from salpa.assistant.date_windows import DateMatch, DateWindow
 from salpa.assistant.scanner import Scanner, compile_phrase, compile_prefix, get_term_value
 from salpa.assistant.vocabulary import dates as terms
 from salpa.assistant.vocabulary.numbers import UNIT
+from salpa.core.errors import ApiError, ErrorCode
 
 MAX_STAY_NIGHTS = 21
 
-DAY_NUMBER = rf"(?:(?:[23]0 )?(?:{'|'.join(terms.DAY_BY_ORDINAL_WORD)})|\d\d?)"
+DAY_NUMBER = rf"(?:(?:[23]0 )?(?:{'|'.join(terms.DAY_BY_ORDINAL_WORD)})|[0-3]?\d)"
 NO_UNIT = rf"(?! (?:- |(?:-|/|o|or|to) \d\d? )?(?!sett ){UNIT} )"
 YEAR = r"(?: (?:, )?(?P<year>20[2-4]\d))?"
 DATE_FORMATS = (
@@ -44,8 +45,19 @@ class DateMention:
     start: int
     end: int
 
-    def resolve_date(self, earliest: date) -> date | None:
-        return find_next_date(self.day, self.month, self.year, earliest)
+    def resolve_date(self, earliest: date) -> date:
+        """Return the first such date from `earliest` on, or raise `invalid_date`."""
+        is_next_year = (self.month, self.day) < (earliest.month, earliest.day)
+        year = self.year or earliest.year + int(is_next_year)
+        try:
+            resolved_date = date(year, self.month, self.day)
+        except ValueError as error:
+            message = f"text states the nonexistent date {year}-{self.month:02}-{self.day:02}"
+            raise ApiError(ErrorCode.INVALID_DATE, message) from error
+        if resolved_date < earliest:
+            message = f"text states the date {resolved_date}, which is before {earliest}"
+            raise ApiError(ErrorCode.INVALID_DATE, message)
+        return resolved_date
 
 
 def parse_day(text: str) -> int:
@@ -91,9 +103,7 @@ def extract_calendar_dates(scanner: Scanner, today: date) -> DateMatch | None:
     mentions = sorted(map(parse_mention, matches), key=lambda mention: mention.start)
     first, last = find_range(scanner, mentions)
     first_date = first.resolve_date(today)
-    if not first_date:
-        return None
-    last_date = last.resolve_date(first_date) or first_date
+    last_date = last.resolve_date(first_date)
     night_count = (last_date - first_date).days
     is_stay = (
         0 < night_count <= MAX_STAY_NIGHTS

@@ -88,6 +88,23 @@ def get_departure_window(match: DateMatch, nights: list[int], is_weekend: bool) 
     return window
 
 
+def resolve_nights(
+    scanner: Scanner, match: DateMatch | None, is_weekend: bool
+) -> tuple[list[int], bool]:
+    """Return the night counts, and whether they are a default rather than stated."""
+    # The date qualifiers read words that the duration also consumes: "la settimana dopo".
+    stated_nights = extract_nights(copy(scanner))
+    implied_nights = match.window.implied_nights if match else []
+    if match and match.is_stay:
+        is_shorter = stated_nights and max(stated_nights) < implied_nights[0]
+        return stated_nights if is_shorter else implied_nights, False
+    if stated_nights:
+        return stated_nights, False
+    if implied_nights:
+        return implied_nights, not is_weekend
+    return (SHORT_BREAK_NIGHTS, True) if scanner.has_phrase(HOLIDAY_WEEKEND) else ([], False)
+
+
 def extract_travel_dates(scanner: Scanner, today: date) -> TravelDates:
     scanner.apply_rewrites(terms.DATE_REWRITES)
     tolerance_days = extract_tolerance_days(scanner)
@@ -97,13 +114,7 @@ def extract_travel_dates(scanner: Scanner, today: date) -> TravelDates:
         or extract_period(scanner, today)
         or extract_relative_dates(scanner, today)
     )
-    # The qualifiers below read words that the duration also consumes: "la settimana dopo".
-    nights = extract_nights(copy(scanner)) or (match.window.implied_nights if match else [])
-    if match and match.is_stay and match.window.implied_nights[0] <= max(nights):
-        nights = match.window.implied_nights
-    has_default_nights = not nights and scanner.has_phrase(HOLIDAY_WEEKEND)
-    if has_default_nights:
-        nights = SHORT_BREAK_NIGHTS
+    nights, has_default_nights = resolve_nights(scanner, match, is_weekend)
     if not match:
         return TravelDates(None, None, nights, has_default_nights)
     match = replace(match, window=get_departure_window(match, nights, is_weekend))

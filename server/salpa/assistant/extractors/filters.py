@@ -57,6 +57,7 @@ class OfferFilters:
     min_stars: Inference[int]
     min_rating: Inference[float]
     is_seaside: Inference[bool]
+    requires_warm_weather: bool
     sort: OfferSort | None
 
 
@@ -96,13 +97,14 @@ def extract_min_rating(scanner: Scanner) -> Inference[float]:
     return assume_value(scanner, GOOD_REVIEWS, GOOD_RATING)
 
 
-def extract_seaside(scanner: Scanner) -> Inference[bool]:
+def extract_seaside(scanner: Scanner, requires_warm_weather: bool) -> Inference[bool]:
     if consume_affirmed_phrase(scanner, SEASIDE):
         return Inference(True)
-    return assume_value(scanner, WARM_WEATHER, True)
+    return Inference(requires_warm_weather or None, is_assumed=requires_warm_weather)
 
 
 def extract_filters(scanner: Scanner) -> OfferFilters:
+    requires_warm_weather = consume_affirmed_phrase(scanner, WARM_WEATHER)
     return OfferFilters(
         sort=next(iter(extract_values(scanner, SORT_BY_PHRASE)), None),
         italian_resort=consume_affirmed_phrase(scanner, ITALIAN_RESORT) or None,
@@ -111,5 +113,6 @@ def extract_filters(scanner: Scanner) -> OfferFilters:
         tags=extract_values(scanner, TAG_BY_PHRASE),
         min_stars=extract_min_stars(scanner),
         min_rating=extract_min_rating(scanner),
-        is_seaside=extract_seaside(scanner),
+        is_seaside=extract_seaside(scanner, requires_warm_weather),
+        requires_warm_weather=requires_warm_weather,
     )

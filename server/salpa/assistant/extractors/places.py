@@ -34,7 +34,6 @@ class ExtractedPlaces:
     has_alternatives: bool
     """The text names several destinations, and a search takes one."""
     excluded_destination_ids: list[str]
-    has_implied_exclusions: bool
     airport_codes: list[str]
 
 
@@ -49,7 +48,7 @@ def assign_roles(scanner: Scanner, mentions: list[PlaceMention]) -> list[Role]:
             LIST_SEPARATOR.fullmatch(scanner.text, mentions[index - 1].end, mention.start)
         )
         if mention.entry.airport_codes and not is_arrival:
-            is_origin |= not mention.entry.place or (is_listed and roles[-1].is_origin)
+            is_origin |= not mention.entry.places or (is_listed and roles[-1].is_origin)
         is_excluded = (
             is_negated(scanner, mention.start)
             or scanner.is_followed_by(NEGATION_SUFFIX, mention.end)
@@ -59,14 +58,29 @@ def assign_roles(scanner: Scanner, mentions: list[PlaceMention]) -> list[Role]:
     return roles
 
 
-def is_ancestor(place: Place, other: Place) -> bool:
-    if not place.path:
-        return bool(other.path) and place.region == other.region
-    return place.path[-1] in other.path[:-1]
+def contains_place(place: Place, other: Place) -> bool:
+    return place.path[-1] in other.path if place.path else place.region == other.region
+
+
+def contains_entry(entry: Entry, other: Entry) -> bool:
+    return all(
+        any(contains_place(place, other_place) for place in entry.places)
+        for other_place in other.places
+    )
+
+
+def list_narrowest_entries(entries: list[Entry]) -> list[Entry]:
+    """Omit each entry that repeats or contains another: "Tenerife, in Spagna" means Tenerife."""
+    narrowest_entries: list[Entry] = []
+    for entry in entries:
+        if entry.places and not any(contains_entry(entry, other) for other in narrowest_entries):
+            others = [other for other in narrowest_entries if not contains_entry(other, entry)]
+            narrowest_entries = [*others, entry]
+    return narrowest_entries
 
 
 def list_places(entries: list[Entry]) -> list[Place]:
-    return list(dict.fromkeys(entry.place for entry in entries if entry.place))
+    return list(dict.fromkeys(place for entry in entries for place in entry.places))
 
 
 def list_airport_codes(entries: list[Entry]) -> list[str]:
@@ -90,22 +104,17 @@ def group_entries(scanner: Scanner, gazetteer: Gazetteer) -> dict[Role, list[Ent
 
 def extract_places(scanner: Scanner, gazetteer: Gazetteer) -> ExtractedPlaces:
     entries_by_role = group_entries(scanner, gazetteer)
-    places = list_places(entries_by_role[Role(is_origin=False, is_excluded=False)])
+    alternatives = list_narrowest_entries(entries_by_role[Role(is_origin=False, is_excluded=False)])
     excluded_places = list_places(entries_by_role[Role(is_origin=False, is_excluded=True)])
     codes = list_airport_codes(entries_by_role[Role(is_origin=True, is_excluded=False)])
     excluded_codes = list_airport_codes(entries_by_role[Role(is_origin=True, is_excluded=True)])
     if consume_affirmed_phrase(scanner, ABROAD):
         excluded_places.append(Place(Region.ITALY))
 
-    alternatives = [
-        place for place in places if not any(is_ancestor(place, other) for other in places)
-    ]
-    implied_ids = gazetteer.list_other_island_ids(alternatives[0]) if len(alternatives) == 1 else []
-    excluded_ids = chain(*map(gazetteer.list_destination_ids, excluded_places), implied_ids)
+    excluded_ids = chain(*map(gazetteer.list_destination_ids, excluded_places))
     return ExtractedPlaces(
-        destination=merge_destinations(alternatives),
+        destination=merge_destinations(list_places(alternatives)),
         has_alternatives=len(alternatives) > 1,
         excluded_destination_ids=list(dict.fromkeys(excluded_ids)),
-        has_implied_exclusions=bool(implied_ids),
         airport_codes=[code for code in codes if code not in excluded_codes],
     )

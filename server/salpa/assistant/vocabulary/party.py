@@ -39,6 +39,7 @@ SPEAKER = (
     r"(?:io|me|myself) (?:e|ed|con|and|with|plus|n|piu|\+|(?:, )?(?:mi[oa]|my))"
     rf"|{CHILD} (?:e|ed|and) (?:io|me|myself|i(?! want| have| d | would| need))"
     r"|con mi[oa] (?:figli[oa]|nipote)|with my (?:\d\d? [a-z -]{2,14} )?(?:son|daughter)"
+    rf"|(?:tak(?:e|ing) my|port(?:o|are) (?:i |le )?(?:mi[oae]|miei)) (?:\d )?{CHILD}"
 )
 SOLO = (
     r"da sol[oa]|solo (?:io|per me)|io sol[oa]|in solitaria|single|alone|by myself|on my own"

@@ -15,23 +15,10 @@ NAMES_BY_REGION = {
     Region.DUBAI: ("dubai", "emirati", "emirates", "uae"),
     Region.ITALY: ("italia", "italy"),
 }
-# The catalogue has no level between the two archipelagos' shared region and their islands.
-ARCHIPELAGO_REGION = Region.CANARIES_BALEARICS
-ISLANDS_BY_ARCHIPELAGO_NAMES = {
-    ("canarie", "canaries", "canary islands", "canarias"): (
-        "tenerife",
-        "gran canaria",
-        "lanzarote",
-        "fuerteventura",
-        "la palma",
-        "la gomera",
-        "el hierro",
-    ),
-    ("baleari", "balearics", "balearic islands"): ("maiorca", "minorca", "ibiza", "formentera"),
-}
 # Short forms and misspellings of more than one edit, for names that the catalogue has.
 SYNONYMS_BY_NAME = {
     "grecia": ("isole greche", "isola greca", "greek islands", "greek island", "greek isles"),
+    "canarie": ("canaries", "canarias"),
     "sharm el sheikh": ("sharm",),
     "maiorca": ("mallorca", "majorca"),
     "morocco": ("morroco",),
