@@ -17,18 +17,26 @@ from salpa.core.tasks import run_in_background
 from salpa.notifications.event_hub import EventHub
 from salpa.routers import ROUTERS
 
+# Above the number of objects that one response allocates. The default is 700.
+GARBAGE_COLLECTION_THRESHOLD = 30_000
+
 
 def get_operation_id(route: APIRoute) -> str:
     """Name each operation, and so the app's generated function, after its endpoint function."""
     return to_camel(route.name)
 
 
+def configure_garbage_collector() -> None:
+    # Otherwise each full collection scans the objects of every imported module during a request.
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
+
+
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: ServerContext = app.state.context
     app.state.event_hub = EventHub(context.settings.database_url)
-    # Otherwise each full collection scans the objects of every imported module during a request.
-    gc.freeze()
+    configure_garbage_collector()
     async with run_in_background(app.state.event_hub.listen_forever()):
         yield
     await context.engine.dispose()

@@ -10,8 +10,8 @@ from salpa.search.conditions import (
     STATEMENT_CACHE_SIZE,
     AnySelect,
     StatementKey,
-    build_adult_rate_bound,
     build_total,
+    limit_total,
     list_departure_conditions,
     list_property_conditions,
     list_search_conditions,
@@ -43,7 +43,7 @@ def select_by_adult_rate(key: StatementKey) -> AnySelect:
         .lateral()
     )
     group_total = select(func.min(build_total(key))).where(
-        *conditions, build_adult_rate_bound(first_match.c.total_cents)
+        *conditions, limit_total(key, first_match.c.total_cents)
     )
     return select(groups.c.date, group_total.label("total_cents")).join_from(
         groups, first_match, true()

@@ -133,6 +133,17 @@ def build_total(key: StatementKey) -> SQLColumnExpression[int]:
     return compute_total_cents(counts, prices)
 
 
+def limit_total(key: StatementKey, max_total_cents: SQLColumnExpression[int]) -> Condition:
+    """Return `total <= max_total_cents`, with a limit on the adult rate that an index can apply.
+
+    No charge is negative, so the adults' charge alone cannot exceed the total.
+    """
+    return and_(
+        Departure.adult_cents <= max_total_cents // bind_integer("adult_rate_count"),
+        build_total(key) <= max_total_cents,
+    )
+
+
 def select_conditions(conditions: Mapping[str, Condition], key: StatementKey) -> list[Condition]:
     return [condition for name, condition in conditions.items() if name in key.parameter_names]
 
@@ -142,10 +153,9 @@ def list_property_conditions(key: StatementKey) -> list[Condition]:
 
 
 def list_departure_conditions(key: StatementKey) -> list[Condition]:
-    total, max_total = build_total(key), bind_integer("max_total_cents")
     price_conditions = {
-        "min_total_cents": total >= bind_integer("min_total_cents"),
-        "max_total_cents": and_(total <= max_total, build_adult_rate_bound(max_total)),
+        "min_total_cents": build_total(key) >= bind_integer("min_total_cents"),
+        "max_total_cents": limit_total(key, bind_integer("max_total_cents")),
     }
     conditions = select_conditions({**DEPARTURE_CONDITIONS, **price_conditions}, key)
     if key.board_count:
@@ -164,11 +174,3 @@ def list_search_conditions(key: StatementKey) -> list[Condition]:
             # IS TRUE keeps it a hashed filter. As a join it could look up every property in turn.
             conditions.append(Departure.property_key.in_(property_keys).is_(True))
     return conditions
-
-
-def build_adult_rate_bound(total_cents: SQLColumnExpression[int]) -> Condition:
-    """Return an indexable condition that holds for every departure up to `total_cents`.
-
-    No charge is negative, so the adults' charge alone cannot exceed the total.
-    """
-    return Departure.adult_cents <= total_cents // bind_integer("adult_rate_count")

@@ -13,7 +13,7 @@ from salpa.search.schemas import HomePage, HomeSection, HomeSectionKind
 
 SECTION_SIZE = 8
 RESORT_NIGHT_COUNT = 7
-RESORT_PERIOD = timedelta(days=120)
+RESORT_PERIOD = timedelta(days=90)
 
 
 def build_section_criteria(

@@ -14,8 +14,8 @@ from salpa.search.conditions import (
     Condition,
     StatementKey,
     bind_integer,
-    build_adult_rate_bound,
     build_total,
+    limit_total,
     list_departure_conditions,
     list_property_conditions,
     list_search_conditions,
@@ -39,14 +39,18 @@ def select_departure_totals(key: StatementKey) -> AnySelect:
     )
 
 
+def select_cheapest_row(totals: AnySelect) -> FromClause:
+    return totals.order_by("total_cents", Departure.date, Departure.id).limit(ONE).lateral()
+
+
 def select_cheapest_departure(key: StatementKey, *restrictions: Condition) -> FromClause:
     conditions = [*restrictions, *list_departure_conditions(key)]
-    if is_open_ended(key):
-        first_match = select(build_total(key)).where(*conditions).order_by(Departure.adult_cents)
-        first_total = first_match.limit(ONE).correlate_except(Departure).scalar_subquery()
-        conditions.append(build_adult_rate_bound(first_total))
-    totals = select_departure_totals(key).where(*conditions)
-    return totals.order_by("total_cents", Departure.date, Departure.id).limit(ONE).lateral()
+    totals = select_departure_totals(key).where(*conditions).correlate_except(Departure)
+    if not is_open_ended(key):
+        return select_cheapest_row(totals)
+    first_match = totals.order_by(Departure.adult_cents).limit(ONE).lateral()
+    cheapest = select_cheapest_row(totals.where(limit_total(key, first_match.c.total_cents)))
+    return select(cheapest).join_from(first_match, cheapest, true()).lateral()
 
 
 def sort_offers(statement: AnySelect, sort: OfferSort) -> AnySelect:
@@ -86,7 +90,7 @@ def rank_by_aggregate(key: StatementKey, sort: OfferSort, lowest_totals: AnySele
     cheapest = select_cheapest_departure(
         key,
         Departure.property_key == page.c.property_key,
-        build_adult_rate_bound(page.c.total_cents),
+        limit_total(key, page.c.total_cents),
     )
     return select(page, cheapest.c.departure_id).join_from(page, cheapest, true())
 
@@ -107,7 +111,7 @@ def build_price_cutoff(key: StatementKey) -> Condition:
     lowest_total = func.min(sample.c.total_cents)
     totals = select(lowest_total).group_by(sample.c.property_key).order_by(lowest_total)
     last_total = totals.offset(bind_integer("limit") - 1).limit(ONE).scalar_subquery()
-    return build_adult_rate_bound(func.coalesce(last_total, MAX_CENTS))
+    return limit_total(key, func.coalesce(last_total, MAX_CENTS))
 
 
 def select_counted_page(key: StatementKey, sort: OfferSort) -> AnySelect:
