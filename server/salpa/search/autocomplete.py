@@ -1,5 +1,6 @@
 """Suggests destinations of every level for typed text."""
 
+from collections.abc import Iterable
 from functools import lru_cache
 from typing import NamedTuple
 
@@ -33,16 +34,15 @@ class SuggestionIndex(NamedTuple):
     """For each candidate, its entry, or the id of a resort."""
 
 
-def list_names(entry: DirectoryEntry) -> list[str]:
-    return [*entry.name.values(), *entry.aliases]
-
-
-def build_candidate(names: list[str], parent: DirectoryEntry | None) -> Candidate:
-    ancestor_names = []
+def build_candidates(
+    target_index: int, names: Iterable[str], parent: DirectoryEntry | None
+) -> list[Candidate]:
+    ancestor_names: list[str] = []
     while parent:
-        ancestor_names += list_names(parent)
+        ancestor_names += [*parent.name.values(), *parent.aliases]
         parent = parent.parent
-    return Candidate(list(map(normalize_text, names)), normalize_text(" ".join(ancestor_names)))
+    ancestors = normalize_text(" ".join(ancestor_names))
+    return [Candidate(target_index, normalize_text(name), ancestors) for name in names]
 
 
 def list_destinations(directory: Directory) -> list[DirectoryEntry]:
@@ -56,10 +56,14 @@ def list_destinations(directory: Directory) -> list[DirectoryEntry]:
 def build_index(destination_listing: str, resort_listing: str) -> SuggestionIndex:
     directory = parse_destination_listing(destination_listing)
     destinations, resorts = list_destinations(directory), parse_resort_listing(resort_listing)
-    candidates = [
-        *(build_candidate(list_names(entry), entry.parent) for entry in destinations),
-        *(build_candidate([resort.name], directory[resort.locality_id]) for resort in resorts),
-    ]
+    # The order breaks ties: names of destinations, then their aliases, then resorts.
+    candidates = []
+    for index, entry in enumerate(destinations):
+        candidates += build_candidates(index, entry.name.values(), entry.parent)
+    for index, entry in enumerate(destinations):
+        candidates += build_candidates(index, entry.aliases, entry.parent)
+    for index, resort in enumerate(resorts, start=len(destinations)):
+        candidates += build_candidates(index, [resort.name], directory[resort.locality_id])
     return SuggestionIndex(candidates, [*destinations, *(resort.id for resort in resorts)])
 
 

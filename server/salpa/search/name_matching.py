@@ -21,7 +21,9 @@ class SearchText(NamedTuple):
 
 
 class Candidate(NamedTuple):
-    names: Sequence[SearchText]
+    target_index: int
+    """Shared by the names and aliases of one destination."""
+    name: SearchText
     ancestors: SearchText
     """The names of the destinations that contain it."""
 
@@ -83,17 +85,16 @@ def rank_typo_match(query: SearchText, name: SearchText, ancestors: SearchText) 
 
 
 def find_matching_indexes(query: SearchText, candidates: Sequence[Candidate]) -> list[int]:
-    """Return the indexes of the matches, by rank and then in the order of `candidates`.
+    """Return the target indexes of the matches, by rank and then in the order of `candidates`.
 
     A typo is assumed only when nothing matches literally.
     """
     for rank_match in (rank_literal_match, rank_typo_match):
         matches = sorted(
-            (rank, index)
-            for index, (names, ancestors) in enumerate(candidates)
-            for name in names
+            (rank, position, target_index)
+            for position, (target_index, name, ancestors) in enumerate(candidates)
             if (rank := rank_match(query, name, ancestors))
         )
         if matches:
-            return list(dict.fromkeys(index for _, index in matches))
+            return list(dict.fromkeys(target_index for _, _, target_index in matches))
     return []

@@ -21,7 +21,11 @@ async def destinations(catalogue):
     await catalogue.add_property(id="oasi", name="L’Oasi di Sharm", area="Àl Hadaba")
     await catalogue.add_destination(id="taba", name=build_text("Taba"))
     greek_localities = [
-        {"id": "corfu", "name": build_text("Corfù", "Corfu"), "aliases": ["Kerkyra"]},
+        {
+            "id": "corfu",
+            "name": build_text("Corfù", "Corfu"),
+            "aliases": ["Kerkyra", "Creek of Kassiopi"],
+        },
         {"id": "crete", "name": build_text("Creta", "Crete")},
     ]
     await add_country(catalogue, "greece", build_text("Grecia", "Greece"), "GR", greek_localities)
@@ -45,6 +49,7 @@ def get_names(destinations):
         ("corfu'", "Corfù"),
         ("corfu\u0300", "Corfù"),
         ("kerk", "Corfù"),
+        ("cre", "Creta"),
         ("sheikh", "Sharm el-Sheikh"),
         ("sharmelsheikh", "Sharm el-Sheikh"),
         ("Creta, Grecia", "Creta"),
