@@ -11,7 +11,7 @@ from salpa.bookings.models import Booking, Payment
 from salpa.bookings.schemas import BookingDetail
 from salpa.bookings.serializers import build_booking_detail
 from salpa.bookings.transactions import SELECT_BOOKINGS, load_booking
-from salpa.catalogue.departures import load_itineraries
+from salpa.catalogue.itineraries import load_itineraries
 from salpa.context import ServerContext
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.core.language import Language

@@ -2,12 +2,12 @@
 
 from datetime import date, datetime
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.catalogue.enums import UnbookableReason
 from salpa.catalogue.flights import build_flight_legs
-from salpa.catalogue.models import Property
+from salpa.catalogue.itineraries import load_itineraries
+from salpa.catalogue.models import Departure
 from salpa.catalogue.serializers import build_property_summary, localize_optional_text
 from salpa.core.clock import get_business_date
 from salpa.core.language import Language
@@ -39,20 +39,20 @@ def find_favourite_reason(
 def build_priced_favourite(
     item: FavouriteSelection,
     priced: PricedSelection,
-    beach: dict[str, str] | None,
+    itinerary: Departure,
     today: date,
     language: Language,
 ) -> PricedFavourite:
     departure, room = priced.departure, priced.room
     return PricedFavourite(
         departure_id=departure.id,
-        property=build_property_summary(departure.property, language),
+        property=build_property_summary(itinerary.property, language),
         date=departure.date,
         return_date=departure.return_date,
         nights=departure.nights,
         airport_iata=departure.airport_iata,
-        airport_short_name=departure.airport.short_name[language],
-        flights=build_flight_legs(departure, language),
+        airport_short_name=itinerary.airport.short_name[language],
+        flights=build_flight_legs(itinerary, language),
         room_code=item.room_code,
         room_name=room.room_type.name[language] if room else None,
         available_room_count=room.available_count if room else 0,
@@ -62,16 +62,9 @@ def build_priced_favourite(
         total_cents=priced.total_cents,
         deposit_cents=compute_deposit_cents(priced, today),
         unbookable_reason=find_favourite_reason(item, priced, today),
-        beach=localize_optional_text(beach, language),
-        amenities=departure.property.amenities,
+        beach=localize_optional_text(itinerary.property.beach, language),
+        amenities=itinerary.property.amenities,
     )
-
-
-async def load_beach_texts(
-    session: AsyncSession, property_keys: set[int]
-) -> dict[int, dict[str, str] | None]:
-    statement = select(Property.key, Property.beach).where(Property.key.in_(property_keys))
-    return {row.key: row.beach for row in await session.execute(statement)}
 
 
 async def load_favourite_prices(
@@ -82,15 +75,12 @@ async def load_favourite_prices(
         Selection(item.departure_id, item.party, item.room_code, item.board) for item in items
     ]
     results = list(zip(items, await price_selections(session, selections, today), strict=True))
-    beach_by_key = await load_beach_texts(
-        session, {priced.departure.property_key for _, priced in results if priced}
-    )
+    departure_ids = [item.departure_id for item in items]
+    itineraries = await load_itineraries(session, departure_ids)
     return FavouritePrices(
         checked_at=now,
         items=[
-            build_priced_favourite(
-                item, priced, beach_by_key[priced.departure.property_key], today, language
-            )
+            build_priced_favourite(item, priced, itineraries[item.departure_id], today, language)
             for item, priced in results
             if priced
         ],

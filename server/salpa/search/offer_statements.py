@@ -1,7 +1,6 @@
 """The SQL statements that find offers."""
 
 from functools import lru_cache
-from typing import Any
 
 from sqlalchemy import (
     Executable,
@@ -9,14 +8,13 @@ from sqlalchemy import (
     and_,
     select,
 )
-from sqlalchemy.orm import Bundle, aliased
+from sqlalchemy.orm import Bundle
 
+from salpa.catalogue.itineraries import PROPERTY_SUMMARY_COLUMNS, join_property_summary
 from salpa.catalogue.models import (
     Airport,
     Departure,
     DepartureRoom,
-    Destination,
-    Property,
     RoomType,
 )
 from salpa.search.conditions import (
@@ -34,39 +32,14 @@ from salpa.search.rankings import (
     sort_offers,
 )
 
-Country = aliased(Destination, name="countries")
-
-# The attributes that build_property_summary reads, as rows: ORM objects cost several times more.
-PROPERTY_SUMMARY: Bundle[Any] = Bundle(
-    "property",
-    Property.id,
-    Property.name,
-    Property.stars,
-    Property.rating,
-    Property.review_count,
-    Property.area,
-    Property.address,
-    Property.latitude,
-    Property.longitude,
-    Property.italian_resort,
-    Property.photo_ids[1:1].label("photo_ids"),
-    Bundle(
-        "locality",
-        Destination.id,
-        Destination.name,
-        Destination.region,
-        Bundle("parent", Country.id, Country.name, Country.country_code),
-    ),
-)
-
 
 def select_offer_details(matches: Subquery) -> AnySelect:
     """Add the columns of an offer card to `matches`, which has `departure_id`."""
     room_code = Departure.room_code_by_party_size[bind_integer("traveller_count")]
-    return (
+    return join_property_summary(
         select(
             matches,
-            PROPERTY_SUMMARY,
+            Bundle("property", *PROPERTY_SUMMARY_COLUMNS),
             Departure.date,
             Departure.nights,
             Departure.airport_iata,
@@ -79,9 +52,6 @@ def select_offer_details(matches: Subquery) -> AnySelect:
         )
         .join_from(matches, Departure, Departure.id == matches.c.departure_id)
         .join(Departure.airport)
-        .join(Departure.property)
-        .join(Property.locality)
-        .join(Destination.parent.of_type(Country))
         .join(Departure.rooms)
         .join(
             RoomType, and_(RoomType.key == DepartureRoom.room_type_key, RoomType.code == room_code)

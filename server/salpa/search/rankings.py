@@ -54,7 +54,7 @@ def select_cheapest_departure(key: StatementKey, *restrictions: Condition) -> Fr
 
 
 def sort_offers(statement: AnySelect, sort: OfferSort) -> AnySelect:
-    """`statement` selects `total_cents` and `property_key`, and joins properties for a rating sort."""
+    """`statement` has `total_cents` and `property_key`; for a rating sort it joins properties."""
     if sort is OfferSort.RATING:
         statement = statement.order_by(Property.rating.desc())
     columns = statement.selected_columns
