@@ -1,5 +1,4 @@
 from tests.fixtures.database_activity import record_statements
-
 from tests.fixtures.payments import assert_fields, get_body, get_error
 
 

@@ -1,9 +1,7 @@
-import asyncio
 
-import asyncpg
 import pytest
 
-from salpa.notifications.events import NOTIFY_CHANNEL, BookingChangedEvent, Notification
+from salpa.notifications.events import BookingChangedEvent, Notification
 from tests.fixtures.database_activity import listen_for_notifications
 
 
