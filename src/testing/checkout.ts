@@ -17,6 +17,8 @@ export const MARCO = { firstName: 'Marco', lastName: 'D’Angelo', birthDate: '1
 /** Aged 5 on the return date. */
 export const SOFIA = { firstName: 'Sofia', lastName: 'Rossi', birthDate: '2022-02-01' };
 
+export const SUBMIT_LABEL = 'Prenota con obbligo di pagamento';
+
 const SELECTION = { roomCode: 'classic-garden', board: 'AI' as const, extraIds: [] };
 const RESPONSE_DELAY_MS = 50;
 
@@ -100,4 +102,8 @@ export function listPostRequests(path: string) {
 
 export function getCurrentRouteName() {
   return navigationRef.getCurrentRoute()?.name;
+}
+
+export function listRouteNames() {
+  return navigationRef.getRootState()?.routes.map(({ name }) => name);
 }

@@ -41,7 +41,7 @@ function isSlotMatch(first: TravellerSlot, second: TravellerSlot, ageTolerance: 
 }
 
 /** Returns the `savedTravellers` who are not among `travellers`. */
-export function listUnusedTravellers(
+function listUnusedTravellers(
   savedTravellers: Traveller[],
   travellers: TravellerValues[],
 ): Traveller[] {

@@ -1,17 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BookingDetail } from '../../../api/generated';
+import type { BookingDetail, Traveller } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/lists';
+import type { Party } from '../../utils/party';
 import { formatFullName } from '../../utils/travellers';
 import { FlightsCard } from '../flights';
 import { PriceLines } from '../price';
-import { Card, ListCard, ListRow, Section } from '../ui';
+import { Card, ListCard, ListRow, Section, type Action } from '../ui';
 
-type Props = { booking: BookingDetail };
+type Itinerary = Pick<BookingDetail, 'property' | 'nights' | 'flights' | 'roomName' | 'board'>;
+type Travellers = Party & {
+  travellers: (Traveller & { isChild: boolean })[];
+  contactPhone: string | null;
+};
+type Price = Pick<BookingDetail, 'priceLines' | 'totalCents'>;
 
-export function ItinerarySection({ booking }: Props): ReactNode {
+/** `booking` holds only what its section shows, so that checkout can pass a draft's fields. */
+type Props<Fields> = { booking: Fields };
+type EditableProps<Fields> = Props<Fields> & { action?: Action };
+
+export function ItinerarySection({ booking }: Props<Itinerary>): ReactNode {
   const { t } = useTranslation();
   const { property } = booking;
   const nights = t('common.nightCount', { count: booking.nights });
@@ -39,12 +49,12 @@ export function ItinerarySection({ booking }: Props): ReactNode {
   );
 }
 
-export function TravellersSection({ booking }: Props): ReactNode {
+export function TravellersSection({ booking, action }: EditableProps<Travellers>): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatParty } = useFormatters();
   const { travellers, contactPhone } = booking;
   return (
-    <Section title={t('bookings.travellers')} subtitle={formatParty(booking)}>
+    <Section title={t('bookings.travellers')} subtitle={formatParty(booking)} action={action}>
       <ListCard>
         {travellers.map((traveller, index) => (
           <ListRow
@@ -66,10 +76,10 @@ export function TravellersSection({ booking }: Props): ReactNode {
   );
 }
 
-export function PriceSection({ booking }: Props): ReactNode {
+export function PriceSection({ booking, action }: EditableProps<Price>): ReactNode {
   const { t } = useTranslation();
   return (
-    <Section title={t('bookings.price')}>
+    <Section title={t('bookings.price')} action={action}>
       <Card>
         <PriceLines priceLines={booking.priceLines} totalCents={booking.totalCents} />
       </Card>

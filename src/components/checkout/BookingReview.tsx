@@ -8,14 +8,11 @@ import { useDeparture } from '../../hooks/property/useDeparture';
 import type { StackNavigation } from '../../navigation/routes';
 import { useBookingDraftStore } from '../../store/bookingDraft';
 import type { BookingDraft, CheckoutStep } from '../../utils/bookingDraft';
-import { joinDetails } from '../../utils/lists';
-import { formatLocation } from '../../utils/offers';
 import { findSchedule } from '../../utils/quoteChanges';
-import { formatFullName } from '../../utils/travellers';
+import { parseTravellerValues } from '../../utils/travellers';
+import { ItinerarySection, PriceSection, TravellersSection } from '../bookings/TripSections';
 import { QueryFallback } from '../common';
-import { FlightsCard } from '../flights';
 import { ScheduleTimeline } from '../payments';
-import { PriceLines } from '../price';
 import { Card, ListCard, ListRow, Section, type Action } from '../ui';
 
 type Props = { draft: BookingDraft; quote: Quote };
@@ -26,27 +23,29 @@ export function BookingReview({ draft, quote }: Props): ReactNode {
   const navigation = useNavigation<StackNavigation>();
   const schedule = findSchedule(quote, draft.plan);
   const { countryCode } = draft.departure.property;
+  const formValues = useBookingDraftStore((state) => state.formValues);
+  const travellers = formValues.travellers.map((values, slotIndex) => ({
+    ...parseTravellerValues(values),
+    isChild: draft.slots[slotIndex]?.childAge !== null,
+  }));
 
-  function getSectionProps(title: string, step: CheckoutStep): { title: string; action: Action } {
-    const label = t('checkout.method.edit');
-    const onPress = (): void => navigation.popTo(step);
-    return { title, action: { label, accessibilityLabel: `${label}: ${title}`, onPress } };
+  function createEditAction(step: Exclude<CheckoutStep, 'CheckoutMethod'>): Action {
+    return {
+      label: t('checkout.method.edit'),
+      accessibilityLabel: t(`checkout.method.editStep.${step}`),
+      onPress: () => navigation.popTo(step),
+    };
   }
 
   return (
     <>
-      <Section title={t('checkout.method.itinerary')}>
-        <Itinerary draft={draft} />
-      </Section>
-      <Section {...getSectionProps(t('checkout.method.travellers'), 'CheckoutTravellers')}>
-        <TravellerList />
-      </Section>
-      <Section {...getSectionProps(t('checkout.method.price'), 'CheckoutExtras')}>
-        <Card>
-          <PriceLines priceLines={quote.priceLines} totalCents={quote.totalCents} />
-        </Card>
-      </Section>
-      <Section {...getSectionProps(t('checkout.method.schedule'), 'CheckoutPlan')}>
+      <DraftItinerary draft={draft} />
+      <TravellersSection
+        booking={{ ...draft.party, travellers, contactPhone: formValues.contactPhone.trim() }}
+        action={createEditAction('CheckoutTravellers')}
+      />
+      <PriceSection booking={quote} action={createEditAction('CheckoutExtras')} />
+      <Section title={t('checkout.method.schedule')} action={createEditAction('CheckoutPlan')}>
         {schedule && (
           <Card>
             <ScheduleTimeline plan={draft.plan} schedule={schedule} today={quote.today} />
@@ -67,8 +66,7 @@ export function BookingReview({ draft, quote }: Props): ReactNode {
   );
 }
 
-function Itinerary({ draft }: Pick<Props, 'draft'>): ReactNode {
-  const { t } = useTranslation();
+function DraftItinerary({ draft }: Pick<Props, 'draft'>): ReactNode {
   const departure = useDeparture(draft.departure.id, draft.party);
   if (!departure.data) {
     return (
@@ -79,40 +77,6 @@ function Itinerary({ draft }: Pick<Props, 'draft'>): ReactNode {
       />
     );
   }
-  const { flights, property, nights, rooms } = departure.data;
-  const nightCount = t('common.nightCount', { count: nights });
-  return (
-    <>
-      <FlightsCard flights={flights} />
-      <ListCard>
-        <ListRow
-          icon="location-outline"
-          title={property.name}
-          subtitle={joinDetails(formatLocation(property), t('checkout.method.transfersIncluded'))}
-        />
-        <ListRow
-          icon="bed-outline"
-          title={joinDetails(nightCount, t(`catalogue.boards.${draft.board}`))}
-          subtitle={rooms.find(({ code }) => code === draft.roomCode)?.name}
-        />
-      </ListCard>
-    </>
-  );
-}
-
-function TravellerList(): ReactNode {
-  const { travellers, contactPhone } = useBookingDraftStore((state) => state.formValues);
-  return (
-    <ListCard>
-      {travellers.map((values, travellerIndex) => (
-        <ListRow
-          key={travellerIndex}
-          icon="person-outline"
-          title={formatFullName(values)}
-          subtitle={joinDetails(values.birthDate, values.documentNo.trim())}
-        />
-      ))}
-      {contactPhone.trim() !== '' && <ListRow icon="call-outline" title={contactPhone} />}
-    </ListCard>
-  );
+  const roomName = departure.data.rooms.find(({ code }) => code === draft.roomCode)?.name ?? '';
+  return <ItinerarySection booking={{ ...departure.data, roomName, board: draft.board }} />;
 }

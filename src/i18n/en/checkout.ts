@@ -64,13 +64,14 @@ export const checkout: Translations['checkout'] = {
   method: {
     dueToday: 'Due today',
     totalLabel: 'Total ({{amount}} today)',
-    itinerary: 'Itinerary',
-    transfersIncluded: 'Transfers included',
-    travellers: 'Travellers',
-    price: 'Price and extras',
     schedule: 'Due dates',
     termsScope: 'Fees, rights and entry requirements',
     edit: 'Edit',
+    editStep: {
+      CheckoutTravellers: 'Edit the travellers',
+      CheckoutExtras: 'Edit the extras',
+      CheckoutPlan: 'Edit the payment plan',
+    },
     submit: 'Book with obligation to pay',
     signInToBook: 'Sign in to complete the booking. Your details stay here.',
     earlierBooking:

@@ -61,13 +61,14 @@ export const checkout = {
   method: {
     dueToday: 'Da pagare oggi',
     totalLabel: 'Totale (oggi {{amount}})',
-    itinerary: 'Itinerario',
-    transfersIncluded: 'Trasferimenti inclusi',
-    travellers: 'Viaggiatori',
-    price: 'Prezzo ed extra',
     schedule: 'Scadenze',
     termsScope: 'Penali, diritti e requisiti d’ingresso',
     edit: 'Modifica',
+    editStep: {
+      CheckoutTravellers: 'Modifica i viaggiatori',
+      CheckoutExtras: 'Modifica gli extra',
+      CheckoutPlan: 'Modifica il piano di pagamento',
+    },
     submit: 'Prenota con obbligo di pagamento',
     signInToBook: 'Accedi per completare la prenotazione. I tuoi dati restano qui.',
     earlierBooking:

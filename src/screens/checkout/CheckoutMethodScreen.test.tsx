@@ -6,17 +6,17 @@ import {
   getCurrentRouteName,
   GIULIA,
   listPostRequests,
+  listRouteNames,
   MARCO,
   mockCheckoutApi,
   openCheckout,
   pressControl,
+  SUBMIT_LABEL,
 } from '../../testing/checkout';
-import { createCancelledBooking, createUnpaidBooking } from '../../testing/fixtures/bookings';
-import { mockApi, navigationRef, renderApp, stopApp, TEST_USER } from '../../testing/renderApp';
+import { createUnpaidBooking } from '../../testing/fixtures/bookings';
+import { mockApi, navigationRef, TEST_USER } from '../../testing/renderApp';
 import { createTestServices } from '../../testing/services';
-import { CHECKOUT_STEPS } from '../../utils/bookingDraft';
 
-const SUBMIT_LABEL = 'Prenota con obbligo di pagamento';
 const PAYMENTS_PATH = '/bookings/booking-1/payments';
 
 let catalogue: ReturnType<typeof mockCheckoutApi>;
@@ -35,10 +35,6 @@ async function completeSignIn(user = TEST_USER) {
   await flushResponses();
 }
 
-function listRouteNames() {
-  return navigationRef.getRootState()?.routes.map(({ name }) => name);
-}
-
 test('reviews the itinerary, the travellers, the schedule and the amount due now', async () => {
   await openCheckout('CheckoutMethod');
 
@@ -46,6 +42,14 @@ test('reviews the itinerary, the travellers, the schedule and the amount due now
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   expect(screen.getByTestId('amount-due')).toHaveTextContent(/Acconto400,00/);
+});
+
+test('returns from the review to the step that is to be edited', async () => {
+  await openCheckout('CheckoutMethod');
+
+  await pressControl('Modifica gli extra');
+
+  expect(listRouteNames()).toEqual(['CheckoutTravellers', 'CheckoutExtras']);
 });
 
 describe('submitting', () => {
@@ -221,78 +225,5 @@ describe('a refusal', () => {
     await completeSignIn({ ...TEST_USER, id: 'user-2' });
 
     expect(screen.getByText('Nessuna prenotazione in corso')).toBeOnTheScreen();
-  });
-});
-
-describe('booking again', () => {
-  async function bookAgainAboveCheckout() {
-    mockApi.onGet('/me/bookings').reply(200, { items: [createCancelledBooking()] });
-    await openCheckout('CheckoutPlan');
-    act(() => navigationRef.navigate('BookingDetail', { bookingId: 'booking-1' }));
-    await flushResponses();
-    await pressControl('Prenota di nuovo');
-  }
-
-  test('opens the last step with the cancelled booking’s travellers and plan', async () => {
-    await bookAgainAboveCheckout();
-
-    expect(screen.getByText('Marco Rossi')).toBeOnTheScreen();
-    expect(screen.getByTestId('amount-due')).toHaveTextContent(/Acconto400,00/);
-  });
-
-  test('removes the steps of another checkout from the stack', async () => {
-    await bookAgainAboveCheckout();
-
-    expect(listRouteNames()).toEqual(['BookingDetail', ...CHECKOUT_STEPS]);
-  });
-
-  test('reports a price that has changed since the booking', async () => {
-    catalogue.adultCents = 85_000;
-
-    await bookAgainAboveCheckout();
-
-    expect(screen.getByText('Il prezzo è aumentato')).toBeOnTheScreen();
-  });
-});
-
-describe('after a restart, Home', () => {
-  async function restartOnHome() {
-    await stopApp();
-    await renderApp({ routes: [{ name: 'Home' }], isSignedIn: true });
-    await flushResponses();
-  }
-
-  test('resumes the draft on the step that it reached', async () => {
-    await openCheckout('CheckoutPlan');
-    await restartOnHome();
-
-    await pressControl(/Completa la prenotazione/);
-
-    expect(listRouteNames()).toEqual([
-      'Home',
-      'CheckoutTravellers',
-      'CheckoutExtras',
-      'CheckoutPlan',
-    ]);
-  });
-
-  test('does not offer a draft that was booked', async () => {
-    await openCheckout('CheckoutMethod');
-    await pressControl(SUBMIT_LABEL);
-
-    await restartOnHome();
-
-    expect(screen.queryByText('Completa la prenotazione')).not.toBeOnTheScreen();
-  });
-
-  test('deletes the draft with an undo', async () => {
-    await openCheckout('CheckoutPlan');
-    await restartOnHome();
-    await pressControl('Elimina la bozza di prenotazione');
-    expect(screen.queryByText('Completa la prenotazione')).not.toBeOnTheScreen();
-
-    await pressControl('Ripristina');
-
-    expect(screen.getByText('Completa la prenotazione')).toBeOnTheScreen();
   });
 });
