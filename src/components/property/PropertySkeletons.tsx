@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { PropertyLayout } from './PropertyLayout';
+import { PictureLayout } from '../common';
 import { PHOTO_HEIGHT } from './PropertyPhotos';
 import { Skeleton, SkeletonBlock } from '../ui';
 
@@ -8,7 +8,7 @@ type CardsProps = { cardHeights: number[] };
 
 export function PropertySkeleton(): ReactNode {
   return (
-    <PropertyLayout scrollEnabled={false} picture={<SkeletonBlock height={PHOTO_HEIGHT} />}>
+    <PictureLayout scrollEnabled={false} picture={<SkeletonBlock height={PHOTO_HEIGHT} />}>
       <Skeleton>
         <SkeletonBlock height={14} width="55%" />
         <SkeletonBlock height={28} width="80%" />
@@ -16,7 +16,7 @@ export function PropertySkeleton(): ReactNode {
         <SkeletonBlock height={138} radius="card" />
         <SkeletonBlock height={200} radius="card" />
       </Skeleton>
-    </PropertyLayout>
+    </PictureLayout>
   );
 }
 

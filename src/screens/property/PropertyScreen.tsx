@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import {
+  PictureLayout,
   QueryFallback,
   Screen,
   usePictureHeader,
@@ -14,7 +15,6 @@ import { LocationSection } from '../../components/property/LocationSection';
 import { PropertyFallback } from '../../components/property/PropertyFallback';
 import { PropertyFooter } from '../../components/property/PropertyFooter';
 import { PropertyHeading } from '../../components/property/PropertyHeading';
-import { PropertyLayout } from '../../components/property/PropertyLayout';
 import { PropertyOverview } from '../../components/property/PropertyOverview';
 import { PHOTO_HEIGHT, PropertyPhotos } from '../../components/property/PropertyPhotos';
 import { PropertySheets } from '../../components/property/PropertySheets';
@@ -53,7 +53,7 @@ function PropertyPage({ state, trip }: PageProps): ReactNode {
       headerAction={offer && <FavouriteButton offer={offer} party={party} />}
       footer={<PropertyFooter state={state} />}
     >
-      <PropertyLayout
+      <PictureLayout
         picture={
           <PropertyPhotos property={trip.property} tags={trip.tags} photos={details?.photos} />
         }
@@ -80,7 +80,7 @@ function PropertyPage({ state, trip }: PageProps): ReactNode {
         <ExtrasSection state={state} />
         <LocationSection property={trip.property} />
         {details && <ReviewsSection property={details} />}
-      </PropertyLayout>
+      </PictureLayout>
       <PropertySheets state={state} trip={trip} />
     </Screen>
   );
