@@ -10,7 +10,7 @@ import { joinDetails } from '../../utils/lists';
 import { getDestinationKey } from '../../utils/searchCriteria';
 import { RemotePicture } from '../common';
 import { Carousel } from '../home/Carousel';
-import { Column, ListCard, ListRow, PictureScrim, Text } from '../ui';
+import { Column, ListCard, ListRow, PictureScrim, StatusBarScrim, Text } from '../ui';
 
 export const DESTINATION_PICTURE_HEIGHT = 280;
 const TILE_WIDTH = 150;
@@ -28,6 +28,7 @@ export const DestinationIntro = memo(function DestinationIntro({ page }: Props):
   return (
     <Column gap="lg">
       <RemotePicture picture={page.picture} size="gallery" style={styles.picture}>
+        <StatusBarScrim />
         <PictureScrim style={styles.scrim}>
           <Text role="heading" variant={isLargeText ? 'title' : 'display'} color="onPicture">
             {page.name}
