@@ -13,6 +13,7 @@ export const errors: Translations['errors'] = {
   unsupported_file_type: 'That type of file is not supported.',
   validation_failed: 'Some details are not valid. Check them and try again.',
   invalid_email: 'Check the email address: it does not look valid.',
+  invalid_date: 'One of the dates does not exist or has passed. Check the day, month and year.',
   invalid_party:
     'A party has 1 to 9 people, with at least one adult and at most one infant per adult.',
   text_not_understood:

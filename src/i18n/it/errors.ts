@@ -13,6 +13,7 @@ export const errors: Record<ApiErrorCode, string> = {
   unsupported_file_type: 'Questo tipo di file non è supportato.',
   validation_failed: 'Alcuni dati non sono validi. Controllali e riprova.',
   invalid_email: 'Controlla l’indirizzo email: non sembra valido.',
+  invalid_date: 'Una delle date non esiste o è già passata. Controlla giorno, mese e anno.',
   invalid_party:
     'Si viaggia da 1 a 9 persone, con almeno un adulto e al massimo un neonato per adulto.',
   text_not_understood:
