@@ -1,4 +1,3 @@
-
 import pytest
 
 from salpa.notifications.events import BookingChangedEvent, Notification
