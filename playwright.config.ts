@@ -30,5 +30,6 @@ export default defineConfig({
       timeout: 240_000,
       use: { deviceScaleFactor: 1.5 },
     },
+    { name: 'benchmark', testDir: 'e2e/benchmarks', testMatch: '*.benchmark.ts' },
   ],
 });
