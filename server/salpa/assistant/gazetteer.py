@@ -60,6 +60,7 @@ class Gazetteer:
     def __init__(self, latitude_by_country_id: Mapping[str, float]) -> None:
         self.latitude_by_country_id = latitude_by_country_id
         self.destinations: list[Place] = []
+        self.airport_codes: list[str] = []
         self.entry_by_key: dict[str, Entry] = {}
         self.correctable_keys_by_initial: dict[str, list[str]] = defaultdict(list)
 
@@ -106,6 +107,7 @@ class Gazetteer:
             self.add_fallback_place(place, short_name, requires_cue=True)
 
     def add_airport(self, iata: str, names: Iterable[str]) -> None:
+        self.airport_codes.append(iata)
         for name in (iata, *names):
             for entry in self.add_entries(normalize_description(name)):
                 if iata not in entry.airport_codes:

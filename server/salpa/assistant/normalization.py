@@ -39,6 +39,8 @@ QUANTITY_REWRITES = {
     r"\b(?:un paio di|a couple of|couple of)\b": "2",
     r"\b(?:una )?(?:decina|10ina) di\b": "10",
     r"\buna (?:quindicina|15ina) di\b": "15",
+    r"\b(?:(?:una )?dozzina di|a dozen)\b": "12",
+    r"\b(?:una )?(?:ventina|20ina) di\b": "20",
     r"\b(?:un migliaio(?: di)?|a grand)\b": "1000",
     r"\bmille(?: e )?(due|tre|cinque|otto)\b": r"mille\1cento",
     r"(hundred|thousand|mila|mille) (?:and|e) (?=[a-z]{3,7}(?:ty\b| hundred|cento))": r"\1 ",

@@ -61,7 +61,9 @@ def build_criteria(extraction: Extraction, implied_exclusions: list[str]) -> Sea
     places, filters, dates = extraction.places, extraction.filters, extraction.dates
     adult_count = extraction.party.adult_count or DEFAULT_ADULT_COUNT
     party = create_party(adult_count, extraction.party.child_ages)
-    min_cents, max_cents = get_price_limits(extraction.budget, party, extraction.party.is_stated)
+    min_cents, max_cents = get_price_limits(
+        extraction.budget, party, extraction.party.is_stated, dates.nights
+    )
     return SearchCriteria(
         destination_id=places.destination.destination_id,
         region=places.destination.region,
@@ -89,6 +91,9 @@ def list_assumed_fields(
     extraction: Extraction, implied_exclusions: list[str]
 ) -> list[AssumedField]:
     places, filters, budget = extraction.places, extraction.filters, extraction.budget
+    is_budget_assumed = budget.scope is None or (
+        budget.is_per_night and not extraction.dates.nights
+    )
     is_assumed_by_field = {
         AssumedField.DESTINATION_ID: places.destination.destination_id and places.has_alternatives,
         AssumedField.REGION: places.destination.region and places.has_alternatives,
@@ -96,8 +101,8 @@ def list_assumed_fields(
         AssumedField.NIGHTS: extraction.dates.has_default_nights,
         AssumedField.ADULT_COUNT: extraction.party.adult_count is None,
         AssumedField.CHILD_AGES: extraction.party.has_default_ages,
-        AssumedField.MIN_PRICE: budget.min_euros and budget.scope is None,
-        AssumedField.MAX_PRICE: budget.max_euros and budget.scope is None,
+        AssumedField.MIN_PRICE: budget.min_euros and is_budget_assumed,
+        AssumedField.MAX_PRICE: budget.max_euros and is_budget_assumed,
         AssumedField.MIN_RATING: filters.min_rating.is_assumed,
         AssumedField.MIN_STARS: filters.min_stars.is_assumed,
         AssumedField.IS_SEASIDE: filters.is_seaside.is_assumed,

@@ -20,6 +20,7 @@ KNOWN_WORDS = sorted({word for phrase in load_phrases("*") for word in phrase.te
         ("a luglio", ["adultCount"]),
         ("2 adults with kids", ["childAges"]),
         ("in 2, max 900", ["maxPricePerPersonCents"]),
+        ("in 2, 100 euro a notte a testa", ["maxPricePerPersonCents"]),
         ("in 2, almeno 900", ["minPricePerPersonCents"]),
         ("in 2 al caldo", ["isSeaside"]),
         ("in 2, di lusso", ["minStars"]),
@@ -77,6 +78,7 @@ def get_refusal_code(text, gazetteer, today):
     [
         "31 febbraio",
         "in Grecia il 31 giugno",
+        "a febbraio il 31",
         "dal 24 al 31 giugno",
         "dal 31 al 7 luglio",
         "September 31 for a week",

@@ -1,7 +1,7 @@
 """Extracts dates that name a day: "il 10 agosto", "dal 10 al 17/8", "August 18 to September 4"."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 
 from salpa.assistant.date_windows import DateMatch, DateWindow
@@ -25,10 +25,9 @@ DATE_FORMATS = (
     ),
     compile_phrase(rf"(?P<day>\d\d?) / (?P<month>\d\d?)(?: / (?P<year>(?:20)?[2-4]\d))?{NO_UNIT}"),
 )
-RETURN = r"ritorno|rientro|torno|torniamo|tornare|rientrare|return(?:ing)?|back"
 RANGE_CONNECTOR = (
-    rf"(?:(?:[a-z_,]+ ){{0,5}}(?:{RETURN})(?: on)?|(?:fino )?all?|a|-|- >|/|to|until|till?|through"
-    rf"|e|ed|and|o|or)(?: (?:il|l|the))?(?: {terms.WEEKDAY})?"
+    rf"(?:(?:[a-z_,]+ ){{0,5}}(?:{terms.RETURN})(?: on)?|(?:fino )?all?|a|-|- >|/|to|until|till?"
+    rf"|through|e|ed|and|o|or)(?: (?:il|l|the))?(?: {terms.WEEKDAY})?"
 )
 CONNECTOR = re.compile(rf" (?:{RANGE_CONNECTOR} )?")
 FIRST_DAY = compile_prefix(rf"(?P<day>{DAY_NUMBER})(?P<connector> {RANGE_CONNECTOR})")
@@ -83,7 +82,9 @@ def find_range(scanner: Scanner, mentions: list[DateMention]) -> tuple[DateMenti
     """Return both ends of the first range, of which one may omit the month, or one date twice."""
     first = mentions[0]
     if len(mentions) > 1 and CONNECTOR.fullmatch(scanner.text, first.end, mentions[1].start):
-        return first, mentions[1]
+        last = mentions[1]
+        shared_year = last.year if first.month <= last.month else None
+        return replace(first, year=first.year or shared_year), last
     if match := FIRST_DAY.search(scanner.text, 0, first.start):
         day = parse_day(match["day"])
         month = shift_month(first.month, -1 if day > first.day else 0)

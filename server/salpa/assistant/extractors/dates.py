@@ -31,7 +31,11 @@ WEEK_BEFORE_PREFIX = compile_prefix(rf"(?:la|the) {WEEK} (?:prima|before){ARTICL
 AFTER_PREFIX = compile_prefix(rf"(?:dopo|after|non prima|not before){ARTICLE}")
 ONWARDS_SUFFIX = compile_phrase("in poi|in avanti|onwards?|or later")
 BEFORE_PREFIX = compile_prefix(rf"(?:prima|before){ARTICLE}")
-DEADLINE_PREFIX = compile_prefix(rf"(?:entro|by|non oltre|no later than){ARTICLE}")
+DEADLINE = "entro|by|non oltre|no later than"
+DEADLINE_PREFIX = compile_prefix(rf"(?:{DEADLINE}){ARTICLE}")
+RETURN_DEADLINE_PREFIX = compile_prefix(
+    rf"(?:{terms.RETURN}|a casa|home) (?:{DEADLINE}|prima|before){ARTICLE}"
+)
 HOLIDAY_WEEKEND = compile_phrase(terms.HOLIDAY_WEEKEND)
 ANY_WEEKEND = compile_phrase(f"{terms.HOLIDAY_WEEKEND}|{WEEKEND}")
 
@@ -119,4 +123,7 @@ def extract_travel_dates(scanner: Scanner, today: date) -> TravelDates:
         return TravelDates(None, None, nights, has_default_nights)
     match = replace(match, window=get_departure_window(match, nights, is_weekend))
     window = apply_qualifiers(scanner, match, tolerance_days, today)
+    if nights and scanner.is_preceded_by(RETURN_DEADLINE_PREFIX, match.start):
+        last_departure = window.end - timedelta(max(nights))
+        window = DateWindow(min(window.start, last_departure), last_departure)
     return TravelDates(max(window.start, today), max(window.end, today), nights, has_default_nights)

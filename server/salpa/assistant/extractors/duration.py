@@ -31,6 +31,7 @@ NIGHTS_BY_IDIOM = {
     compile_phrase(rf"{WEEK} (?:o|or|to|/|-) 10 {DAY}"): [7, 8, 9, 10],
 }
 NIGHTS_BY_NOUN = {
+    compile_phrase("(?:un|1|a) (?:intero |whole |full )?(?:mese|month)"): [28, 29, 30],
     compile_phrase("fortnights?|fortnite"): [14],
     compile_phrase(rf"{WEEKEND} lungo|(?:long|lungo) {WEEKEND}"): LONG_WEEKEND_NIGHTS,
     compile_phrase(WEEKEND): WEEKEND_NIGHTS,

@@ -30,7 +30,11 @@ COUPLE = compile_phrase(terms.COUPLE)
 PARENTS = compile_phrase(r"(?:mamma|mum|mom) (?:e |and |, )?(?:papa|dad)|papa (?:e |, )?mamma")
 SINGLE_PARENT = compile_phrase(
     r"single (?:mum|mom|mother|dad|father|parent)|(?:mamma|papa|genitore) (?:single|sol[oa])"
-    r"|(?<!mia )(?<!mio )(?<!my )(?<!con )(?:mamma|papa|mum|mom|dad) (?:con|with|e|and)(?= _)"
+)
+# Without a possessive, a relative who precedes the children is the traveller: "nonna e nipote".
+GUARDIAN = compile_phrase(
+    r"(?<!mia )(?<!mio )(?<!my )(?<!con )(?<!con la )(?<!con il )(?<!with )"
+    rf"{terms.GUARDIAN} (?:con|with|e|and)(?= _)"
 )
 PARTNER = compile_phrase(terms.PARTNER)
 RELATIVE = compile_phrase(terms.RELATIVE)
@@ -59,6 +63,8 @@ def extract_named_adult_count(scanner: Scanner, has_speaker: bool) -> int | None
     if not has_speaker and scanner.consume_phrase(PARENTS):
         is_couple = True
     is_solo = scanner.consume_phrase(SINGLE_PARENT) or scanner.consume_phrase(SOLO)
+    if not (has_speaker or is_couple):
+        is_solo = scanner.consume_phrase(GUARDIAN) or is_solo
     companion_count = (
         int(is_couple)
         + sum(int(match[1]) for match in scanner.consume_matches(COMPANION_GROUP))

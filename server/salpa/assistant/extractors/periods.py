@@ -132,7 +132,7 @@ def extract_period(scanner: Scanner, today: date) -> DateMatch | None:
     """Several periods of one kind ("giugno o luglio") give one window that covers them all."""
     matches = [match for phrase in PARSER_BY_PHRASE for match in scanner.consume_matches(phrase)]
     period_by_match = {match: PARSER_BY_PHRASE[match.re](match) for match in matches}
-    rejected_matches = [match for match in matches if is_negated(scanner, match.start())]
+    rejected_matches = [match for match in matches if is_negated(scanner, *match.span())]
     rejected_periods = [period_by_match.pop(match) for match in rejected_matches]
     if not period_by_match:
         return None

@@ -17,7 +17,7 @@ ORIGIN_PREFIX = compile_prefix(terms.ORIGIN_CUE)
 ARRIVAL_PREFIX = compile_prefix(terms.ARRIVAL_CUE)
 LIST_SEPARATOR = re.compile(f" {terms.LIST_SEPARATOR}")
 ABROAD = compile_phrase(terms.ABROAD)
-NEGATION_SUFFIX = compile_phrase(terms.NEGATION_SUFFIX)
+VISITED_SUFFIX = compile_phrase(terms.VISITED_SUFFIX)
 AFFIRMATION_SUFFIX = compile_phrase(terms.AFFIRMATION_SUFFIX)
 AIRPORT_SUFFIX = compile_phrase("airport")
 
@@ -50,8 +50,8 @@ def assign_roles(scanner: Scanner, mentions: list[PlaceMention]) -> list[Role]:
         if mention.entry.airport_codes and not is_arrival:
             is_origin |= not mention.entry.places or (is_listed and roles[-1].is_origin)
         is_excluded = (
-            is_negated(scanner, mention.start)
-            or scanner.is_followed_by(NEGATION_SUFFIX, mention.end)
+            is_negated(scanner, mention.start, mention.end)
+            or scanner.is_followed_by(VISITED_SUFFIX, mention.end)
             or (is_listed and roles[-1] == Role(is_origin, is_excluded=True))
         ) and not scanner.is_followed_by(AFFIRMATION_SUFFIX, mention.end)
         roles.append(Role(is_origin, is_excluded))
@@ -108,6 +108,8 @@ def extract_places(scanner: Scanner, gazetteer: Gazetteer) -> ExtractedPlaces:
     excluded_places = list_places(entries_by_role[Role(is_origin=False, is_excluded=True)])
     codes = list_airport_codes(entries_by_role[Role(is_origin=True, is_excluded=False)])
     excluded_codes = list_airport_codes(entries_by_role[Role(is_origin=True, is_excluded=True)])
+    if excluded_codes and not codes:
+        codes = gazetteer.airport_codes
     if consume_affirmed_phrase(scanner, ABROAD):
         excluded_places.append(Place(Region.ITALY))
 

@@ -13,6 +13,7 @@ PER_PERSON = (
     r"(?:a|per|x|/|ogni|a ogni) (?:testa|persona|pers|cranio|capoccia|person|head|pax|adulto|adult)"
     r"|pp|p (?:/ )?p|ciascun[oa]?|cadaun[oa]|cad|ognun[oa]|pro capite|procapite|l 1|each|apiece"
 )
+PER_NIGHT = r"(?:a|al|per|x|/) (?:notte|giorno|night|day)"
 TOTAL = (
     r"in tutto|total[ei]?|tot|complessiv\w+|per tutt[ia]|per entrambi|(?:a|per|la) coppia"
     r"|altogether|overall|combined|for (?:all|both|everyone|everything|the (?:whole|family|lot))"

@@ -72,6 +72,7 @@ DAY_RANGE_BY_MONTH_PART = {
     rf"(?:seconda|second) {SINGLE_WEEK}": (8, 14),
     rf"(?:terza|third) {SINGLE_WEEK}": (15, 21),
     rf"(?:quarta|fourth) {SINGLE_WEEK}": (22, 28),
+    rf"(?:penultima|penultimate|second (?:to )?last) {SINGLE_WEEK}": (-14, -8),
     rf"(?:ultima|last|final) {SINGLE_WEEK}": (-7, -1),
     rf"(?:prim[ai]|first) {TEN_DAYS}|inizio?|primi(?: giorni| gg)?|early|beginning|start"
     r"|first (?:few )?days": (1, 10),
@@ -131,6 +132,7 @@ NEXT = r"(?:prossim[aoei]|pross|prox|next|coming)"
 NEXT_YEAR = rf"{NEXT} (?:anno|year)|l?anno (?:prossimo|venturo)"
 THIS = r"(?:quest[ao]?|this|sto|sta)"
 APPROXIMATELY = r"(?:intorno|attorno|verso|circa|a cavallo|piu o meno|around|about|roughly)"
+RETURN = r"ritorno|rientro|torno|torniamo|tornare|rientrare|return(?:ing)?|back"
 IMMINENT = (
     r"subito|partenza immediata|prima possibile"
     r"|al piu presto|a breve|prossimi giorni|asap|as soon as possible|soon|right away|next few days"
@@ -151,11 +153,12 @@ WEEKDAY = f"(?:{'|'.join(WEEKDAY_INDEX_BY_TERM)})"
 DATE_REWRITES = {
     MONTH_HOMONYMS: ",",
     WEEKEND: "weekend",
-    "interested in|(?:early|late) (?:check\\w*|booking|flights?|deals?)": ",",
+    "settimana bianca|interested in|(?:early|late) (?:check\\w*|booking|flights?|deals?)": ",",
     rf"(\d)\.(\d)(?! {UNIT} )": r"\1 / \2",
     rf"(?<!\d )({MONTH}) (?:, )?((?:dall?|[tf]ra (?:il|l)|from|between)(?: the)? \d\d? "
     rf"(?:all?|e (?:il|l)|to|and)(?: the)? \d\d?)(?! (?:{MONTH}|{UNIT}|/) )": r"\2 \1",
     rf"((?:la|l) {ORDINAL}) (di? {MONTH})": r"\1 settimana \2",
+    rf"(?<!\d )({MONTH}) (?:, )?(?:il|l) (\d\d?)(?! (?:{MONTH}|{UNIT}|/) )": r"\2 \1",
     "in a fortnight": "in 2 weeks",
     rf"a cavallo (?:tra|fra|di) ({MONTH}) e ({MONTH})": r"tra 25 \1 e 7 \2",
     rf"(?<!\d )({MONTH}) (?:, )?(?:(?:preferibilmente|meglio|ideally|preferably|verso) )?"

@@ -28,7 +28,9 @@ AMENITY_BY_TERM = {
     "sport (?:acquatici|nautici|d acqua)|water ?sports?|(?:wind|kite) ?surf(?:ing)?|kite": (
         Amenity.WATER_SPORTS
     ),
-    "ac?qua ?park|parco acquatico|(?:acqua)?scivoli|water ?(?:park|slides?)": Amenity.WATER_PARK,
+    "ac?qua ?park|parco acquatico|(?:acqua)?scivoli|water ?park|(?:water ?)?slides?": (
+        Amenity.WATER_PARK
+    ),
     r"aria condizionata|climatizza\w+|condizionatore|air (?:- )?con(?:dition\w+)?|aircon|a / c": (
         Amenity.AIR_CONDITIONING
     ),

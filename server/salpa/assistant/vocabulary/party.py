@@ -29,10 +29,13 @@ PARTNER = (
     r"(?:moglie|marito|fidanzat[oa]|compagn[oa]|moros[oa]|mi[oa] (?:ragazz[oa]|lui|lei)|dolce meta"
     r"|consorte|wife|husband|hubby|partner|girlfriend|boyfriend|gf|bf|fiancee?|spouse|other half)"
 )
-RELATIVE = (
-    r"(?:madre|mamma|padre|papa|sorella|fratello|(?:un)?amic[oa]|collega|nonn[oa]|cugin[oa]|zi[oa]"
-    r"|suocer[oa]|mother|mum|mom|father|dad|sister|brother|friend|mate|colleague|cousin"
+GUARDIAN = (
+    r"(?:madre|mamma|padre|papa|nonn[oa]|zi[oa]|mother|mum|mom|father|dad"
     r"|grand(?:ma|pa|mother|father))"
+)
+RELATIVE = (
+    rf"(?:{GUARDIAN}|sorella|fratello|(?:un)?amic[oa]|collega|cugin[oa]|suocer[oa]|sister|brother"
+    r"|friend|mate|colleague|cousin)"
 )
 RELATIVE_PAIR = r"(?:genitori|suoceri|nonni|parents|grandparents|in (?:- )?laws)"
 SPEAKER = (

@@ -56,8 +56,5 @@ ORIGIN_CUE = (
 )
 ARRIVAL_CUE = r"(?<!vicino )a|to|in|per|visit|visitare"
 LIST_SEPARATOR = r"(?:(?:,|/|e|ed|o|and|or) ){0,2}(?:(?:in|a|alle|ai|to|the|l|il|la|le|i) ){0,2}"
-NEGATION_SUFFIX = (
-    r"(?:no|no grazie|esclus[oaie]|excluded|is out)(?= ,| $)|non (?:mi|ci) (?:interessa|piace|va)"
-    r"|(?:ci |l |la |lo )?(?:sono |siamo |ho |abbiamo )?gia (?:stat|vist|fatt)[oaie]"
-)
+VISITED_SUFFIX = r"(?:ci |l |la |lo )?(?:sono |siamo |ho |abbiamo )?gia (?:stat|vist|fatt)[oaie]"
 AFFIRMATION_SUFFIX = r"(?:si|ok|va(?:nno)? bene|is (?:fine|ok)|instead)(?= ,| $)"
