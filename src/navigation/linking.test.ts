@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 import { linking } from './linking';
 
 function parseRoutes(path) {
@@ -17,4 +19,10 @@ test('query parameters do not become route parameters', () => {
 
 test('the return from the payment page opens no screen', () => {
   expect(parseRoutes('payment-return')).toBeUndefined();
+});
+
+test('a cold start from the payment page opens the personal area', async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('salpa://payment-return');
+
+  expect(await linking.getInitialURL()).toBe('salpa://account');
 });

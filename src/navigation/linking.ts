@@ -1,4 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import type { RootStackParamList } from './routes';
 
@@ -21,6 +22,8 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Support: 'support',
     },
   },
+  // Android can kill the app behind the card page. Its return link then starts the app on the bookings.
+  getInitialURL: async () => (await Linking.getInitialURL())?.replace(/payment-return$/, 'account'),
   // Query parameters would arrive as untyped strings, so a link carries path parameters only.
   getStateFromPath: (path, config) => getStateFromPath(path.replace(/\?.*/, ''), config),
 };
