@@ -22,6 +22,8 @@ type Props = {
   footer?: ReactNode;
   /** Fills the screen instead of fitting the content, for content whose height changes. */
   isFullHeight?: boolean;
+  /** Ignores touches and Android's Back, so that the user cannot dismiss the sheet. */
+  isLocked?: boolean;
 };
 
 /** `children` and `footer` are mounted only while the sheet is open. */
@@ -32,6 +34,7 @@ export function Sheet({
   children,
   footer,
   isFullHeight = false,
+  isLocked = false,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -62,7 +65,8 @@ export function Sheet({
     <RawBottomSheet
       ref={sheetRef}
       draggable
-      closeOnPressBack
+      closeOnPressBack={!isLocked}
+      closeOnPressMask={!isLocked}
       openDuration={0}
       closeDuration={0}
       onClose={() => dismissHandlerRef.current?.()}
@@ -74,7 +78,11 @@ export function Sheet({
       }}
       customAvoidingViewProps={{ behavior: 'padding' }}
       customStyles={{
-        wrapper: [styles.backdrop, { paddingTop: insets.top + spacing.md }],
+        wrapper: [
+          styles.backdrop,
+          { paddingTop: insets.top + spacing.md },
+          isLocked && styles.locked,
+        ],
         container: [styles.sheet, isFullHeight && styles.fullHeight, { top: slideOffset }],
         draggableIcon: styles.handle,
       }}
@@ -83,7 +91,13 @@ export function Sheet({
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <IconButton variant="plain" icon="close" label={t('common.close')} onPress={onClose} />
+        <IconButton
+          variant="plain"
+          icon="close"
+          label={t('common.close')}
+          isDisabled={isLocked}
+          onPress={onClose}
+        />
       </Row>
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -123,6 +137,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  locked: { pointerEvents: 'none' },
   fullHeight: { height: '100%' },
   handle: { width: 44, backgroundColor: colors.border },
   header: { paddingLeft: spacing.gutter, paddingRight: spacing.sm },

@@ -15,6 +15,7 @@ export * from './ListRow';
 export * from './Notice';
 export * from './OptionCard';
 export * from './OptionRow';
+export * from './OptionSheet';
 export * from './PictureScrim';
 export * from './ProgressBar';
 export * from './Section';
