@@ -1,4 +1,4 @@
-import { findCentreIndex, findLowestPriceCents, listMonthPrices } from './datePrices';
+import { findCenterIndex, findLowestPriceCents, listMonthPrices } from './datePrices';
 
 const ITEMS = [
   { date: '2027-06-06', pricePerPersonCents: 86_500 },
@@ -24,5 +24,5 @@ test.each([
   ['2027-06-09', '2027-06-15', 2],
   ['2027-08-01', '2027-08-01', 4],
 ])('the centre of %s to %s has index %d', (dateFrom, dateTo, expectedIndex) => {
-  expect(findCentreIndex(ITEMS, { dateFrom, dateTo })).toBe(expectedIndex);
+  expect(findCenterIndex(ITEMS, { dateFrom, dateTo })).toBe(expectedIndex);
 });

@@ -1,7 +1,11 @@
-import { findLowestAmount } from './calendarDays';
+import { findLowestAmount, type DayPrice } from './calendarDays';
 import { countDaysBetween, type IsoDate } from './dates';
-import { getCentreDate, getMonthStart, isInWindow, type DateWindow } from './dateWindows';
+import { getCenterDate, getMonthStart, isInWindow, type DateWindow } from './dateWindows';
 import type { DatePrice } from '../../api/generated';
+
+export function listDayPrices(items: DatePrice[]): DayPrice[] {
+  return items.map(({ date, pricePerPersonCents }) => ({ date, priceCents: pricePerPersonCents }));
+}
 
 export function findLowestPriceCents(items: DatePrice[]): number | undefined {
   return findLowestAmount(items.map((item) => item.pricePerPersonCents));
@@ -29,10 +33,10 @@ export function findNearestDates(items: DatePrice[], date: IsoDate, count: numbe
 }
 
 /** Returns the index of the middle item in `dateWindow`, or of the nearest one if it has none. */
-export function findCentreIndex(items: DatePrice[], dateWindow: DateWindow): number {
+export function findCenterIndex(items: DatePrice[], dateWindow: DateWindow): number {
   const windowItems = items.filter(({ date }) => isInWindow(date, dateWindow));
-  const centreItem =
+  const centerItem =
     windowItems[Math.floor((windowItems.length - 1) / 2)] ??
-    findNearestDates(items, getCentreDate(dateWindow), 1)[0];
-  return centreItem ? items.indexOf(centreItem) : 0;
+    findNearestDates(items, getCenterDate(dateWindow), 1)[0];
+  return centerItem ? items.indexOf(centerItem) : 0;
 }

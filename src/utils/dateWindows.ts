@@ -51,9 +51,9 @@ export function getFlexibleDate(
   }
   const dayCount = countDaysBetween(dateWindow.dateFrom, dateWindow.dateTo);
   const flexibility = FLEXIBILITIES.find((option) => option * 2 === dayCount);
-  return flexibility === undefined ? null : { date: getCentreDate(dateWindow), flexibility };
+  return flexibility === undefined ? null : { date: getCenterDate(dateWindow), flexibility };
 }
 
-export function getCentreDate({ dateFrom, dateTo }: DateWindow): IsoDate {
+export function getCenterDate({ dateFrom, dateTo }: DateWindow): IsoDate {
   return addDays(dateFrom, Math.floor(countDaysBetween(dateFrom, dateTo) / 2));
 }

@@ -1,4 +1,10 @@
-import { addDays, countDaysBetween, formatDateRange, formatDateWithArticle } from './dates';
+import {
+  addDays,
+  countDaysBetween,
+  formatDateRange,
+  formatDateWithArticle,
+  formatDuration,
+} from './dates';
 
 test('names the month once in a range within one month', () => {
   expect(formatDateRange('2027-06-12', '2027-06-19', 'it')).toBe('12 – 19 giugno');
@@ -22,4 +28,13 @@ test('counts calendar days across a daylight saving change', () => {
 
 test('adds days across the end of a year', () => {
   expect(addDays('2027-12-30', 3)).toBe('2028-01-02');
+});
+
+test.each([
+  [55, '55 min'],
+  [240, '4 h'],
+  [245, '4 h 05'],
+  [1_530, '25 h 30'],
+])('formats %i minutes as "%s"', (durationMinutes, expectedText) => {
+  expect(formatDuration(durationMinutes).replaceAll('\u00A0', ' ')).toBe(expectedText);
 });

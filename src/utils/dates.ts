@@ -64,3 +64,16 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return moment.utc(endDate).diff(moment.utc(startDate), 'days');
 }
+
+const MINUTES_PER_HOUR = 60;
+
+/** "4 h 05", "4 h" or "55 min", with no-break spaces. The units are the same in both languages. */
+export function formatDuration(durationMinutes: number): string {
+  const hours = Math.floor(durationMinutes / MINUTES_PER_HOUR);
+  const minutes = durationMinutes % MINUTES_PER_HOUR;
+  if (hours === 0) {
+    return `${minutes}\u00A0min`;
+  }
+  const minutesSuffix = minutes > 0 ? `\u00A0${String(minutes).padStart(2, '0')}` : '';
+  return `${hours}\u00A0h${minutesSuffix}`;
+}

@@ -1,7 +1,7 @@
 import { findNearestDates } from './datePrices';
 import {
   createFlexibleWindow,
-  getCentreDate,
+  getCenterDate,
   getDateWindow,
   isInWindow,
   OPEN_DATES,
@@ -50,14 +50,14 @@ export function diagnoseEmptySearch(
   if (!dateWindow || hasDeparture(items, dateWindow)) {
     return null;
   }
-  const centreDate = getCentreDate(dateWindow);
+  const centerDate = getCenterDate(dateWindow);
   const widerWindows = [
-    { name: 'threeDays', changes: createFlexibleWindow(centreDate, 3) },
-    { name: 'sevenDays', changes: createFlexibleWindow(centreDate, 7) },
+    { name: 'threeDays', changes: createFlexibleWindow(centerDate, 3) },
+    { name: 'sevenDays', changes: createFlexibleWindow(centerDate, 7) },
   ] as const;
   return {
     reason: 'dates',
-    nearestDates: findNearestDates(items, centreDate, NEAREST_DATE_COUNT),
+    nearestDates: findNearestDates(items, centerDate, NEAREST_DATE_COUNT),
     relaxation:
       widerWindows.find(({ changes }) => hasDeparture(items, changes)) ??
       RELAXATIONS_BY_REASON.dates,

@@ -1,5 +1,5 @@
 import { DEFAULT_PARTY, type Party } from './party';
-import type { DestinationSummary, SearchCriteria } from '../../api/generated';
+import type { AirportSummary, DestinationSummary, SearchCriteria } from '../../api/generated';
 
 /** The criteria, with the destination that their `destinationId` or `region` refers to. */
 export type Search = { criteria: SearchCriteria; destination: DestinationSummary | null };
@@ -39,4 +39,11 @@ export function getDestinationCriteria(
 
 export function getDestinationKey({ destinationId, region }: DestinationSummary): string {
   return `${region}/${destinationId ?? ''}`;
+}
+
+/** Returns the short names of `iataCodes`. One that `knownAirports` lacks stays a code. */
+export function formatAirports(iataCodes: string[], knownAirports: AirportSummary[]): string {
+  return iataCodes
+    .map((code) => knownAirports.find(({ iata }) => iata === code)?.shortName ?? code)
+    .join(', ');
 }

@@ -14,19 +14,19 @@ import { NightChips } from '../search/NightChips';
 import { PartySheet } from '../search/PartySheet';
 import { Button, Sheet } from '../ui';
 
-type Props = InterpretationProps & { openEditor: EditorName | null; onClose: () => void };
+type Props = InterpretationProps & { activeEditor: EditorName | null; onClose: () => void };
 
 export function CriteriaSheets({
   interpretation,
   onChange,
-  openEditor,
+  activeEditor,
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { criteria } = interpretation;
 
   function getSheetProps(editor: EditorName): { isOpen: boolean; onClose: () => void } {
-    return { isOpen: openEditor === editor, onClose };
+    return { isOpen: activeEditor === editor, onClose };
   }
 
   function applyChanges(changes: SearchCriteria): void {

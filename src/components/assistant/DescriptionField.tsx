@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { isRefusal } from '../../../api/errors';
 import type { Assistant } from '../../hooks/assistant/useAssistant';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
-import { createThemedStyles, spacing } from '../../theme';
-import { IconButton, Notice, TextField } from '../ui';
+import { createThemedStyles } from '../../theme';
+import { ClearButton, Notice, TextField } from '../ui';
 
 const MAX_TEXT_LENGTH = 1000;
 
@@ -38,15 +37,11 @@ export function DescriptionField({ assistant }: Props): ReactNode {
         style={styles.input}
         trailing={
           text !== '' && (
-            <View style={styles.clearButton}>
-              <IconButton
-                variant="plain"
-                icon="close-circle"
-                color="textSecondary"
-                label={t('assistant.clearDescription')}
-                onPress={clearText}
-              />
-            </View>
+            <ClearButton
+              label={t('assistant.clearDescription')}
+              onPress={clearText}
+              style={styles.clearButton}
+            />
           )
         }
       />
@@ -64,5 +59,5 @@ export function DescriptionField({ assistant }: Props): ReactNode {
 
 const useStyles = createThemedStyles(({ fontScale }) => ({
   input: { minHeight: 88 * fontScale, maxHeight: 150 * fontScale },
-  clearButton: { alignSelf: 'flex-start', marginLeft: -spacing.sm, marginRight: -spacing.md },
+  clearButton: { alignSelf: 'flex-start' },
 }));

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { CriteriaSection, type InterpretationProps } from './CriteriaSection';
 import { CriteriaSheets } from './CriteriaSheets';
 import { MatchesSection } from './MatchesSection';
-import { NoMatchNotice } from './NoMatchNotice';
+import { SuggestionNotice } from './SuggestionNotice';
 import type { EditorName } from '../../hooks/assistant/useLabelledCriteria';
 import { sizes, spacing } from '../../theme';
 import { OfferCardSkeleton } from '../offer';
@@ -13,16 +13,20 @@ import { Row, Skeleton, SkeletonBlock } from '../ui';
 const SKELETON_CHIP_WIDTHS = [150, 120, 110, 170];
 
 export function InterpretationView(props: InterpretationProps): ReactNode {
-  const [openEditor, setOpenEditor] = useState<EditorName | null>(null);
+  const [activeEditor, setActiveEditor] = useState<EditorName | null>(null);
 
   return (
     <>
-      <CriteriaSection {...props} onOpenEditor={setOpenEditor} />
+      <CriteriaSection {...props} onOpenEditor={setActiveEditor} />
       <MatchesSection
         criteria={props.interpretation.criteria}
-        emptyState={<NoMatchNotice {...props} onEditParty={() => setOpenEditor('party')} />}
+        emptyState={<SuggestionNotice {...props} onEditParty={() => setActiveEditor('party')} />}
       />
-      <CriteriaSheets {...props} openEditor={openEditor} onClose={() => setOpenEditor(null)} />
+      <CriteriaSheets
+        {...props}
+        activeEditor={activeEditor}
+        onClose={() => setActiveEditor(null)}
+      />
     </>
   );
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardsSkeleton } from './CardsSkeleton';
 import type { Quote } from '../../../api/generated';
 import { useDeparture } from '../../hooks/property/useDeparture';
 import type { StackNavigation } from '../../navigation/routes';
@@ -13,7 +12,7 @@ import { parseTravellerValues } from '../../utils/travellers';
 import { ItinerarySection, PriceSection, TravellersSection } from '../bookings/TripSections';
 import { QueryFallback } from '../common';
 import { ScheduleTimeline } from '../payments';
-import { Card, ListCard, ListRow, Section, type Action } from '../ui';
+import { Card, CardsSkeleton, ListCard, ListRow, Section, type Action } from '../ui';
 
 type Props = { draft: BookingDraft; quote: Quote };
 

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CardsSkeleton } from './CardsSkeleton';
 import { useTerms } from '../../hooks/checkout/useTerms';
 import { spacing } from '../../theme';
 import { QueryFallback } from '../common';
-import { Card, Divider, OptionRow, Text, TextButton } from '../ui';
+import { Card, CardsSkeleton, Divider, OptionRow, Text, TextButton } from '../ui';
 
 type Props = { version: number; countryCode: string; isAccepted: boolean; onToggle: () => void };
 

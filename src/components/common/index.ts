@@ -1,3 +1,4 @@
+export * from './Carousel';
 export * from './NextPageFallback';
 export * from './PictureLayout';
 export * from './QueryFallback';

@@ -8,8 +8,7 @@ import type { DestinationPage } from '../../../api/generated';
 import { spacing, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/lists';
 import { getDestinationKey } from '../../utils/searchCriteria';
-import { RemotePicture } from '../common';
-import { Carousel } from '../home/Carousel';
+import { Carousel, RemotePicture } from '../common';
 import { Column, ListCard, ListRow, PictureScrim, StatusBarScrim, Text } from '../ui';
 
 export const DESTINATION_PICTURE_HEIGHT = 280;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ListingItem } from '../../hooks/discovery/useListing';
-import { formatFlightDuration } from '../../utils/flights';
+import { formatDuration } from '../../utils/dates';
 import { Badge } from '../ui';
 
 type Props = { item: ListingItem };
@@ -12,6 +12,6 @@ export function DurationBadge({ item }: Props): ReactNode {
   const label =
     'dayCount' in item
       ? t('discovery.tours.dayCount', { count: item.dayCount })
-      : formatFlightDuration(item.durationMinutes);
+      : formatDuration(item.durationMinutes);
   return <Badge tone="info" icon="time-outline" label={label} />;
 }

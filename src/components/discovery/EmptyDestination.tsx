@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useActiveFilters } from '../../hooks/search/useActiveFilters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { EMPTY_FILTERS, getParty } from '../../utils/searchCriteria';
-import type { CriteriaEditorProps } from '../search/sheetProps';
+import type { CriteriaEditorProps } from '../search/editorProps';
 import { EmptyState } from '../ui';
 
 export function EmptyDestination({ criteria, onChange }: CriteriaEditorProps): ReactNode {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { FAVOURITE_SORTS, type FavouriteSort } from '../../utils/favouriteEntries';
-import { applyAndClose } from '../search/sheetProps';
+import { applyAndClose } from '../search/editorProps';
 import { Chip, Column, OptionRow, Sheet } from '../ui';
 
 export type SortProps = { sort: FavouriteSort; onChangeSort: (sort: FavouriteSort) => void };

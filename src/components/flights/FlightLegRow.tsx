@@ -6,12 +6,8 @@ import type { AirportSummary, FlightLeg } from '../../../api/generated';
 import { useFlightFormatters } from '../../hooks/property/useFlightFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing, useTheme } from '../../theme';
-import {
-  formatDayOffset,
-  formatFlightDuration,
-  formatFlightTime,
-  getFlightDate,
-} from '../../utils/flights';
+import { formatDuration } from '../../utils/dates';
+import { formatDayOffset, formatFlightTime, getFlightDate } from '../../utils/flights';
 import { joinDetails } from '../../utils/lists';
 import { Column, Divider, Icon, Row, Text } from '../ui';
 
@@ -26,7 +22,7 @@ export function FlightLegRow({ leg }: Props): ReactNode {
   const date = formatDate(getFlightDate(leg.depart), 'shortWithWeekday');
   const routeSummary = (
     <Text variant="small" weight="medium" color="textSecondary" align="center">
-      {joinDetails(formatStops(leg.stops), formatFlightDuration(leg.durationMinutes))}
+      {joinDetails(formatStops(leg.stops), formatDuration(leg.durationMinutes))}
     </Text>
   );
 

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardsSkeleton } from './PropertySkeletons';
 import type { DeparturePicker } from '../../hooks/property/useDeparturePicker';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/lists';
 import type { Party } from '../../utils/party';
 import { QueryFallback } from '../common';
-import { Column, Notice, OptionCard, Text } from '../ui';
+import { CardsSkeleton, Column, Notice, OptionCard, Text } from '../ui';
 
 type Props = { picker: DeparturePicker; party: Party };
 

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BoardOptions } from './BoardOptions';
-import { CardsSkeleton } from './PropertySkeletons';
 import { RoomOptions } from './RoomOptions';
 import type { PropertyScreenState } from '../../hooks/property/usePropertyScreen';
 import { QueryFallback } from '../common';
 import { FlightsCard } from '../flights';
-import { Column, Text } from '../ui';
+import { CardsSkeleton, Column, Text } from '../ui';
 
 type Props = { state: PropertyScreenState };
 

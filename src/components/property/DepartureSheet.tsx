@@ -7,6 +7,7 @@ import { DepartureSheetFooter } from './DepartureSheetFooter';
 import type { EmptyReason } from '../../../api/generated';
 import { useDeparturePicker, type DeparturePicker } from '../../hooks/property/useDeparturePicker';
 import { spacing } from '../../theme';
+import { listDayPrices } from '../../utils/datePrices';
 import { createFlexibleWindow } from '../../utils/dateWindows';
 import type { Trip } from '../../utils/departureOffers';
 import type { Party } from '../../utils/party';
@@ -14,7 +15,7 @@ import type { PreferredSelection } from '../../utils/selection';
 import { CalendarSkeleton } from '../calendar/CalendarSkeleton';
 import { PriceCalendar } from '../calendar/PriceCalendar';
 import { QueryFallback } from '../common';
-import { applyAndClose, type EditorSheetProps } from '../search/sheetProps';
+import { applyAndClose, type EditorSheetProps } from '../search/editorProps';
 import { Button, Chip, Notice, Row, Sheet, Text } from '../ui';
 
 const EMPTY_MESSAGE_KEYS = {
@@ -91,7 +92,7 @@ function DepartureCalendar({ picker, party }: CalendarProps): ReactNode {
     <>
       <View style={styles.calendar}>
         <PriceCalendar
-          prices={items.map((item) => ({ date: item.date, priceCents: item.pricePerPersonCents }))}
+          prices={listDayPrices(items)}
           minDate={minDate}
           maxDate={maxDate}
           selectedDate={selectedDate}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Offer } from '../../../api/generated';
 import { usePricedDeparture } from '../../hooks/property/usePricedDeparture';
-import { useTripDates } from '../../hooks/property/useTripDates';
+import { useStayLabel } from '../../hooks/property/useStayLabel';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useTheme } from '../../theme';
 import { joinDetails } from '../../utils/lists';
@@ -28,7 +28,7 @@ export function DepartureSheetFooter({
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const { isLargeText } = useTheme();
-  const tripDates = useTripDates(offer);
+  const stayLabel = useStayLabel(offer);
   const { pricedSelection } = usePricedDeparture(offer.departureId, party, preferredSelection);
   const total = pricedSelection && formatPrice(pricedSelection.totalCents);
   const supplementCents = (pricedSelection?.totalCents ?? 0) - offer.totalCents;
@@ -37,7 +37,7 @@ export function DepartureSheetFooter({
     <>
       <Column>
         <Text variant="caption" weight="bold" align="center">
-          {joinDetails(tripDates, offer.airportShortName)}
+          {joinDetails(stayLabel, offer.airportShortName)}
         </Text>
         {supplementCents > 0 && !isLargeText && (
           <Text variant="caption" color="textSecondary" align="center">

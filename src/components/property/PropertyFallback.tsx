@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PropertySkeleton } from './PropertySkeletons';
+import { PropertySkeleton } from './PropertySkeleton';
 import { getErrorCode, type ApiErrorCode } from '../../../api/errors';
 import type { StackNavigation } from '../../navigation/routes';
 import { QueryFallback, Screen, ScrollContent } from '../common';

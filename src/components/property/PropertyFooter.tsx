@@ -5,7 +5,7 @@ import type { Offer } from '../../../api/generated';
 import { useStartCheckout } from '../../hooks/checkout/useStartCheckout';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import type { PropertyScreenState } from '../../hooks/property/usePropertyScreen';
-import { useTripDates } from '../../hooks/property/useTripDates';
+import { useStayLabel } from '../../hooks/property/useStayLabel';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/lists';
 import { TotalBar } from '../price';
@@ -67,7 +67,7 @@ function OfferSummary({ offer }: SummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const details = [
-    joinDetails(useTripDates(offer), offer.airportShortName),
+    joinDetails(useStayLabel(offer), offer.airportShortName),
     joinDetails(offer.roomName, t(`catalogue.boards.${offer.board}`)),
     t('property.price.perPerson', { price: formatPrice(offer.pricePerPersonCents) }),
   ];

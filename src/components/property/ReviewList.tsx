@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { CardsSkeleton } from './PropertySkeletons';
 import { ReviewCard } from './ReviewCard';
 import { loadNextPage } from '../../hooks/common/paging';
 import { useReviews } from '../../hooks/property/useProperty';
 import { spacing } from '../../theme';
 import { NextPageFallback, QueryFallback, useContentPadding, useRefreshControl } from '../common';
-import { Column, EmptyState, Text } from '../ui';
+import { CardsSkeleton, Column, EmptyState, Text } from '../ui';
 
 type Props = { propertyId: string; header: ReactNode };
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTripDates } from '../../hooks/property/useTripDates';
+import { useStayLabel } from '../../hooks/property/useStayLabel';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Trip } from '../../utils/departureOffers';
 import type { Party } from '../../utils/party';
@@ -12,14 +12,14 @@ type Props = { trip: Trip; party: Party; onOpenDates: () => void; onOpenParty: (
 export function TripCard({ trip, party, onOpenDates, onOpenParty }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatParty } = useFormatters();
-  const tripDates = useTripDates(trip);
+  const stayLabel = useStayLabel(trip);
 
   return (
     <ListCard>
       <ListRow
         icon="calendar-outline"
         label={t('property.departureFrom', { airport: trip.airportShortName })}
-        title={tripDates}
+        title={stayLabel}
         onPress={onOpenDates}
       />
       <ListRow

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 
 import { useActiveFilters } from '../../hooks/search/useActiveFilters';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import type { CriteriaEditorProps } from '../search/sheetProps';
+import type { CriteriaEditorProps } from '../search/editorProps';
 import { Icon, Row, Text, Touchable } from '../ui';
 
 /** Scrolls across the screen's gutters, so its parent must have them as padding. */

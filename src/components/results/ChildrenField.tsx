@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCriteriaFormatters } from '../../hooks/search/useSearchSummary';
+import { useCriteriaFormatters } from '../../hooks/search/useCriteriaFormatters';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { joinDetails } from '../../utils/lists';
 import { Column, Icon, SplitRow, Text, Touchable } from '../ui';
 
 type Props = { childAges: number[]; isAssumed: boolean; onPress: () => void };
@@ -11,7 +10,7 @@ type Props = { childAges: number[]; isAssumed: boolean; onPress: () => void };
 export function ChildrenField({ childAges, isAssumed, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatAge } = useCriteriaFormatters();
+  const { formatChildren } = useCriteriaFormatters();
   const editLabel = (
     <Text variant="caption" weight="bold" color="primary">
       {t('results.edit')}
@@ -31,10 +30,7 @@ export function ChildrenField({ childAges, isAssumed, onPress }: Props): ReactNo
       <Column flex={1}>
         <SplitRow trailing={editLabel}>
           <Text variant="caption" weight="bold">
-            {joinDetails(
-              t('common.childCount', { count: childAges.length }),
-              childAges.map(formatAge).join(', '),
-            )}
+            {formatChildren(childAges)}
           </Text>
           {isAssumed && (
             <Text variant="caption" color="warning">

@@ -6,8 +6,8 @@ import { useActiveFilters } from '../../hooks/search/useActiveFilters';
 import { useEmptySearch, type DescribedEmptySearch } from '../../hooks/search/useEmptySearch';
 import { usePriceCalendar } from '../../hooks/search/usePriceCalendar';
 import { EMPTY_FILTERS } from '../../utils/searchCriteria';
+import type { CriteriaEditorProps } from '../search/editorProps';
 import { useNoMatchAction } from '../search/NoMatchNotice';
-import type { CriteriaEditorProps } from '../search/sheetProps';
 import { EmptyState, TextButton } from '../ui';
 
 type Props = CriteriaEditorProps & { onEditParty: () => void; onEditSearch: () => void };

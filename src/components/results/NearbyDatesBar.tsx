@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { usePriceCalendar } from '../../hooks/search/usePriceCalendar';
 import { spacing, typography, useTheme } from '../../theme';
-import { findCentreIndex, findLowestPriceCents } from '../../utils/datePrices';
+import { findCenterIndex, findLowestPriceCents } from '../../utils/datePrices';
 import {
   createFlexibleWindow,
   getDateWindow,
   isInWindow,
   OPEN_DATES,
 } from '../../utils/dateWindows';
-import { CentredDateList } from '../search/CentredDateList';
+import { CenteredDateList } from '../search/CenteredDateList';
 import { DatePriceTile } from '../search/DatePriceTile';
-import type { CriteriaEditorProps } from '../search/sheetProps';
+import type { CriteriaEditorProps } from '../search/editorProps';
 import { Column, Row, SkeletonBlock } from '../ui';
 
 const SKELETON_TILE_COUNT = 3;
@@ -33,20 +33,20 @@ export function NearbyDatesBar({ criteria, onChange }: CriteriaEditorProps): Rea
     return calendarQuery.isLoading && <NearbyDatesSkeleton />;
   }
 
-  const centreIndex = dateWindow ? findCentreIndex(items, dateWindow) : 0;
+  const centerIndex = dateWindow ? findCenterIndex(items, dateWindow) : 0;
   const lowestCents = findLowestPriceCents(
     items.filter(
       ({ date }, index) =>
         !dateWindow ||
         isInWindow(date, dateWindow) ||
-        Math.abs(index - centreIndex) <= COMPARISON_RADIUS,
+        Math.abs(index - centerIndex) <= COMPARISON_RADIUS,
     ),
   );
   return (
-    <CentredDateList
+    <CenteredDateList
       label={t('results.nearbyDates')}
       items={items}
-      centreIndex={centreIndex}
+      centerIndex={centerIndex}
       renderTile={(item) => {
         const isSelected = item.date === criteria.dateFrom && item.date === criteria.dateTo;
         return (

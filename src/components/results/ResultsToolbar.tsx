@@ -6,8 +6,8 @@ import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useActiveFilters } from '../../hooks/search/useActiveFilters';
 import { joinDetails } from '../../utils/lists';
+import type { CriteriaEditorProps } from '../search/editorProps';
 import { FilterSheet } from '../search/FilterSheet';
-import type { CriteriaEditorProps } from '../search/sheetProps';
 import { SortSheet } from '../search/SortSheet';
 import { Chip, Column, Row, Text } from '../ui';
 

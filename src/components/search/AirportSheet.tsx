@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { applyAndClose, type EditorSheetProps } from './editorProps';
 import { OptionListSkeleton } from './OptionListSkeleton';
-import { applyAndClose, type EditorSheetProps } from './sheetProps';
 import type { AirportSummary, SearchCriteria } from '../../../api/generated';
+import { useSheetDraft } from '../../hooks/common/useSheetDraft';
 import { useAirports, useSearchOptions } from '../../hooks/search/useSearchOptions';
-import { useSheetDraft } from '../../hooks/search/useSheetDraft';
 import { joinDetails, toggleItem } from '../../utils/lists';
 import { QueryFallback } from '../common';
 import { Button, Column, Divider, OptionRow, Sheet } from '../ui';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCriteriaFormatters } from '../../hooks/search/useSearchSummary';
+import { useCriteriaFormatters } from '../../hooks/search/useCriteriaFormatters';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { MAX_CHILD_AGE } from '../../utils/partyDraft';
 import { Column, Icon, Row, Text, Touchable } from '../ui';

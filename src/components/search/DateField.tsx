@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DateSheet } from './DateSheet';
+import type { CriteriaEditorProps } from './editorProps';
 import { FlexibilityChips } from './FlexibilityChips';
-import type { CriteriaEditorProps } from './sheetProps';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
-import { useCriteriaFormatters } from '../../hooks/search/useSearchSummary';
+import { useCriteriaFormatters } from '../../hooks/search/useCriteriaFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
 import { createFlexibleWindow, getFlexibleDate } from '../../utils/dateWindows';

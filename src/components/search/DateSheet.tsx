@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { applyAndClose, type EditorSheetProps } from './editorProps';
 import { FlexibilityChips } from './FlexibilityChips';
 import { MonthPriceBar } from './MonthPriceBar';
-import { applyAndClose, type EditorSheetProps } from './sheetProps';
 import type { PriceCalendar as PriceCalendarData, SearchCriteria } from '../../../api/generated';
+import { useSheetDraft } from '../../hooks/common/useSheetDraft';
+import { useCriteriaFormatters } from '../../hooks/search/useCriteriaFormatters';
 import { usePriceCalendar } from '../../hooks/search/usePriceCalendar';
-import { useCriteriaFormatters } from '../../hooks/search/useSearchSummary';
-import { useSheetDraft } from '../../hooks/search/useSheetDraft';
 import type { CalendarOptions } from '../../utils/calendarDays';
+import { listDayPrices } from '../../utils/datePrices';
 import { addDays } from '../../utils/dates';
 import {
   createFlexibleWindow,
@@ -98,10 +99,7 @@ function getCalendarOptions({
   const yearEndDate = addDays(today, MIN_CALENDAR_DAY_COUNT);
   const lastDate = items.at(-1)?.date ?? yearEndDate;
   return {
-    prices: items.map(({ date, pricePerPersonCents }) => ({
-      date,
-      priceCents: pricePerPersonCents,
-    })),
+    prices: listDayPrices(items),
     minDate: addDays(today, 1),
     maxDate: lastDate > yearEndDate ? lastDate : yearEndDate,
   };

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { DestinationSuggestions } from './DestinationSuggestions';
-import { applyAndClose, type EditorSheetProps } from './sheetProps';
+import { applyAndClose, type EditorSheetProps } from './editorProps';
 import type { DestinationSummary } from '../../../api/generated';
-import { useSheetDraft } from '../../hooks/search/useSheetDraft';
-import { spacing } from '../../theme';
-import { IconButton, Sheet, TextField } from '../ui';
+import { useSheetDraft } from '../../hooks/common/useSheetDraft';
+import { ClearButton, Sheet, TextField } from '../ui';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -20,15 +18,7 @@ export function DestinationSheet({ recentDestinations = [], ...sheet }: Props): 
   const [text, setText] = useSheetDraft('', sheet.isOpen);
 
   const clearButton = (
-    <View style={styles.clearButton}>
-      <IconButton
-        variant="plain"
-        icon="close-circle"
-        color="textSecondary"
-        label={t('search.destination.clear')}
-        onPress={() => setText('')}
-      />
-    </View>
+    <ClearButton label={t('search.destination.clear')} onPress={() => setText('')} />
   );
 
   return (
@@ -55,5 +45,3 @@ export function DestinationSheet({ recentDestinations = [], ...sheet }: Props): 
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ clearButton: { marginRight: -spacing.md } });

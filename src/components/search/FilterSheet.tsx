@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { applyAndClose, type EditorSheetProps } from './editorProps';
 import { FilterOptions } from './FilterOptions';
 import { PriceRangeField } from './PriceRangeField';
-import { applyAndClose, type EditorSheetProps } from './sheetProps';
 import type { SearchCriteria } from '../../../api/generated';
 import { useFilterDraft } from '../../hooks/search/useFilterDraft';
 import { spacing } from '../../theme';

@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CentredDateList } from './CentredDateList';
+import { CenteredDateList } from './CenteredDateList';
 import { DatePriceTile } from './DatePriceTile';
 import type { DatePrice } from '../../../api/generated';
-import { findCentreIndex, findLowestPriceCents, listMonthPrices } from '../../utils/datePrices';
+import { findCenterIndex, findLowestPriceCents, listMonthPrices } from '../../utils/datePrices';
 import type { IsoDate } from '../../utils/dates';
 import { createFlexibleWindow } from '../../utils/dateWindows';
 
@@ -19,10 +19,10 @@ export function MonthPriceBar({ dayPrices, month, onChange }: Props): ReactNode 
     return null;
   }
   return (
-    <CentredDateList
+    <CenteredDateList
       label={t('search.dates.monthPrices')}
       items={monthPrices}
-      centreIndex={findCentreIndex(monthPrices, createFlexibleWindow(month, 0))}
+      centerIndex={findCenterIndex(monthPrices, createFlexibleWindow(month, 0))}
       renderTile={(item) => (
         <DatePriceTile
           item={item}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SearchCriteria } from '../../../api/generated';
+import { useCriteriaFormatters } from '../../hooks/search/useCriteriaFormatters';
 import { useSearchOptions } from '../../hooks/search/useSearchOptions';
-import { useCriteriaFormatters } from '../../hooks/search/useSearchSummary';
 import { sizes } from '../../theme';
 import { toggleItem } from '../../utils/lists';
 import { QueryFallback } from '../common';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChildAgeField } from './ChildAgeField';
-import { applyAndClose, type EditorSheetProps } from './sheetProps';
-import { useSheetDraft } from '../../hooks/search/useSheetDraft';
+import { applyAndClose, type EditorSheetProps } from './editorProps';
+import { useSheetDraft } from '../../hooks/common/useSheetDraft';
 import type { Party } from '../../utils/party';
 import {
   hasTooManyInfants,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { applyAndClose, type EditorSheetProps } from './sheetProps';
+import { applyAndClose, type EditorSheetProps } from './editorProps';
 import type { OfferSort } from '../../../api/generated';
 import { Column, OptionRow, Sheet } from '../ui';
 

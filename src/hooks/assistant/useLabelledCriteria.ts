@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Interpretation, SearchCriteria } from '../../../api/generated';
-import { joinDetails } from '../../utils/lists';
-import { getDestinationCriteria, getParty, type FilterField } from '../../utils/searchCriteria';
+import { OPEN_DATES } from '../../utils/dateWindows';
+import {
+  formatAirports,
+  getDestinationCriteria,
+  getParty,
+  type FilterField,
+} from '../../utils/searchCriteria';
 import { useActiveFilters } from '../search/useActiveFilters';
+import { useCriteriaFormatters } from '../search/useCriteriaFormatters';
 import { useAirports } from '../search/useSearchOptions';
-import { useCriteriaFormatters } from '../search/useSearchSummary';
 
 /** Filters that restrict the destination. The filter sheet has no control for them. */
 const DESTINATION_FIELDS: FilterField[] = ['isSeaside', 'excludedDestinationIds'];
@@ -39,9 +44,7 @@ function useTripCriteria({
   const { formatDates, formatNights } = useCriteriaFormatters();
   const knownAirports = useAirports().data ?? airports;
   const { dateFrom, nights = [], airports: iataCodes = [] } = criteria;
-  const airportNames = iataCodes.map(
-    (iataCode) => knownAirports.find(({ iata }) => iata === iataCode)?.shortName ?? iataCode,
-  );
+  const airportNames = formatAirports(iataCodes, knownAirports);
 
   function createCriterion(editor: EditorName, label: string, removal: SearchCriteria): Criterion {
     const isAssumed = assumedFields.some((field) => field in removal);
@@ -50,15 +53,15 @@ function useTripCriteria({
 
   return [
     destination && createCriterion('destination', destination.name, getDestinationCriteria(null)),
-    dateFrom && createCriterion('dates', formatDates(criteria), { dateFrom: null, dateTo: null }),
+    dateFrom && createCriterion('dates', formatDates(criteria), OPEN_DATES),
     nights.length > 0 && createCriterion('nights', formatNights(nights), { nights: [] }),
-    iataCodes.length > 0 && createCriterion('airports', airportNames.join(', '), { airports: [] }),
+    iataCodes.length > 0 && createCriterion('airports', airportNames, { airports: [] }),
   ].filter((criterion) => !!criterion);
 }
 
 function usePartyCriteria({ criteria, assumedFields }: Interpretation): Criterion[] {
   const { t } = useTranslation();
-  const { formatAge } = useCriteriaFormatters();
+  const { formatChildren } = useCriteriaFormatters();
   const { adultCount, childAges } = getParty(criteria);
   const adults: Criterion = {
     key: 'adults',
@@ -72,10 +75,7 @@ function usePartyCriteria({ criteria, assumedFields }: Interpretation): Criterio
   const children: Criterion = {
     key: 'children',
     editor: 'party',
-    label: joinDetails(
-      t('common.childCount', { count: childAges.length }),
-      childAges.map(formatAge).join(', '),
-    ),
+    label: formatChildren(childAges),
     isAssumed: assumedFields.includes('childAges'),
     removal: { childAges: [] },
   };

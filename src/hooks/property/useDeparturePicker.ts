@@ -5,8 +5,8 @@ import type { Offer, OfferList, PriceCalendar } from '../../../api/generated';
 import type { IsoDate } from '../../utils/dates';
 import { sortClosestOfferFirst, type Trip } from '../../utils/departureOffers';
 import type { Party } from '../../utils/party';
+import { useSheetDraft } from '../common/useSheetDraft';
 import { usePriceCalendar } from '../search/usePriceCalendar';
-import { useSheetDraft } from '../search/useSheetDraft';
 
 type Draft = {
   date: IsoDate;

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { FlightLeg } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { formatFlightDuration, formatFlightTime, getFlightDate } from '../../utils/flights';
+import { formatDuration } from '../../utils/dates';
+import { formatFlightTime, getFlightDate } from '../../utils/flights';
 
 type FlightFormatters = {
   formatStops: (stopCount: number) => string;
@@ -33,7 +34,7 @@ export function useFlightFormatters(): FlightFormatters {
       toAirport: leg.toAirport.name,
       arrival: formatDateTime(leg.arrive),
       stops: formatStops(leg.stops),
-      duration: formatFlightDuration(leg.durationMinutes),
+      duration: formatDuration(leg.durationMinutes),
       carrier: leg.carrier,
     });
   }

@@ -1,5 +1,4 @@
 import { useOfferCount } from './useOffers';
-import { useSheetDraft } from './useSheetDraft';
 import type { SearchCriteria } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import {
@@ -9,6 +8,7 @@ import {
   type PriceRangeText,
 } from '../../utils/priceRange';
 import { EMPTY_FILTERS, type Filters } from '../../utils/searchCriteria';
+import { useSheetDraft } from '../common/useSheetDraft';
 
 type FilterDraft = {
   filters: Filters;

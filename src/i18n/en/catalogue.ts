@@ -1,19 +1,6 @@
 import type { Translations } from '../it';
 
 export const catalogue: Translations['catalogue'] = {
-  regions: {
-    red_sea_egypt: 'Red Sea and Egypt',
-    indian_ocean: 'Indian Ocean',
-    caribbean: 'Caribbean',
-    cape_verde: 'Cape Verde',
-    canaries_balearics: 'Canaries and Balearics',
-    mediterranean: 'Mediterranean',
-    morocco: 'Morocco',
-    tunisia: 'Tunisia',
-    oman: 'Oman',
-    dubai: 'Dubai',
-    italy: 'Italy',
-  },
   boards: {
     RO: 'Room only',
     BB: 'Bed and breakfast',

@@ -15,7 +15,6 @@ export const offer: Translations['offer'] = {
   },
   remainingRoomCount_one: 'Last room',
   remainingRoomCount_other: 'Last {{count}} rooms',
-  perPerson: 'per person',
   perPersonShort: 'pp',
   total: 'Total',
 };

@@ -1,19 +1,6 @@
-import type { Amenity, Board, Region, Tag, UnbookableReason } from '../../../api/generated';
+import type { Amenity, Board, Tag, UnbookableReason } from '../../../api/generated';
 
 export const catalogue = {
-  regions: {
-    red_sea_egypt: 'Mar Rosso ed Egitto',
-    indian_ocean: 'Oceano Indiano',
-    caribbean: 'Caraibi',
-    cape_verde: 'Capo Verde',
-    canaries_balearics: 'Canarie e Baleari',
-    mediterranean: 'Mediterraneo',
-    morocco: 'Marocco',
-    tunisia: 'Tunisia',
-    oman: 'Oman',
-    dubai: 'Dubai',
-    italy: 'Italia',
-  } satisfies Record<Region, string>,
   boards: {
     RO: 'Solo pernottamento',
     BB: 'Prima colazione',

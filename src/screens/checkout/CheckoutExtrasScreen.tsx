@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardsSkeleton } from '../../components/checkout/CardsSkeleton';
 import { CheckoutFrame } from '../../components/checkout/CheckoutFrame';
 import { DraftGate } from '../../components/checkout/DraftGate';
 import { QueryFallback } from '../../components/common';
 import { ExtraOptions } from '../../components/price';
-import { Notice } from '../../components/ui';
+import { CardsSkeleton, Notice } from '../../components/ui';
 import { useDeparture } from '../../hooks/property/useDeparture';
 import { updateDraft } from '../../store/bookingDraft';
 import { computeTotalWithExtras, type BookingDraft } from '../../utils/bookingDraft';

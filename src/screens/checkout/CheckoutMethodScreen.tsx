@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountDueCard } from '../../components/checkout/AmountDueCard';
 import { BookingReview } from '../../components/checkout/BookingReview';
-import { CardsSkeleton } from '../../components/checkout/CardsSkeleton';
 import { CheckoutFrame } from '../../components/checkout/CheckoutFrame';
 import { DraftGate } from '../../components/checkout/DraftGate';
 import { SubmissionNotices } from '../../components/checkout/SubmissionNotices';
 import { useScrollToError } from '../../components/checkout/useScrollToError';
 import { QueryFallback } from '../../components/common';
 import { PaymentMethodOptions } from '../../components/payments';
+import { CardsSkeleton } from '../../components/ui';
 import { useBookingSubmission } from '../../hooks/checkout/useBookingSubmission';
 import { useQuoteReview } from '../../hooks/checkout/useQuoteReview';
 import { useIsOnline } from '../../hooks/common/useIsOnline';

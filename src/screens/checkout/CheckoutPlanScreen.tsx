@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 
 import type { PaymentPlan } from '../../../api/generated';
-import { CardsSkeleton } from '../../components/checkout/CardsSkeleton';
 import { CheckoutFrame } from '../../components/checkout/CheckoutFrame';
 import { ConditionsCard } from '../../components/checkout/ConditionsCard';
 import { DraftGate } from '../../components/checkout/DraftGate';
 import { PlanOptions } from '../../components/checkout/PlanOptions';
 import { QueryFallback } from '../../components/common';
-import { Notice } from '../../components/ui';
+import { CardsSkeleton, Notice } from '../../components/ui';
 import { useQuoteReview } from '../../hooks/checkout/useQuoteReview';
 import { updateDraft } from '../../store/bookingDraft';
 import { useReducedMotion } from '../../theme';

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardsSkeleton } from '../../components/checkout/CardsSkeleton';
 import { CheckoutFrame } from '../../components/checkout/CheckoutFrame';
 import { ContactCard } from '../../components/checkout/ContactCard';
 import { DraftGate } from '../../components/checkout/DraftGate';
 import { TravellerCard } from '../../components/checkout/TravellerCard';
 import { useScrollToError } from '../../components/checkout/useScrollToError';
-import { Notice } from '../../components/ui';
+import { CardsSkeleton, Notice } from '../../components/ui';
 import { useDraftForm } from '../../hooks/checkout/useDraftForm';
 import { useOfferAction } from '../../hooks/checkout/useOfferAction';
 import { usePrefill } from '../../hooks/checkout/usePrefill';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardsSkeleton } from '../../components/checkout/CardsSkeleton';
 import { TermsSections } from '../../components/checkout/TermsSections';
 import { QueryFallback, Screen, ScrollContent } from '../../components/common';
+import { CardsSkeleton } from '../../components/ui';
 import { useTerms } from '../../hooks/checkout/useTerms';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../navigation/routes';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryFallback, Screen, ScrollContent } from '../../components/common';
 import { PhotoViewer } from '../../components/property/PhotoViewer';
-import { CardsSkeleton } from '../../components/property/PropertySkeletons';
+import { CardsSkeleton } from '../../components/ui';
 import { useProperty } from '../../hooks/property/useProperty';
 import type { ScreenProps } from '../../navigation/routes';
 import { ThemeProvider, useTheme } from '../../theme';

@@ -18,9 +18,9 @@ import { PropertyHeading } from '../../components/property/PropertyHeading';
 import { PropertyOverview } from '../../components/property/PropertyOverview';
 import { PHOTO_HEIGHT, PropertyPhotos } from '../../components/property/PropertyPhotos';
 import { PropertySheets } from '../../components/property/PropertySheets';
-import { CardsSkeleton } from '../../components/property/PropertySkeletons';
 import { ReviewsSection } from '../../components/property/ReviewsSection';
 import { TripCard } from '../../components/property/TripCard';
+import { CardsSkeleton } from '../../components/ui';
 import {
   usePropertyScreen,
   type PropertyScreenState,

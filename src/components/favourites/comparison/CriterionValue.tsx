@@ -7,8 +7,9 @@ import type { Amenity, FlightLeg, PricedFavourite } from '../../../../api/genera
 import { useFlightFormatters } from '../../../hooks/property/useFlightFormatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { findFlight, type Criterion } from '../../../utils/comparison';
+import { formatDuration } from '../../../utils/dates';
 import type { PricedEntry } from '../../../utils/favouriteEntries';
-import { formatDayOffset, formatFlightDuration, formatFlightTime } from '../../../utils/flights';
+import { formatDayOffset, formatFlightTime } from '../../../utils/flights';
 import { joinDetails } from '../../../utils/lists';
 import { RatingSummary, StarRating } from '../../offer';
 
@@ -76,7 +77,7 @@ function FlightValue({ leg }: { leg: FlightLeg | undefined }): ReactNode {
   return (
     <ValueLines
       value={`${times} ${formatDayOffset(leg.arrivalDayOffset)}`.trim()}
-      details={[joinDetails(formatStops(leg.stops), formatFlightDuration(leg.durationMinutes))]}
+      details={[joinDetails(formatStops(leg.stops), formatDuration(leg.durationMinutes))]}
     />
   );
 }

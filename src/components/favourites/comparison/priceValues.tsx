@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ValueLines } from './ValueLines';
-import { useCriteriaFormatters } from '../../../hooks/search/useSearchSummary';
+import { useCriteriaFormatters } from '../../../hooks/search/useCriteriaFormatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { PricedEntry } from '../../../utils/favouriteEntries';
 

@@ -4,8 +4,6 @@ import { PictureLayout } from '../common';
 import { PHOTO_HEIGHT } from './PropertyPhotos';
 import { Skeleton, SkeletonBlock } from '../ui';
 
-type CardsProps = { cardHeights: number[] };
-
 export function PropertySkeleton(): ReactNode {
   return (
     <PictureLayout scrollEnabled={false} picture={<SkeletonBlock height={PHOTO_HEIGHT} />}>
@@ -17,15 +15,5 @@ export function PropertySkeleton(): ReactNode {
         <SkeletonBlock height={200} radius="card" />
       </Skeleton>
     </PictureLayout>
-  );
-}
-
-export function CardsSkeleton({ cardHeights }: CardsProps): ReactNode {
-  return (
-    <Skeleton>
-      {cardHeights.map((height, cardIndex) => (
-        <SkeletonBlock key={cardIndex} height={height} radius="card" />
-      ))}
-    </Skeleton>
   );
 }

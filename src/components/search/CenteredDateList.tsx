@@ -12,25 +12,25 @@ const VISIBLE_TILES_PER_SIDE = 2;
 type Props = {
   label: string;
   items: DatePrice[];
-  centreIndex: number;
+  centerIndex: number;
   renderTile: (item: DatePrice) => ReactNode;
 };
 
-/** A row of tiles that scrolls across the gutters and keeps `centreIndex` in the middle. */
-export function CentredDateList({ label, items, centreIndex, renderTile }: Props): ReactNode {
+/** A row of tiles that scrolls across the gutters and keeps `centerIndex` in the middle. */
+export function CenteredDateList({ label, items, centerIndex, renderTile }: Props): ReactNode {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<DatePrice>>(null);
   const [listWidth, setListWidth] = useState(0);
   const [hasContentSize, setHasContentSize] = useState(false);
-  const [initialIndex] = useState(Math.max(0, centreIndex - VISIBLE_TILES_PER_SIDE));
+  const [initialIndex] = useState(Math.max(0, centerIndex - VISIBLE_TILES_PER_SIDE));
   const itemWidth = Math.ceil(TILE_WIDTH * useTheme().fontScale) + 2 * TILE_MARGIN;
 
   useEffect(() => {
     if (hasContentSize && listWidth > 0) {
-      const offset = LIST_PADDING + (centreIndex + 0.5) * itemWidth - listWidth / 2;
+      const offset = LIST_PADDING + (centerIndex + 0.5) * itemWidth - listWidth / 2;
       listRef.current?.scrollToOffset({ offset: Math.max(0, offset), animated: !isMotionReduced });
     }
-  }, [centreIndex, hasContentSize, isMotionReduced, itemWidth, listWidth]);
+  }, [centerIndex, hasContentSize, isMotionReduced, itemWidth, listWidth]);
 
   return (
     <FlatList

@@ -6,7 +6,7 @@ import type { Trip } from '../../utils/departureOffers';
 import { joinDetails } from '../../utils/lists';
 
 /** "12 – 19 giugno · 7 notti". */
-export function useTripDates({ date, nights }: Trip): string {
+export function useStayLabel({ date, nights }: Trip): string {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
   return joinDetails(

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Skeleton, SkeletonBlock } from '../ui';
+import { Skeleton, SkeletonBlock } from './Skeleton';
 
 type Props = { cardHeights: number[] };
 

@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import type { InterpretationProps } from './CriteriaSection';
 import type { CriteriaSuggestion, SearchCriteria } from '../../../api/generated';
 import { useSuggestion } from '../../hooks/assistant/useSuggestion';
-import { useCriteriaFormatters, useSearchSummary } from '../../hooks/search/useSearchSummary';
+import { useCriteriaFormatters } from '../../hooks/search/useCriteriaFormatters';
+import { useSearchSummary } from '../../hooks/search/useSearchSummary';
 import { useFormatters } from '../../i18n/useFormatters';
 import { applySuggestion } from '../../utils/interpretation';
 import { QueryFallback } from '../common';
-import { Button, Card, Icon, Notice, Row, Skeleton, SkeletonBlock, Text } from '../ui';
+import { Button, Card, CardsSkeleton, Icon, Notice, Row, Text } from '../ui';
 
 type Props = InterpretationProps & { onEditParty: () => void };
 type ChangeListProps = { criteria: SearchCriteria; suggestion: CriteriaSuggestion };
 
-export function NoMatchNotice({ interpretation, onChange, onEditParty }: Props): ReactNode {
+export function SuggestionNotice({ interpretation, onChange, onEditParty }: Props): ReactNode {
   const { t } = useTranslation();
   const query = useSuggestion(interpretation.criteria);
   const suggestion = query.data;
@@ -44,15 +45,7 @@ export function NoMatchNotice({ interpretation, onChange, onEditParty }: Props):
           />
         </Card>
       ) : (
-        <QueryFallback
-          isCompact
-          query={query}
-          skeleton={
-            <Skeleton>
-              <SkeletonBlock height={122} radius="card" />
-            </Skeleton>
-          }
-        />
+        <QueryFallback isCompact query={query} skeleton={<CardsSkeleton cardHeights={[122]} />} />
       )}
     </Notice>
   );
