@@ -1,4 +1,4 @@
-"""A clock that tests and `PUT /dev/clock` can move."""
+"""A clock that `PUT /dev/clock` can move."""
 
 from datetime import UTC, datetime, timedelta
 
@@ -14,6 +14,3 @@ class AdjustableClock:
 
     def set_now(self, now: datetime) -> None:
         self._offset = now - datetime.now(UTC)
-
-    def advance_time(self, duration: timedelta) -> None:
-        self._offset += duration

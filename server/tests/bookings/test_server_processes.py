@@ -2,7 +2,6 @@
 
 import asyncio
 from collections import Counter
-from datetime import UTC, datetime, timedelta
 
 import pytest
 from httpx import TransportError
@@ -12,28 +11,7 @@ from salpa.catalogue.models import Departure
 from tests.bookings.locks import terminate_blocked_backend, wait_for_blocked_backend
 from tests.fixtures.payments import build_key_header, get_body, get_error, post_booking
 
-
-@pytest.fixture
-def clock(clock):
-    clock.set_now(datetime.now(UTC))
-    return clock
-
-
-@pytest.fixture
-async def departure_id(catalogue, context):
-    return await catalogue.add_departure(date=context.get_today() + timedelta(days=90))
-
-
-@pytest.fixture
-def start_api(start_server, environment, settings, user_client):
-    environment.update(SECRET_KEY=settings.secret_key.get_secret_value(), DATABASE_POOL_SIZE="8")
-
-    async def start_process():
-        process, client = await start_server("salpa.main", "--workers", 1)
-        client.headers["Authorization"] = user_client.headers["Authorization"]
-        return process, client
-
-    return start_process
+pytestmark = pytest.mark.usefixtures("system_time")
 
 
 async def list_booking_ids(client):

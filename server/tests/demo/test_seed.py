@@ -5,7 +5,6 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import literal_column, select
 
-from dev.clock import AdjustableClock
 from dev.demo.current_offers import is_last_minute
 from dev.demo.departures import load_departure_ids
 from dev.demo.loading import load_demo_catalogue
@@ -26,6 +25,7 @@ from salpa.integrations.file_storage import DirectoryFileStorage
 from salpa.search.home import SECTION_SIZE
 from salpa.search.schemas import HomeSectionKind
 from tests.fixtures.application import NOW, TODAY, delete_all_rows
+from tests.fixtures.clock import ManualClock
 
 # Puts the reference dates of the later run on Saturdays, which already have a regular departure.
 ELAPSED_TIME = timedelta(days=27)
@@ -38,8 +38,7 @@ STAFF_PRICE_CENTS = 123_456
 async def context(database_url, tmp_path_factory):
     settings = create_dev_settings(database_url, tmp_path_factory.mktemp("storage"))
     file_storage = DirectoryFileStorage(settings.storage_directory)
-    clock = AdjustableClock()
-    clock.set_now(NOW)
+    clock = ManualClock(NOW)
     context = ServerContext(settings, Services(clock, MemoryMailer(), file_storage, None))
     await delete_all_rows(context.engine)
     await seed_demo_catalogue(context)

@@ -1,12 +1,10 @@
 """Events are published on the `app` fixture and received from a second server instance."""
 
-import asyncio
-import json
 from contextlib import AsyncExitStack
 from uuid import uuid4
 
 import pytest
-from websockets import ConnectionClosed, connect
+from websockets import ConnectionClosed
 
 from salpa.accounts import live_router
 from salpa.accounts.sessions import SESSION_LIFETIME
@@ -15,32 +13,25 @@ from salpa.app import create_app
 from salpa.notifications.events import BookingChangedEvent, FavouritesChangedEvent, publish_event
 from tests.fixtures.accounts import USER_EMAIL
 from tests.fixtures.application import terminate_connections
+from tests.fixtures.live import authenticate_socket, connect_socket, receive_event
 from tests.fixtures.processes import serve_in_process
-from tests.fixtures.waiting import WAIT_TIMEOUT_SECONDS
 
 
 @pytest.fixture
 async def open_socket(context):
     app = create_app(context.settings, context.services)
     async with serve_in_process(app) as address, AsyncExitStack() as exit_stack:
-        yield lambda: exit_stack.enter_async_context(
-            connect(f"ws://{address}/live", proxy=None, open_timeout=WAIT_TIMEOUT_SECONDS)
-        )
+        yield lambda: exit_stack.enter_async_context(connect_socket(address))
 
 
 @pytest.fixture
 def connect_device(open_socket):
     async def open_authenticated_socket(client):
         websocket = await open_socket()
-        await websocket.send(json.dumps({"token": client.token}))
-        assert await receive_event(websocket) == {"type": "ready"}
+        await authenticate_socket(websocket, client.token)
         return websocket
 
     return open_authenticated_socket
-
-
-async def receive_event(websocket):
-    return json.loads(await asyncio.wait_for(websocket.recv(), WAIT_TIMEOUT_SECONDS))
 
 
 async def receive_close_code(websocket):
