@@ -1,5 +1,6 @@
 """The PaymentGateway adapter for the HMAC-signed protocol of docs/card-protocol.md."""
 
+import asyncio
 import hmac
 from collections.abc import Mapping
 from typing import Literal, TypeVar
@@ -72,7 +73,7 @@ class HostedPageGateway:
         # No idle connections: a worker runs each job in a new event loop, which cannot reuse them.
         self._client = httpx.AsyncClient(
             base_url=gateway_url,
-            timeout=TIMEOUT_SECONDS,
+            timeout=None,
             limits=httpx.Limits(max_keepalive_connections=0),
             transport=transport,
         )
@@ -103,7 +104,9 @@ class HostedPageGateway:
     ) -> MessageT:
         body, headers = sign_message(self._secret, operation, message)
         try:
-            response = await self._client.post(operation, content=body, headers=headers)
+            # The timeout of httpx applies to each read, not to the whole call.
+            async with asyncio.timeout(TIMEOUT_SECONDS):
+                response = await self._client.post(operation, content=body, headers=headers)
             return response_class.model_validate_json(response.raise_for_status().content)
-        except (httpx.HTTPError, ValidationError) as error:
+        except (httpx.HTTPError, TimeoutError, ValidationError) as error:
             raise GatewayUnavailableError(f"Operation {operation} failed: {error!r}") from error

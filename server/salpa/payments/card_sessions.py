@@ -52,6 +52,11 @@ def create_unavailable_error() -> ApiError:
     return ApiError(ErrorCode.GATEWAY_UNAVAILABLE, message)
 
 
+def requires_card_session(payment: Payment) -> bool:
+    is_pending = payment.status is PaymentStatus.PENDING
+    return is_pending and payment.method is PaymentMethod.CARD and payment.payment_url is None
+
+
 async def build_session_request(
     context: ServerContext, booking: Booking, payment: Payment, return_url: str, language: Language
 ) -> CardSessionRequest:

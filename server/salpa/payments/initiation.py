@@ -6,7 +6,7 @@ from salpa.bookings.actors import Actor
 from salpa.bookings.deadlines import apply_transfer_deadline, requires_expiry
 from salpa.bookings.emails import messages
 from salpa.bookings.emails.delivery import send_booking_email
-from salpa.bookings.enums import PaymentFailureReason, PaymentMethod, PaymentStatus
+from salpa.bookings.enums import PaymentFailureReason, PaymentMethod
 from salpa.bookings.idempotency import (
     RequestFingerprint,
     create_fingerprint,
@@ -32,6 +32,7 @@ from salpa.core.language import Language
 from salpa.payments.card_sessions import (
     build_session_request,
     open_card_session,
+    requires_card_session,
     sync_card_sessions,
 )
 from salpa.payments.jobs import reconcile_booking
@@ -113,11 +114,6 @@ async def get_or_create_payment(
             payment = await add_requested_payment(transaction, request, paid_cents)
             await save_resource_id(transaction.session, fingerprint, payment.id)
     return transaction.booking, payment
-
-
-def requires_card_session(payment: Payment) -> bool:
-    is_pending = payment.status is PaymentStatus.PENDING
-    return is_pending and payment.method is PaymentMethod.CARD and payment.payment_url is None
 
 
 async def start_payment(

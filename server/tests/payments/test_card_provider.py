@@ -1,5 +1,6 @@
 """The stand-in provider's page, and the gateway adapter against faulty responses."""
 
+import asyncio
 from uuid import uuid4
 
 import pytest
@@ -7,9 +8,11 @@ from httpx import ASGITransport, MockTransport, ReadTimeout, Response
 
 from dev.card_provider.app import IN_PROCESS_URL, create_provider_app, mount_card_provider
 from salpa.app import create_api
+from salpa.integrations import hosted_page_gateway
 from salpa.integrations.hosted_page_gateway import HostedPageGateway
 from salpa.integrations.payment_gateway import GatewayUnavailableError
 from tests.fixtures.payments import assert_fields, get_body
+from tests.fixtures.waiting import WAIT_TIMEOUT_SECONDS
 
 
 @pytest.fixture
@@ -72,3 +75,16 @@ async def test_provider_refuses_a_wrong_secret(card_provider):
 )
 async def test_timeout_or_malformed_response_is_an_outage(handle_request):
     await assert_gateway_unavailable(MockTransport(handle_request))
+
+
+async def test_response_that_never_ends_is_an_outage(monkeypatch):
+    monkeypatch.setattr(hosted_page_gateway, "TIMEOUT_SECONDS", 0.1)
+
+    async def stream_whitespace():
+        while True:
+            yield b" "
+            await asyncio.sleep(0.01)
+
+    transport = MockTransport(lambda request: Response(200, content=stream_whitespace()))
+
+    await asyncio.wait_for(assert_gateway_unavailable(transport), WAIT_TIMEOUT_SECONDS)

@@ -134,3 +134,13 @@ async def test_abandoned_later_card_payment_expires_alone(booking, run_jobs_afte
     await run_jobs_after(minutes=31)
 
     assert_fields(await booking.get_detail(), status="confirmed", pendingPayment=None)
+
+
+async def test_card_payment_that_never_got_a_page_expires(booking, card_provider, run_jobs_after):
+    await booking.confirm_transfer()
+    card_provider.is_available = False
+    await booking.post_payment("card", 120_000)
+
+    await run_jobs_after(minutes=31)
+
+    assert_fields(await booking.get_detail(), status="confirmed", pendingPayment=None)
