@@ -6,7 +6,7 @@ import re
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.accounts.emails import create_sign_in_content
@@ -37,21 +37,29 @@ def compute_keyed_hash(context: ServerContext, *parts: str) -> str:
     return hmac.digest(key, "\n".join(parts).encode(), "sha256").hex()
 
 
-async def send_sign_in_code(
-    context: ServerContext, email: str, client_address: str, language: Language
-) -> None:
-    code = generate_code()
+async def store_sign_in_request(
+    context: ServerContext, email: str, client_address: str, code: str
+) -> SignInRequest:
     sign_in_request = SignInRequest(
         email=email,
         client_hash=compute_keyed_hash(context, "client", get_client_key(client_address)),
         code_hash=compute_keyed_hash(context, "code", email, code),
-        remaining_attempt_count=MAX_ATTEMPT_COUNT,
+        # An unsent code escapes the rate limits, so its attempts would be unlimited guesses.
+        remaining_attempt_count=0,
         created_at=context.get_now(),
     )
     # Committed before sending, so that a slow mail server holds no connection or lock.
     async with context.session_factory.begin() as session:
         await check_rate_limits(session, context, email, sign_in_request.client_hash)
         session.add(sign_in_request)
+    return sign_in_request
+
+
+async def send_sign_in_code(
+    context: ServerContext, email: str, client_address: str, language: Language
+) -> None:
+    code = generate_code()
+    sign_in_request = await store_sign_in_request(context, email, client_address, code)
     content = create_sign_in_content(code, CODE_LIFETIME, language)
     try:
         await context.services.mailer.send_email(render_email(email, language, content))
@@ -63,6 +71,12 @@ async def send_sign_in_code(
         raise ApiError(
             ErrorCode.MAIL_UNAVAILABLE, "The mail server did not accept the sign-in code"
         ) from exception
+    async with context.session_factory.begin() as session:
+        await session.execute(
+            update(SignInRequest)
+            .where(SignInRequest.id == sign_in_request.id)
+            .values(remaining_attempt_count=MAX_ATTEMPT_COUNT)
+        )
 
 
 async def record_code_attempt(

@@ -18,6 +18,9 @@ from salpa.notifications.outbox import delete_pending_emails
 
 def normalize_email(value: str) -> str:
     """Return the stored form of the address `value`, or raise `invalid_email`."""
+    # A mail header would decode it as an RFC 2047 encoded word, which may hold any character.
+    if "=?" in value:
+        raise ApiError(ErrorCode.INVALID_EMAIL, "email: must not contain '=?'")
     try:
         return validate_email(value.strip(), check_deliverability=False).normalized.lower()
     except EmailNotValidError as exception:

@@ -6,16 +6,17 @@ from sqlalchemy import select
 
 from salpa.accounts import sign_in
 from salpa.accounts.models import SignInRequest
+from salpa.integrations.mailer import MailDeliveryError
 from tests.fixtures.accounts import USER_EMAIL, extract_code
 
 
 @pytest.fixture
 def request_code(client, mailer):
-    async def request(email=USER_EMAIL):
+    async def request_emailed_code(email=USER_EMAIL):
         (await client.post("/auth/request", json={"email": email})).raise_for_status()
         return extract_code(mailer.emails[-1].text)
 
-    return request
+    return request_emailed_code
 
 
 async def verify_code(client, code, email=USER_EMAIL):
@@ -44,7 +45,15 @@ async def test_address_is_trimmed_and_compared_without_case(client, request_code
 
 
 @pytest.mark.parametrize(
-    "email", ["", "giulia", "giulia@example", "a@example.com\r\nBcc: b@example.com", "a\0@b.it"]
+    "email",
+    [
+        "",
+        "giulia",
+        "giulia@example",
+        "a@example.com\r\nBcc: b@example.com",
+        "a\0@b.it",
+        "=?utf-8?q?a=0Ab?=@example.com",
+    ],
 )
 async def test_malformed_address_is_refused(client, mailer, email):
     response = await client.post("/auth/request", json={"email": email})
@@ -148,3 +157,17 @@ async def test_request_language_applies_to_the_email_and_the_new_account(
 
     assert mailer.emails[0].subject == f"{code} is your Salpa code"
     assert response.json()["user"]["language"] == "en"
+
+
+async def test_code_that_was_never_sent_allows_no_attempt(client, mailer):
+    statuses = []
+
+    async def verify_then_fail(email):
+        statuses.append((await verify_code(client, extract_code(email.text))).status_code)
+        raise MailDeliveryError("The connection was closed")
+
+    mailer.send_email = verify_then_fail
+
+    await client.post("/auth/request", json={"email": USER_EMAIL})
+
+    assert statuses == [401]
