@@ -6,14 +6,19 @@ import re
 from asgi_correlation_id import CorrelationIdFilter
 
 LOG_FORMAT = "%(asctime)s %(levelname)s [%(correlation_id)s] %(name)s: %(message)s"
-DATABASE_DETAIL_PATTERN = re.compile(r"DETAIL: .*")
+PERSONAL_DATA_PATTERN = re.compile(
+    r"""
+    (?<=DETAIL:\ ).*                              # PostgreSQL quotes the failing row's values.
+    | (?:(?<=[?&]name=)|(?<=[?&]email=))[^&\s]+   # The access log quotes staff searches.
+    | [\w.'+-]{1,64}(?=@)                         # A mail server quotes the refused address.
+    """,
+    re.VERBOSE,
+)
 
 
 class RedactingFormatter(logging.Formatter):
-    """Omits the DETAIL line of PostgreSQL errors, which quotes the failing row's values."""
-
     def format(self, record: logging.LogRecord) -> str:
-        return DATABASE_DETAIL_PATTERN.sub("DETAIL: [redacted]", super().format(record))
+        return PERSONAL_DATA_PATTERN.sub("[redacted]", super().format(record))
 
 
 def configure_logging() -> None:
