@@ -6,6 +6,7 @@ from hashlib import blake2b
 from io import BytesIO
 
 from PIL import Image, ImageOps
+from PIL.WebPImagePlugin import WebPImageFile
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -23,6 +24,7 @@ WIDTH_BY_SIZE = {PictureSize.GALLERY: 1440, PictureSize.CARD: 720}
 MAX_HEIGHT_TO_WIDTH_RATIO = 2
 MAX_PIXEL_COUNT = 52_000_000
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_WEB_READY_BYTES = 200_000
 WEBP_QUALITY = 82
 # Encodes about twice as fast as the default method, 4, for slightly larger files.
 WEBP_METHOD = 2
@@ -53,31 +55,41 @@ def decode_image(content: bytes) -> Image.Image:
         ) from error
 
 
+def encode_webp(image: Image.Image, icc_profile: bytes | None) -> bytes:
+    output = BytesIO()
+    image.save(output, "WEBP", quality=WEBP_QUALITY, method=WEBP_METHOD, icc_profile=icc_profile)
+    return output.getvalue()
+
+
+def is_web_ready(image: Image.Image, byte_count: int) -> bool:
+    """Whether encoding `image` again would only cost time and quality."""
+    is_still_webp = isinstance(image, WebPImageFile) and not image.is_animated
+    has_metadata = "exif" in image.info or "xmp" in image.info
+    return is_still_webp and not has_metadata and byte_count <= MAX_WEB_READY_BYTES
+
+
 def render_sizes(content: bytes) -> dict[PictureSize, bytes]:
     """Return a WebP file for each size, without EXIF data and never upscaled."""
-    image = decode_image(content)
+    original = decode_image(content)
     # Phones shoot in Display P3, which looks dull without its profile.
-    icc_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None
-    image = image.convert("RGBA" if image.has_transparency_data else "RGB")
+    icc_profile = original.info.get("icc_profile") if original.mode in ("RGB", "RGBA") else None
+    image = original.convert("RGBA" if original.has_transparency_data else "RGB")
     files = {}
     # `thumbnail` shrinks in place, so the sizes go from the largest to the smallest.
     for size, width in WIDTH_BY_SIZE.items():
         image.thumbnail((width, width * MAX_HEIGHT_TO_WIDTH_RATIO), Image.Resampling.LANCZOS)
-        output = BytesIO()
-        image.save(
-            output, "WEBP", quality=WEBP_QUALITY, method=WEBP_METHOD, icc_profile=icc_profile
-        )
-        files[size] = output.getvalue()
+        is_reusable = image.size == original.size and is_web_ready(original, len(content))
+        files[size] = content if is_reusable else encode_webp(image, icc_profile)
     return files
 
 
 async def store_picture(session: AsyncSession, file_storage: FileStorage, content: bytes) -> str:
-    """Store `content` unless it is already stored, and return its picture id."""
+    """Store `content` unless its files already exist, and return its picture id."""
     picture_id = blake2b(content, digest_size=16).hexdigest()
-    if await session.get(StoredPicture, picture_id):
-        return picture_id
-    for size, file in (await asyncio.to_thread(render_sizes, content)).items():
-        await file_storage.write_file(get_picture_key(picture_id, size), file)
+    keys = {size: get_picture_key(picture_id, size) for size in PictureSize}
+    if not all([await file_storage.has_file(key) for key in keys.values()]):
+        for size, file in (await asyncio.to_thread(render_sizes, content)).items():
+            await file_storage.write_file(keys[size], file)
     await session.execute(insert(StoredPicture).values(id=picture_id).on_conflict_do_nothing())
     return picture_id
 

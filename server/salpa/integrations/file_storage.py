@@ -14,6 +14,8 @@ class FileStorage(Protocol):
 
     async def write_file(self, key: str, content: bytes) -> None: ...
 
+    async def has_file(self, key: str) -> bool: ...
+
     async def read_file(self, key: str) -> bytes:
         """Return the content stored under `key`, or raise FileNotFoundError."""
 
@@ -33,6 +35,9 @@ class DirectoryFileStorage:
         async with aiofiles.open(temporary_path, "wb") as file:
             await file.write(content)
         await aiofiles.os.replace(temporary_path, path)
+
+    async def has_file(self, key: str) -> bool:
+        return await aiofiles.os.path.exists(self._root_directory / key)
 
     async def read_file(self, key: str) -> bytes:
         async with aiofiles.open(self._root_directory / key, "rb") as file:

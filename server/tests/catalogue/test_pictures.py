@@ -1,3 +1,4 @@
+import shutil
 from io import BytesIO
 from unittest.mock import AsyncMock
 
@@ -135,3 +136,31 @@ async def test_property_republished_without_photo_ids_keeps_them(client, catalog
     await catalogue.add_property(stars=5)
 
     assert await get_gallery_ids(client) == photo_ids
+
+
+async def test_repeated_upload_restores_missing_files(staff_client, settings):
+    picture = await upload_file(staff_client, encode_image())
+    shutil.rmtree(settings.storage_directory / "media")
+
+    await upload_file(staff_client, encode_image())
+
+    assert (await staff_client.get(picture["cardPath"])).status_code == 200
+
+
+async def test_small_webp_is_not_encoded_again(staff_client):
+    content = encode_image((1200, 800), image_format="WEBP", quality=50)
+
+    picture = await upload_file(staff_client, content)
+
+    assert (await staff_client.get(picture["galleryPath"])).content == content
+
+
+@pytest.mark.parametrize("metadata_name", ["exif", "xmp"])
+async def test_metadata_is_removed_from_a_small_webp(staff_client, metadata_name):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Artist] = "Marta"
+    content = encode_image(image_format="WEBP", **{metadata_name: exif.tobytes()})
+
+    picture = await upload_file(staff_client, content)
+
+    assert b"Marta" not in (await staff_client.get(picture["galleryPath"])).content
