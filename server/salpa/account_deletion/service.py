@@ -4,10 +4,15 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from salpa.accounts.users import erase_personal_data, lock_user
 from salpa.bookings.erasure import anonymize_bookings, lock_account_bookings
 from salpa.bookings.ledger import has_open_card_session
 from salpa.bookings.models import Booking
+from salpa.catalogue.flights import has_trip_ended
+from salpa.catalogue.itineraries import load_itineraries
+from salpa.catalogue.models import Departure
 from salpa.context import ServerContext
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.documents.service import delete_document_file
@@ -15,15 +20,18 @@ from salpa.favourites.storage import delete_account_favourites
 from salpa.support.erasure import delete_support_messages
 
 
-def is_open_booking(booking: Booking, today: date) -> bool:
+def is_open_booking(booking: Booking, departure: Departure, today: date) -> bool:
     """Whether the trip has yet to end, or a card session of the booking may still be charged."""
-    is_current_trip = booking.cancelled_at is None and booking.return_date >= today
+    is_current_trip = booking.cancelled_at is None and not has_trip_ended(departure, today)
     return is_current_trip or has_open_card_session(booking)
 
 
-def check_bookings_closed(bookings: Sequence[Booking], today: date) -> None:
+async def check_bookings_closed(
+    session: AsyncSession, bookings: Sequence[Booking], today: date
+) -> None:
+    departures = await load_itineraries(session, {booking.departure_id for booking in bookings})
     for booking in bookings:
-        if is_open_booking(booking, today):
+        if is_open_booking(booking, departures[booking.departure_id], today):
             raise ApiError(ErrorCode.ACCOUNT_HAS_OPEN_BOOKING, f"Booking {booking.code} is open")
         if booking.has_refund_due:
             message = f"Booking {booking.code} has a refund due"
@@ -35,7 +43,7 @@ async def erase_account(context: ServerContext, user_id: UUID) -> None:
         # The account's lock keeps a new booking from appearing after the check.
         await lock_user(session, user_id)
         bookings = await lock_account_bookings(session, user_id)
-        check_bookings_closed(bookings, context.get_today())
+        await check_bookings_closed(session, bookings, context.get_today())
         document_ids = [document.id for booking in bookings for document in booking.documents]
         await anonymize_bookings(context, session, user_id, bookings)
         await delete_account_favourites(session, user_id)

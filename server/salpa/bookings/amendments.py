@@ -13,6 +13,8 @@ from salpa.bookings.models import Booking
 from salpa.bookings.serializers import list_travellers
 from salpa.bookings.staff_schemas import NameCorrectionInput
 from salpa.bookings.transactions import BookingTransaction, record_change, record_event
+from salpa.catalogue.flights import has_trip_ended
+from salpa.catalogue.itineraries import load_itineraries
 from salpa.context import ServerContext
 from salpa.core.errors import ApiError, ErrorCode
 
@@ -34,12 +36,12 @@ async def notify_flight_changes(
     context: ServerContext, session: AsyncSession, departure_ids: Sequence[int], actor: Actor
 ) -> int:
     """Email each current booking of `departure_ids`, and return their number."""
+    departures = (await load_itineraries(session, departure_ids)).values()
+    current_ids = [item.id for item in departures if not has_trip_ended(item, context.get_today())]
     # The caller holds departure locks, which a cancellation takes after the booking's lock.
     # Locking the bookings here could deadlock, and is not needed: their rows do not change.
     statement = select(Booking).where(
-        Booking.departure_id.in_(departure_ids),
-        Booking.cancelled_at.is_(None),
-        Booking.return_date >= context.get_today(),
+        Booking.departure_id.in_(current_ids), Booking.cancelled_at.is_(None)
     )
     bookings = (await session.scalars(statement)).all()
     for booking in bookings:

@@ -1,6 +1,6 @@
 """Cancels and reinstates a locked booking, together with its inventory."""
 
-from salpa.bookings.deadlines import restart_elapsed_deadline
+from salpa.bookings.deadlines import restart_deadline
 from salpa.bookings.emails import messages
 from salpa.bookings.emails.delivery import send_booking_email
 from salpa.bookings.enums import (
@@ -9,6 +9,7 @@ from salpa.bookings.enums import (
     CancellationReason,
     PaymentFailureReason,
 )
+from salpa.bookings.erasure import check_not_anonymized
 from salpa.bookings.ledger import is_unpaid
 from salpa.bookings.payment_records import fail_pending_payment
 from salpa.bookings.transactions import BookingTransaction, record_change
@@ -64,9 +65,7 @@ async def revert_cancellation(transaction: BookingTransaction) -> None:
     booking = transaction.booking
     if booking.cancelled_at is None:
         return
-    if not booking.travellers:
-        message = f"The account of booking {booking.code} was deleted, with its travellers"
-        raise ApiError(ErrorCode.STATE_CONFLICT, message)
+    check_not_anonymized(booking)
     if booking.departure_date <= transaction.context.get_today():
         message = f"Sales are closed for the departure on {booking.departure_date}"
         raise ApiError(ErrorCode.SALES_CLOSED, message)
@@ -74,7 +73,7 @@ async def revert_cancellation(transaction: BookingTransaction) -> None:
     booking.cancellation_reason = None
     booking.cancellation_fee_cents = 0
     await record_change(transaction, BookingAction.REINSTATED, f"totalCents={booking.total_cents}")
-    await restart_elapsed_deadline(transaction)
+    await restart_deadline(transaction)
     if booking.status is BookingStatus.PENDING_PAYMENT:
         await send_booking_email(transaction, messages.build_reinstatement_notice)
     else:

@@ -21,6 +21,7 @@ from salpa.catalogue.departures import load_departure
 from salpa.catalogue.inventory import reserve_inventory
 from salpa.catalogue.models import Departure
 from salpa.context import ServerContext
+from salpa.core.clock import get_business_date
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.pricing.party import MAX_CHILD_AGE, compute_age
 from salpa.pricing.plans import PlanOffer
@@ -125,14 +126,17 @@ async def book_departure(
         booking = await load_booking(session, booking_id, actor)
         return booking, await load_departure(session, booking.departure_id)
 
-    check_birth_dates(request.travellers, context.get_today(), "travellers")
+    # Read once, so that the quote and the deadline refer to the same day at midnight.
+    now = context.get_now()
+    today = get_business_date(now)
+    check_birth_dates(request.travellers, today, "travellers")
     await check_unpaid_booking_limit(session, user_id)
-    quote = await calculate_quote(session, build_quote_request(request), context.get_today())
+    quote = await calculate_quote(session, build_quote_request(request), today)
     check_accepted_quote(request, quote)
     await merge_saved_travellers(session, user_id, request.travellers)
 
     code = await generate_unused_code(session)
-    booking = build_booking(user_id, code, request, quote, context.get_now())
+    booking = build_booking(user_id, code, request, quote, now)
     await save_resource_id(session, fingerprint, booking.id)
     session.add(booking)
     transaction = BookingTransaction(context, session, booking, actor)

@@ -2,11 +2,11 @@
 
 from datetime import UTC, date, datetime, time, timedelta
 
-from salpa.bookings.enums import BookingAction, BookingStatus
+from salpa.bookings.enums import BookingAction, BookingStatus, PaymentMethod
 from salpa.bookings.ledger import find_pending_payment, is_unpaid
 from salpa.bookings.models import Booking, Payment
 from salpa.bookings.transactions import BookingTransaction, record_change
-from salpa.core.clock import BUSINESS_TIME_ZONE
+from salpa.core.clock import BUSINESS_TIME_ZONE, get_business_date
 
 CARD_TIMEOUT = timedelta(minutes=30)
 TRANSFER_TIMEOUT = timedelta(hours=48)
@@ -17,7 +17,10 @@ def get_end_of_day(day: date) -> datetime:
 
 
 def compute_deadline(start: datetime, timeout: timedelta, departure_date: date) -> datetime:
-    """Return `start` + `timeout`, or the close of sales if that is earlier."""
+    """Return `start` + `timeout`, or the close of sales if it falls between the two."""
+    # Only a reversal by staff starts a deadline this late, and it must not cancel the trip at once.
+    if get_business_date(start) >= departure_date:
+        return start + timeout
     return min(start + timeout, get_end_of_day(departure_date - timedelta(days=1)))
 
 
@@ -26,7 +29,8 @@ def is_past_deadline(booking: Booking, now: datetime) -> bool:
 
 
 def is_session_expired(payment: Payment, now: datetime) -> bool:
-    return payment.session_expires_at is not None and payment.session_expires_at <= now
+    expires_at = payment.session_expires_at or payment.created_at + CARD_TIMEOUT
+    return payment.method is PaymentMethod.CARD and expires_at <= now
 
 
 def requires_expiry(booking: Booking, now: datetime) -> bool:
@@ -52,9 +56,8 @@ async def apply_transfer_deadline(transaction: BookingTransaction) -> None:
         await set_deadline(transaction, compute_transfer_deadline(transaction.booking))
 
 
-async def restart_elapsed_deadline(transaction: BookingTransaction) -> None:
-    """Keep a booking that staff returned to `pending_payment` from expiring at once."""
-    now = transaction.context.get_now()
-    if is_past_deadline(transaction.booking, now):
-        transaction.booking.reserved_at = now
+async def restart_deadline(transaction: BookingTransaction) -> None:
+    """Give a booking that staff returned to `pending_payment` TRANSFER_TIMEOUT from now."""
+    if transaction.booking.status is BookingStatus.PENDING_PAYMENT:
+        transaction.booking.reserved_at = transaction.context.get_now()
         await set_deadline(transaction, compute_transfer_deadline(transaction.booking))

@@ -5,6 +5,7 @@ from uuid import UUID
 from salpa.bookings.emails import messages
 from salpa.bookings.emails.delivery import send_booking_email
 from salpa.bookings.enums import BookingAction
+from salpa.bookings.erasure import check_not_anonymized
 from salpa.bookings.models import Booking, Document
 from salpa.bookings.transactions import BookingTransaction, record_change
 from salpa.core.errors import ApiError, ErrorCode
@@ -22,6 +23,7 @@ def get_document(booking: Booking, document_id: UUID) -> Document:
 
 
 async def add_document(transaction: BookingTransaction, document: Document) -> None:
+    check_not_anonymized(transaction.booking)
     transaction.booking.documents.append(document)
     details = f"documentId={document.id} kind={document.kind}"
     await record_change(transaction, BookingAction.DOCUMENT_ADDED, details)

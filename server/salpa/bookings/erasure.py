@@ -11,6 +11,7 @@ from salpa.bookings.enums import ActorRole, BookingAction
 from salpa.bookings.models import Booking, IdempotencyRecord
 from salpa.bookings.transactions import LOCK_BOOKINGS, BookingTransaction, record_change
 from salpa.context import ServerContext
+from salpa.core.errors import ApiError, ErrorCode
 
 
 async def lock_account_bookings(session: AsyncSession, user_id: UUID) -> Sequence[Booking]:
@@ -29,3 +30,9 @@ async def anonymize_bookings(
         booking.documents = []
         transaction = BookingTransaction(context, session, booking, actor)
         await record_change(transaction, BookingAction.ANONYMIZED, f"userId={user_id}")
+
+
+def check_not_anonymized(booking: Booking) -> None:
+    if not booking.travellers:
+        message = f"The account of booking {booking.code} was deleted, with its travellers"
+        raise ApiError(ErrorCode.STATE_CONFLICT, message)

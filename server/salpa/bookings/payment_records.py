@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import uuid4
 
-from salpa.bookings.deadlines import restart_elapsed_deadline, set_deadline
+from salpa.bookings.deadlines import restart_deadline, set_deadline
 from salpa.bookings.emails import messages
 from salpa.bookings.emails.delivery import send_booking_email
 from salpa.bookings.enums import (
@@ -106,5 +106,5 @@ async def settle_transfer(
 async def reverse_payment(transaction: BookingTransaction, payment: Payment) -> None:
     await fail_payment(transaction, payment, PaymentFailureReason.REVERSED)
     await fail_pending_payment(transaction, PaymentFailureReason.REPLACED)
-    await restart_elapsed_deadline(transaction)
+    await restart_deadline(transaction)
     await send_booking_email(transaction, messages.build_reversal_notice, payment.amount_cents)

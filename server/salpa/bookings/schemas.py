@@ -134,7 +134,7 @@ class BookingDetail(BookingBalance):
     days_until_departure: int
     """Negative after the departure date."""
     is_past: bool
-    """Whether the return date has passed."""
+    """Whether the day on which the return flight lands has passed."""
     airport: AirportSummary
     flights: list[FlightLeg]
     room_code: str

@@ -11,7 +11,7 @@ from salpa.bookings.ledger import (
 from salpa.bookings.models import Booking, Payment
 from salpa.bookings.schemas import BookedTraveller, BookingDetail, PaymentDetail, PaymentSummary
 from salpa.bookings.transfer_instructions import build_transfer_instructions
-from salpa.catalogue.flights import build_flight_legs
+from salpa.catalogue.flights import build_flight_legs, has_trip_ended
 from salpa.catalogue.models import Departure
 from salpa.catalogue.serializers import build_property_summary
 from salpa.context import ServerContext
@@ -66,7 +66,7 @@ def build_booking_detail(
         return_date=booking.return_date,
         nights=departure.nights,
         days_until_departure=(booking.departure_date - today).days,
-        is_past=booking.return_date < today,
+        is_past=has_trip_ended(departure, today),
         airport=flights[0].from_airport,
         flights=flights,
         room_code=booking.room_code,

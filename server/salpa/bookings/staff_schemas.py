@@ -7,12 +7,12 @@ from salpa.accounts.names import PersonName
 from salpa.bookings.enums import ActorRole, BookingAction, BookingStatus
 from salpa.bookings.schemas import BookingDetail
 from salpa.catalogue.departure_schemas import StaffDeparture
-from salpa.catalogue.field_types import StaffInput
+from salpa.catalogue.field_types import StaffFilter, StaffInput
 from salpa.catalogue.staff_schemas import DeparturePublication
-from salpa.core.schemas import MAX_PAGE_SIZE, IntegerId, PageOffset, PageSize, Schema, ShortText
+from salpa.core.schemas import IntegerId, Schema, ShortText
 
 
-class StaffBookingFilter(Schema):
+class StaffBookingFilter(StaffFilter):
     code: ShortText | None = None
     """A booking code or a transfer reference, in any case or spacing."""
     email: ShortText | None = None
@@ -23,8 +23,6 @@ class StaffBookingFilter(Schema):
     """`paid` finds the bookings that are paid in full and have no travel document."""
     is_overdue: bool | None = None
     has_refund_due: bool | None = None
-    limit: PageSize = MAX_PAGE_SIZE
-    offset: PageOffset = 0
 
 
 class StaffBooking(BookingDetail):

@@ -10,11 +10,12 @@ from salpa.catalogue.field_types import (
     IataCode,
     RoomCode,
     ShortList,
+    StaffFilter,
     StaffInput,
     UnitCents,
 )
 from salpa.catalogue.staff_schemas import BoardInput, FlightInput, RoomInput
-from salpa.core.schemas import MAX_PAGE_SIZE, BoundedDate, PageOffset, PageSize, Schema, Slug
+from salpa.core.schemas import BoundedDate, Schema, Slug
 
 
 class RoomPriceInput(StaffInput):
@@ -32,14 +33,12 @@ class PriceChangeInput(StaffInput):
     rooms: ShortList[RoomPriceInput] = Field(default_factory=list)
 
 
-class StaffDepartureFilter(Schema):
+class StaffDepartureFilter(StaffFilter):
     property_id: Slug | None = None
     airport_iata: IataCode | None = None
     date_from: BoundedDate | None = None
     date_to: BoundedDate | None = None
     is_withdrawn: bool | None = None
-    limit: PageSize = MAX_PAGE_SIZE
-    offset: PageOffset = 0
 
 
 class StaffDepartureRoom(RoomInput):

@@ -6,7 +6,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
 
-from salpa.core.schemas import LongText, Schema, ShortText
+from salpa.core.schemas import MAX_PAGE_SIZE, LongText, PageOffset, PageSize, Schema, ShortText
 from salpa.pricing.party import MAX_CHILD_AGE, MAX_PARTY_SIZE
 from salpa.pricing.plans import MIN_TOTAL_CENTS
 
@@ -29,6 +29,13 @@ def validate_time_zone(name: str) -> str:
 
 class StaffInput(Schema):
     model_config = ConfigDict(extra="forbid")
+
+
+class StaffFilter(StaffInput):
+    """The query of a staff list. Ignoring a misspelled filter would return every row."""
+
+    limit: PageSize = MAX_PAGE_SIZE
+    offset: PageOffset = 0
 
 
 class LocalizedName(StaffInput):

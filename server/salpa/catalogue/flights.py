@@ -1,6 +1,6 @@
 """Flight legs, whose times are local to their airports."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from salpa.catalogue.models import Airport, Departure
@@ -44,3 +44,8 @@ def build_flight_legs(departure: Departure, language: Language) -> list[FlightLe
         build_flight_leg(outbound_flight, departure.airport, departure.arrival_airport, language),
         build_flight_leg(return_flight, departure.arrival_airport, departure.airport, language),
     ]
+
+
+def has_trip_ended(departure: Departure, today: date) -> bool:
+    """Whether the return flight landed before `today`. It may leave after the return date."""
+    return FlightInput.model_validate(departure.flights[-1]).arrive.date() < today

@@ -6,24 +6,26 @@ from pydantic import AfterValidator, Field
 
 from salpa.bookings.enums import PaymentStatus
 from salpa.bookings.schemas import PaymentSummary
-from salpa.catalogue.field_types import StaffInput
-from salpa.core.schemas import MAX_PAGE_SIZE, Cents, PageOffset, PageSize, Schema, ShortText
+from salpa.catalogue.field_types import StaffFilter, StaffInput
+from salpa.core.schemas import Cents, Schema, ShortText
 
 
 def normalize_transaction_id(value: str) -> str:
-    return "".join(value.split()).upper()
+    """Remove case, spacing and the invisible characters that a pasted id may contain."""
+    transaction_id = "".join(filter(str.isprintable, value)).replace(" ", "").upper()
+    if not transaction_id:
+        raise ValueError("must contain a visible character")
+    return transaction_id
 
 
 PositiveCents = Annotated[Cents, Field(gt=0)]
 TransactionId = Annotated[ShortText, AfterValidator(normalize_transaction_id)]
 
 
-class TransferFilter(Schema):
+class TransferFilter(StaffFilter):
     status: PaymentStatus | None = None
     reference: ShortText | None = None
     """A transfer reference or a booking code, in any case or spacing."""
-    limit: PageSize = MAX_PAGE_SIZE
-    offset: PageOffset = 0
 
 
 class StaffTransfer(PaymentSummary):

@@ -40,9 +40,7 @@ async def test_deletion_ends_the_session(user_client):
     assert get_error(await user_client.get("/me/bookings")) == (401, "unauthorized")
 
 
-async def test_booking_blocks_deletion_until_its_return_date_has_passed(
-    booking, user_client, clock
-):
+async def test_booking_blocks_deletion_until_the_trip_has_ended(booking, user_client, clock):
     await booking.confirm_transfer(160_000)
     clock.advance_time(timedelta(days=97))
 
@@ -92,3 +90,9 @@ async def test_booking_of_a_deleted_account_cannot_be_reinstated(booking, user_c
     await user_client.delete("/me")
 
     assert get_error(await booking.reinstate_booking()) == (409, "state_conflict")
+
+
+async def test_booking_of_a_deleted_account_takes_no_document(past_booking, user_client):
+    await user_client.delete("/me")
+
+    assert get_error(await past_booking.upload_document()) == (409, "state_conflict")

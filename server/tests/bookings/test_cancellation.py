@@ -113,3 +113,15 @@ async def test_reinstatement_without_a_room_changes_nothing(booking, catalogue, 
     assert get_error(await booking.reinstate_booking()) == (409, "hotel_sold_out")
     assert_fields(await booking.get_detail(), status="cancelled")
     assert await get_sold_counts() == {"seats": 0, "rooms": 0}
+
+
+async def test_reinstatement_just_before_the_old_deadline_leaves_time_to_pay(
+    booking, run_jobs_after
+):
+    await booking.cancel_as_traveller()
+    await run_jobs_after(minutes=29)
+
+    await booking.reinstate_booking()
+
+    await run_jobs_after(hours=47)
+    assert_fields(await booking.get_detail(), status="pending_payment")

@@ -1,8 +1,14 @@
+import json
 from datetime import timedelta
 
 import pytest
 
-from tests.fixtures.catalogue import build_batch, build_departure_input, build_flight
+from tests.fixtures.catalogue import (
+    build_batch,
+    build_departure_input,
+    build_flight,
+    get_error_fields,
+)
 from tests.fixtures.payments import assert_fields, get_body, get_error
 
 OTHER_TRAVELLER = {"firstName": "Omar", "lastName": "Verdi", "birthDate": "1975-01-20"}
@@ -138,3 +144,26 @@ async def test_withdrawal_lists_the_bookings_that_hold_seats(
 
     [listed] = get_body(response)["bookings"]
     assert_fields(listed, code=booking.code, status="pending_payment", email="giulia@example.com")
+
+
+async def test_changed_arrival_airport_is_a_flight_change(booking, staff_client, catalogue):
+    await catalogue.add_airport(iata="HRG", time_zone="Africa/Cairo", is_origin=False)
+
+    report = await publish_departure(staff_client, arrival_airport_iata="HRG")
+
+    assert report["notifiedBookingCount"] == 1
+
+
+async def test_batch_file_with_a_byte_order_mark_is_published(staff_client, catalogue):
+    response = await staff_client.put(
+        "/staff/departures",
+        content=json.dumps(build_batch(build_departure_input())).encode("utf-8-sig"),
+        headers={"Content-Type": "application/json"},
+    )
+
+    assert_fields(get_body(response), createdCount=1)
+
+
+@pytest.mark.parametrize("path", ["/staff/bookings", "/staff/transfers", "/staff/departures"])
+async def test_misspelled_filter_is_refused(staff_client, path):
+    assert get_error_fields(await staff_client.get(path, params={"overdue": True})) == ["overdue"]

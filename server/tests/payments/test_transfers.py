@@ -1,5 +1,8 @@
 import asyncio
 
+import pytest
+
+from tests.fixtures.catalogue import get_error_fields
 from tests.fixtures.payments import assert_fields, get_body, get_error
 
 
@@ -135,3 +138,29 @@ async def test_unconfirmed_transfer_cannot_be_reversed(booking):
     transfer = await booking.start_payment("transfer")
 
     assert get_error(await booking.reverse_transfer(transfer)) == (409, "state_conflict")
+
+
+async def test_reversal_during_the_trip_leaves_time_to_confirm_again(booking, run_jobs_after):
+    mistaken_transfer = get_body(await booking.confirm_transfer(161_000, "TRN1"))
+    await run_jobs_after(days=92)
+    await booking.reverse_transfer(mistaken_transfer)
+    await run_jobs_after(minutes=5)
+
+    await booking.confirm_transfer(160_000, "TRN1")
+
+    assert_fields(await booking.get_detail(), status="paid")
+
+
+@pytest.mark.parametrize("pasted_id", ["\ufeffTRN1", "TRN1\u200b", "\u202aTRN1\u202c"])
+async def test_transaction_id_with_invisible_characters_counts_once(booking, pasted_id):
+    await booking.confirm_transfer(40_000, "TRN1")
+
+    await booking.confirm_transfer(40_000, pasted_id)
+
+    assert_fields(await booking.get_detail(), paidCents=40_000)
+
+
+async def test_transaction_id_without_a_visible_character_is_refused(booking):
+    response = await booking.confirm_transfer(40_000, "\ufeff")
+
+    assert get_error_fields(response) == ["bankTransactionId"]

@@ -23,6 +23,7 @@ class StoredDeparture:
     """What republishing needs to know about a departure that exists."""
 
     id: int
+    arrival_airport_iata: str
     flights: list[dict[str, Any]]
     sold_seat_count: int
     sold_count_by_room_code: dict[str, int]
