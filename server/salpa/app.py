@@ -10,6 +10,7 @@ from pydantic.alias_generators import to_camel
 
 from salpa.context import ServerContext, Services
 from salpa.core.body_limits import BodyLimitMiddleware
+from salpa.core.cache_control import NoStoreMiddleware
 from salpa.core.error_handlers import add_error_handlers
 from salpa.core.errors import ErrorResponse
 from salpa.core.settings import Settings
@@ -53,6 +54,7 @@ def create_api() -> FastAPI:
     )
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -28,7 +28,6 @@ async def download_document(id: UUID, actor: TravellerActor, context: Context) -
     content = await context.services.file_storage.read_file(get_document_key(document.id))
     file_name = f"{document.id}.{EXTENSION_BY_CONTENT_TYPE[document.content_type]}"
     headers = {
-        "Cache-Control": "private, no-store",
         "Content-Disposition": f'attachment; filename="{file_name}"',
         "X-Content-Type-Options": "nosniff",
     }
