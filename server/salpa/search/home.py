@@ -1,10 +1,10 @@
 """The offers and region tiles of the Home screen."""
 
+import asyncio
 from datetime import date, timedelta
 
-from sqlalchemy.ext.asyncio import AsyncSession
-
 from salpa.catalogue.enums import Board, Tag
+from salpa.context import ServerContext
 from salpa.core.language import Language
 from salpa.search.criteria import OfferSort, PartyCriteria, SearchCriteria
 from salpa.search.directory import build_destination_summary, list_regions, load_directory
@@ -38,16 +38,30 @@ def build_section_criteria(
     }
 
 
+async def load_section(
+    context: ServerContext, kind: HomeSectionKind, criteria: SearchCriteria, language: Language
+) -> HomeSection:
+    today = context.get_today()
+    async with context.read_session_factory() as session:
+        offers = await list_first_offers(session, criteria, today, language, SECTION_SIZE)
+    return HomeSection(kind=kind, criteria=criteria, items=offers)
+
+
 async def load_home_page(
-    session: AsyncSession, party: PartyCriteria, today: date, language: Language
+    context: ServerContext, party: PartyCriteria, language: Language
 ) -> HomePage:
-    sections = []
-    for kind, criteria in build_section_criteria(party, today).items():
-        if offers := await list_first_offers(session, criteria, today, language, SECTION_SIZE):
-            sections.append(HomeSection(kind=kind, criteria=criteria, items=offers))
-    regions = list_regions(await load_directory(session))
+    today = context.get_today()
+    # Each section has its own connection, so PostgreSQL computes them in parallel.
+    sections = await asyncio.gather(
+        *(
+            load_section(context, kind, criteria, language)
+            for kind, criteria in build_section_criteria(party, today).items()
+        )
+    )
+    async with context.read_session_factory() as session:
+        regions = list_regions(await load_directory(session))
     return HomePage(
         today=today,
-        sections=sections,
+        sections=[section for section in sections if section.items],
         regions=[build_destination_summary(region, language) for region in regions],
     )

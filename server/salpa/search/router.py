@@ -83,11 +83,10 @@ async def list_property_departures(
 @router.get("/home")
 async def get_home(
     party: Annotated[PartyCriteria, Query()],
-    session: ReadSession,
     context: Context,
     language: RequestLanguage,
 ) -> HomePage:
-    return await load_home_page(session, party, context.get_today(), language)
+    return await load_home_page(context, party, language)
 
 
 @router.get("/destinations")
