@@ -7,11 +7,19 @@ const mockApi = new AxiosMockAdapter(httpClient);
 const onUnauthorized = jest.fn();
 const UNAUTHORIZED_BODY = { code: 'unauthorized', message: 'The token has expired' };
 let token;
+let accountId;
 
 beforeEach(() => {
   token = 'first-token';
+  accountId = 'user-1';
   mockApi.reset();
-  configureApi({ baseUrl: '', getToken: () => token, getLanguage: () => 'en', onUnauthorized });
+  configureApi({
+    baseUrl: '',
+    getToken: () => token,
+    getAccountId: () => accountId,
+    getLanguage: () => 'en',
+    onUnauthorized,
+  });
 });
 
 test('sends the token and the language', async () => {
@@ -68,4 +76,25 @@ test('ignores the refusal of a token that has been replaced', async () => {
   await getProfile().catch(() => {});
 
   expect(onUnauthorized).not.toHaveBeenCalled();
+});
+
+test.each([200, 409])(
+  'discards a %i answer that arrives after a change of account',
+  async (status) => {
+    mockApi.onGet('/me').reply(() => {
+      accountId = 'user-2';
+      return [status, {}];
+    });
+
+    await expect(getProfile()).rejects.toMatchObject({ name: 'CanceledError' });
+  },
+);
+
+test('keeps an answer that arrives after the token has expired', async () => {
+  mockApi.onGet('/me').reply(() => {
+    token = null;
+    return [200, { id: 'user-1' }];
+  });
+
+  await expect(getProfile()).resolves.toMatchObject({ data: { id: 'user-1' } });
 });

@@ -1,13 +1,29 @@
-import { create, isAxiosError, isCancel } from 'axios';
+import {
+  CanceledError,
+  create,
+  isAxiosError,
+  isCancel,
+  type AxiosError,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 
 import { ApiError } from './errors';
 import { client } from './generated/client.gen';
+
+declare module 'axios' {
+  interface InternalAxiosRequestConfig {
+    /** The account that was on the phone when the request was sent. */
+    accountId?: string;
+  }
+}
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 type ApiOptions = {
   baseUrl: string;
   getToken: () => string | null;
+  /** The account whose data is on the phone, with or without a valid token. */
+  getAccountId: () => string | undefined;
   getLanguage: () => string;
   onUnauthorized: () => void;
 };
@@ -18,16 +34,45 @@ export const httpClient = create({
 });
 
 /** Sets up the axios instance that every generated function calls. */
-export function configureApi({ baseUrl, getToken, getLanguage, onUnauthorized }: ApiOptions): void {
+export function configureApi(options: ApiOptions): void {
+  const { baseUrl, getToken, getLanguage } = options;
   client.setConfig({ axios: httpClient, baseURL: baseUrl, auth: () => getToken() ?? undefined });
 
   httpClient.interceptors.request.clear();
+  httpClient.interceptors.response.clear();
   httpClient.interceptors.request.use((request) => {
     request.headers.set('Accept-Language', getLanguage());
     return request;
   });
+  addAccountInterceptors(options);
+  addErrorInterceptor(options);
+}
 
-  httpClient.interceptors.response.clear();
+/** Cancels a request whose account has left the phone, so that no caller stores its answer. */
+function addAccountInterceptors({ getAccountId }: ApiOptions): void {
+  function assertSameAccount(request: InternalAxiosRequestConfig | undefined): void {
+    if (request?.headers.Authorization && request.accountId !== getAccountId()) {
+      throw new CanceledError(`The account changed during the request to ${request.url}`);
+    }
+  }
+
+  httpClient.interceptors.request.use((request) => {
+    request.accountId = getAccountId();
+    return request;
+  });
+  httpClient.interceptors.response.use(
+    (response) => {
+      assertSameAccount(response.config);
+      return response;
+    },
+    (error: AxiosError) => {
+      assertSameAccount(error.config);
+      throw error;
+    },
+  );
+}
+
+function addErrorInterceptor({ getToken, onUnauthorized }: ApiOptions): void {
   httpClient.interceptors.response.use(undefined, (error: unknown) => {
     if (isCancel(error) || !isAxiosError(error)) {
       throw error;

@@ -7,11 +7,20 @@ import { registerServices, type Services } from '../services';
 import { applyStoredLanguage } from './language';
 import { hydrateStores } from '../store/createPersistedStore';
 import { restoreQueryCache } from '../store/queryCache';
-import { expireSession, getToken, restoreSession } from '../store/session';
+import {
+  clearOrphanedCaches,
+  expireSession,
+  getAccountId,
+  getToken,
+  restoreSession,
+} from '../store/session';
 import { loadFonts } from '../theme/fonts';
 
 function addFocusListener(listener: (isFocused: boolean) => void): () => void {
-  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+  // iOS is `inactive` under Control Centre or a Face ID prompt, while the app keeps running.
+  const subscription = AppState.addEventListener('change', (state) =>
+    listener(state !== 'background'),
+  );
   return () => subscription.remove();
 }
 
@@ -21,23 +30,28 @@ async function restoreStores(): Promise<void> {
   await restoreSession();
 }
 
+/** No step is needed to browse, so a failure does not stop the start. */
+async function awaitOptionalSteps(steps: Promise<unknown>[]): Promise<void> {
+  for (const result of await Promise.allSettled(steps)) {
+    if (result.status === 'rejected') {
+      console.warn('A start-up step failed', result.reason);
+    }
+  }
+}
+
 /** Connects the API client and React Query to `services`, and loads what the phone has stored. */
 export async function initializeApp(services: Services): Promise<void> {
   registerServices(services);
   configureApi({
     baseUrl: services.apiBaseUrl,
     getToken,
+    getAccountId,
     getLanguage: () => i18n.language,
     onUnauthorized: expireSession,
   });
   onlineManager.setEventListener(services.connectivity.addListener);
   focusManager.setEventListener(addFocusListener);
 
-  // None of these is needed to browse, so a failure does not stop the start.
-  const results = await Promise.allSettled([restoreStores(), restoreQueryCache(), loadFonts()]);
-  for (const result of results) {
-    if (result.status === 'rejected') {
-      console.warn('A start-up step failed', result.reason);
-    }
-  }
+  await awaitOptionalSteps([restoreStores(), restoreQueryCache(), loadFonts()]);
+  await awaitOptionalSteps([clearOrphanedCaches()]);
 }

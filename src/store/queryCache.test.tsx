@@ -1,11 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { ACCOUNT_QUERY_KEY, OFFLINE_QUERY_OPTIONS, queryClient } from './queryCache';
-import { endSession, expireSession, startSession, useIsSignedIn } from './session';
+import { endSession, expireSession, startSession, useAccountStore, useIsSignedIn } from './session';
 import { getResponseData } from '../../api/client';
 import { getProfile } from '../../api/generated';
+import { getServices } from '../services';
 import { advanceTime, mockApi, renderApp, stopApp, TEST_USER } from '../testing/renderApp';
 import { createTestServices } from '../testing/services';
 
@@ -72,4 +74,31 @@ test('another account does not see the data of an expired session', async () => 
   await advanceTime(0);
 
   expect(screen.queryByText('Giulia')).toBeNull();
+});
+
+test('a restart completes an interrupted sign-out', async () => {
+  await useAccountStore.setState({ user: null });
+
+  await restartOffline();
+
+  expect(screen.queryByText('Giulia')).toBeNull();
+});
+
+test('sign-out removes the data when the keychain fails', async () => {
+  getServices().secureStorage.removeItem = () => Promise.reject(new Error('Keychain unavailable'));
+
+  await act(() => endSession().catch(() => {}));
+  await advanceTime(0);
+
+  expect(screen.queryByText('Giulia')).toBeNull();
+});
+
+test('a query that is not readable offline causes no write', async () => {
+  await advanceTime(1000);
+  jest.mocked(AsyncStorage.setItem).mockClear();
+
+  queryClient.setQueryData(['offers'], []);
+  await advanceTime(1000);
+
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });

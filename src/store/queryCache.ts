@@ -3,7 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 
@@ -34,6 +34,10 @@ function serializeCache(cache: PersistedClient): string {
   return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
 }
 
+function isPersisted(query: Query): boolean {
+  return query.meta?.isPersisted === true;
+}
+
 const persistenceOptions = {
   queryClient,
   persister: createAsyncStoragePersister({
@@ -46,8 +50,7 @@ const persistenceOptions = {
   maxAge: Infinity,
   hydrateOptions: { defaultOptions: { queries: OFFLINE_QUERY_OPTIONS } },
   dehydrateOptions: {
-    shouldDehydrateQuery: (query: Query) =>
-      query.meta?.isPersisted === true && query.state.data !== undefined,
+    shouldDehydrateQuery: (query: Query) => isPersisted(query) && query.state.data !== undefined,
   },
 };
 
@@ -59,5 +62,10 @@ export async function restoreQueryCache(): Promise<void> {
 
 /** Stores the offline queries after each change. Returns the function that stops doing so. */
 export function startQueryCachePersistence(): () => void {
-  return persistQueryClientSubscribe(persistenceOptions);
+  // persistQueryClientSubscribe would also rewrite them for each search and quote.
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'updated' && isPersisted(query)) {
+      void persistQueryClientSave(persistenceOptions);
+    }
+  });
 }

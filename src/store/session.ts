@@ -22,27 +22,49 @@ export function getToken(): string | null {
   return useSessionStore.getState().token;
 }
 
+export function getAccountId(): string | undefined {
+  return useAccountStore.getState().user?.id;
+}
+
+/** False after a token expires: the phone still holds the account's data. */
+export function isGuest(): boolean {
+  return getAccountId() === undefined;
+}
+
+export function useIsGuest(): boolean {
+  return useAccountStore(({ user }) => user === null);
+}
+
 export function useIsSignedIn(): boolean {
   return useSessionStore((state) => state.token !== null);
 }
 
 export async function restoreSession(): Promise<void> {
   // The iOS keychain survives an uninstall, so a token counts only beside its account.
-  const hasAccount = useAccountStore.getState().user !== null;
-  const token = hasAccount ? await getServices().secureStorage.getItem(TOKEN_STORAGE_KEY) : null;
+  const token = isGuest() ? null : await getServices().secureStorage.getItem(TOKEN_STORAGE_KEY);
   useSessionStore.setState({ token });
 }
 
-async function clearAccountData(): Promise<void> {
-  await resetAccountStores();
+async function clearAccountCaches(): Promise<void> {
   // Unlike removeQueries, resetQueries also clears what mounted screens show.
   await queryClient.resetQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
   await getServices().documentFiles.deleteAllFiles();
 }
 
+async function clearAccountData(): Promise<void> {
+  await resetAccountStores();
+  await clearAccountCaches();
+}
+
+/** Completes a sign-out that ended with the process, after the account record was removed. */
+export async function clearOrphanedCaches(): Promise<void> {
+  if (isGuest()) {
+    await clearAccountCaches();
+  }
+}
+
 export async function startSession(token: string, user: UserProfile): Promise<void> {
-  const previousUser = useAccountStore.getState().user;
-  if (previousUser && previousUser.id !== user.id) {
+  if (!isGuest() && getAccountId() !== user.id) {
     await clearAccountData();
   }
   await getServices().secureStorage.setItem(TOKEN_STORAGE_KEY, token);
@@ -58,6 +80,6 @@ export async function expireSession(): Promise<void> {
 
 /** Removes the token and all of the account's data from the phone. */
 export async function endSession(): Promise<void> {
-  await expireSession();
-  await clearAccountData();
+  // Concurrent, so that a keychain failure does not leave the data behind.
+  await Promise.all([expireSession(), clearAccountData()]);
 }

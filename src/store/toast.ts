@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type Toast = { message: string; action?: { label: string; onPress: () => void } };
+type Toast = { message: string; action?: { label: string; onPress: () => void } };
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountStore, useIsSignedIn } from '../../store/session';
+import { useIsGuest, useIsSignedIn } from '../../store/session';
 import { Notice } from '../ui';
 
 type Props = { message?: string };
@@ -11,9 +11,9 @@ type Props = { message?: string };
 export function ExpiredSessionNotice({ message }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasAccount = useAccountStore((state) => state.user !== null);
+  const isGuest = useIsGuest();
   const isSignedIn = useIsSignedIn();
-  if (!hasAccount || isSignedIn) {
+  if (isGuest || isSignedIn) {
     return null;
   }
   return (

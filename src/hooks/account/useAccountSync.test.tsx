@@ -116,6 +116,14 @@ describe('the WebSocket', () => {
     expect(FakeWebSocket.instances).toHaveLength(2);
   });
 
+  test('stays open under a system overlay on iOS', async () => {
+    await startSync();
+
+    await setAppState('inactive');
+
+    expect(getSocket().close).not.toHaveBeenCalled();
+  });
+
   test('is closed for as long as the phone is offline', async () => {
     const { connectivity } = await startSync();
 

@@ -16,10 +16,7 @@ import { useAccountStore, useIsSignedIn } from '../../store/session';
 const PROFILE_QUERY_KEY = [ACCOUNT_QUERY_KEY, 'profile'];
 
 function storeProfile(user: UserProfile): UserProfile {
-  // A response that arrives after sign-out must not put the account back.
-  if (useAccountStore.getState().user?.id === user.id) {
-    useAccountStore.setState({ user });
-  }
+  useAccountStore.setState({ user });
   return user;
 }
 

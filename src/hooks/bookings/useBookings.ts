@@ -9,7 +9,7 @@ import moment from 'moment';
 import { getResponseData } from '../../../api/client';
 import { cancelBooking, listBookings, type BookingDetail } from '../../../api/generated';
 import { ACCOUNT_QUERY_KEY, OFFLINE_QUERY_OPTIONS, queryClient } from '../../store/queryCache';
-import { getToken, useIsSignedIn } from '../../store/session';
+import { useIsSignedIn } from '../../store/session';
 
 const BOOKINGS_QUERY_KEY = [ACCOUNT_QUERY_KEY, 'bookings'];
 
@@ -39,10 +39,6 @@ export function invalidateBookings(): Promise<void> {
 
 /** Shows `booking` at once, then reloads the list, which discards any older response in flight. */
 export function storeBooking(booking: BookingDetail): void {
-  // A response that arrives after sign-out must not put the account's data back.
-  if (!getToken()) {
-    return;
-  }
   queryClient.setQueryData<BookingDetail[]>(BOOKINGS_QUERY_KEY, (bookings = []) =>
     bookings.some(({ id }) => id === booking.id)
       ? bookings.map((other) => (other.id === booking.id ? booking : other))
