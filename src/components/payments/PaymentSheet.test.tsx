@@ -92,6 +92,28 @@ test('a live update leaves the sheet unchanged under the card page', async () =>
   expect(screen.getByLabelText(SUBMIT_LABEL)).toBeBusy();
 });
 
+test('the sheet cannot be dismissed while the card page is requested', async () => {
+  mockApi.onPost(PAYMENTS_PATH).reply(() => new Promise(() => {}));
+  const user = await openSheet();
+  await user.press(screen.getByText(SUBMIT_LABEL));
+  await advanceTime(100);
+
+  await user.press(screen.getByLabelText('Chiudi'));
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText(SUBMIT_LABEL)).toBeBusy();
+});
+
+test('an expired token closes the sheet and offers sign-in', async () => {
+  mockApi.onPost(PAYMENTS_PATH).reply(401, { code: 'unauthorized' });
+  const user = await openSheet();
+
+  await user.press(screen.getByText(SUBMIT_LABEL));
+
+  await waitFor(() => expect(screen.queryByText('Metodo di pagamento')).not.toBeOnTheScreen());
+  expect(screen.getByText('Accedi per pagare')).toBeOnTheScreen();
+});
+
 test('money that arrives from elsewhere closes the sheet', async () => {
   await openSheet();
 

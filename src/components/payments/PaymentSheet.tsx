@@ -9,6 +9,7 @@ import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { usePayment } from '../../hooks/payments/usePayment';
 import { usePaymentMethods } from '../../hooks/payments/usePaymentMethods';
 import { useFormatters } from '../../i18n/useFormatters';
+import { getToken } from '../../store/session';
 import { Button, Column, Notice, Sheet, Text } from '../ui';
 
 type Props = {
@@ -34,7 +35,7 @@ export function PaymentSheet({
   const [preferredMethod, setPreferredMethod] = useState<PaymentMethod>('card');
   const { methods, selectedMethod: method } = usePaymentMethods(preferredMethod);
 
-  // iOS presents the card page from this sheet, so a live update must not change or close it.
+  // iOS presents the card page from this sheet, so neither a live update nor a tap may close it.
   const booking = payment.pendingInput?.booking ?? currentBooking;
   const amountCents = isPayingAll ? booking.remainingCents : booking.nextDueCents;
 
@@ -52,12 +53,16 @@ export function PaymentSheet({
     if (await payment.startPayment({ booking, method, amountCents })) {
       closeSheet();
       onFinish();
+    } else if (!getToken()) {
+      // The screen below offers sign-in.
+      closeSheet();
     }
   }
 
   return (
     <Sheet
       isOpen={isOpen}
+      isLocked={payment.pendingInput !== undefined}
       onClose={closeSheet}
       title={t('payments.sheet.title')}
       footer={
