@@ -174,6 +174,14 @@ describe('the code step', () => {
     expect(listRequestBodies('/auth/request')).toHaveLength(2);
   });
 
+  test('goes back to the email step, with the address kept', async () => {
+    const user = await openCodeStep();
+
+    await user.press(screen.getByRole('button', { name: 'Indietro' }));
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(TEST_USER.email);
+  });
+
   test('lets the address be changed', async () => {
     const user = await openCodeStep();
 

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { CodeStep } from '../../components/account/CodeStep';
 import { EmailStep } from '../../components/account/EmailStep';
@@ -10,6 +11,22 @@ type Step = { name: 'email'; request?: CodeRequest } | { name: 'code'; request: 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactNode {
   const nextRoute = route.params?.nextRoute;
   const [step, setStep] = useState<Step>({ name: 'email' });
+  const [isComplete, setIsComplete] = useState(false);
+
+  usePreventRemove(step.name === 'code' && !isComplete, showEmailStep);
+
+  // An effect, so that the screen closes after the render that stops intercepting Back.
+  useEffect(() => {
+    if (isComplete && nextRoute) {
+      navigation.replace(nextRoute);
+    } else if (isComplete) {
+      navigation.goBack();
+    }
+  }, [isComplete, nextRoute, navigation]);
+
+  function showEmailStep(): void {
+    setStep({ name: 'email', request: step.request });
+  }
 
   function showCodeStep(request: CodeRequest): void {
     setStep({ name: 'code', request });
@@ -28,8 +45,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
     <CodeStep
       request={step.request}
       onCodeSent={showCodeStep}
-      onChangeEmail={() => setStep({ name: 'email', request: step.request })}
-      onSignedIn={() => (nextRoute ? navigation.replace(nextRoute) : navigation.goBack())}
+      onChangeEmail={showEmailStep}
+      onSignedIn={() => setIsComplete(true)}
     />
   );
 }
