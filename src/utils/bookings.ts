@@ -1,8 +1,8 @@
 import type { BookingDetail } from '../../api/generated';
 
-export type TripPhase = 'upcoming' | 'tomorrow' | 'today' | 'inProgress' | 'completed';
+type TripPhase = 'upcoming' | 'tomorrow' | 'today' | 'inProgress' | 'completed';
 
-export type BookingGroups = {
+type BookingGroups = {
   /** Not cancelled and not over, soonest first. */
   upcoming: BookingDetail[];
   /** Cancelled or over, in the order given. */

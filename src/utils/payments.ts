@@ -6,7 +6,7 @@ const ENTRY_NAMES_BY_PLAN = {
   instalments: ['firstInstalment', 'secondInstalment', 'thirdInstalment'],
 } as const;
 
-export type ScheduleEntryName = (typeof ENTRY_NAMES_BY_PLAN)[PaymentPlan][number];
+type ScheduleEntryName = (typeof ENTRY_NAMES_BY_PLAN)[PaymentPlan][number];
 
 export function getEntryName(plan: PaymentPlan, entryIndex: number): ScheduleEntryName {
   return ENTRY_NAMES_BY_PLAN[plan][entryIndex] ?? 'balance';

@@ -4,7 +4,7 @@ import { ISO_DATE_FORMAT, type IsoDate } from './dates';
 import type { ApiErrorCode } from '../../api/errors';
 import type { SupportThreadMessage } from '../../api/generated';
 
-export const MAX_MESSAGE_LENGTH = 4000;
+const MAX_MESSAGE_LENGTH = 4000;
 
 /** A message that the server has not stored. `sentAt` is the time when it was written. */
 export type UnsentMessage = SupportThreadMessage &

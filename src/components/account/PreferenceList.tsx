@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { usePreferencesStore } from '../../store/preferences';
 import { LANGUAGES } from '../../utils/language';
-import { Column, ListCard, ListRow, OptionRow, Sheet, Text, type IconName } from '../ui';
+import { ListCard, ListRow, OptionSheet, type IconName } from '../ui';
 
 type PreferenceRowProps<Value> = {
   icon: IconName;
@@ -53,11 +53,6 @@ function PreferenceRow<Value extends string>({
 }: PreferenceRowProps<Value>): ReactNode {
   const sheet = useDisclosure();
 
-  function selectValue(value: Value): void {
-    onSelect(value);
-    sheet.onClose();
-  }
-
   return (
     <>
       <ListRow
@@ -66,24 +61,14 @@ function PreferenceRow<Value extends string>({
         title={formatValue(selectedValue)}
         onPress={sheet.onOpen}
       />
-      <Sheet {...sheet} title={label}>
-        <Column role="radiogroup" aria-label={label}>
-          {values.map((value) => (
-            <OptionRow
-              key={value}
-              role="radio"
-              title={formatValue(value)}
-              isSelected={value === selectedValue}
-              onPress={() => selectValue(value)}
-            />
-          ))}
-        </Column>
-        {hint ? (
-          <Text variant="caption" color="textSecondary">
-            {hint}
-          </Text>
-        ) : null}
-      </Sheet>
+      <OptionSheet
+        {...sheet}
+        title={label}
+        hint={hint}
+        options={values.map((value) => ({ value, title: formatValue(value) }))}
+        selectedValue={selectedValue}
+        onSelect={onSelect}
+      />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { BookingStatusBadge } from './BookingStatusBadge';
 import { TripPicture } from './TripPicture';
 import type { BookingDetail } from '../../../api/generated';
-import { useTripDates } from '../../hooks/bookings/useTripDates';
+import { useBookingDates } from '../../hooks/bookings/useBookingDates';
 import { useFormatters } from '../../i18n/useFormatters';
 import { radii, spacing, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/lists';
@@ -24,7 +24,7 @@ export function NextTripCard({ booking }: Props): ReactNode {
 
 export const BookingCard = memo(function BookingCard({ booking }: Props): ReactNode {
   const { isLargeText } = useTheme();
-  const { dateRange } = useTripDates(booking);
+  const { dateRange } = useBookingDates(booking);
   const { property } = booking;
   return (
     <BookingLink booking={booking}>

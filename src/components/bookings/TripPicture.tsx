@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { BookingStatusBadge } from './BookingStatusBadge';
 import type { BookingDetail } from '../../../api/generated';
-import { useTripDates } from '../../hooks/bookings/useTripDates';
+import { useBookingDates } from '../../hooks/bookings/useBookingDates';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/lists';
 import { RemotePicture } from '../common';
@@ -13,7 +13,7 @@ type Props = { booking: BookingDetail; style?: StyleProp<ViewStyle> };
 
 /** The property's picture with the booking's status, dates and countdown. */
 export function TripPicture({ booking, style }: Props): ReactNode {
-  const { dateRange, countdown } = useTripDates(booking);
+  const { dateRange, countdown } = useBookingDates(booking);
   const { picture, name } = booking.property;
   return (
     <RemotePicture picture={picture} style={[styles.picture, style]}>

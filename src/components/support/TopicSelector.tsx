@@ -8,7 +8,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { setDraftBooking, useSupportDraftStore } from '../../store/supportDraft';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/lists';
-import { Column, Icon, OptionRow, Sheet, Text, Touchable } from '../ui';
+import { Icon, OptionSheet, Text, Touchable } from '../ui';
 
 /** Selects the booking that the draft is about. An account without bookings has no choice. */
 export function TopicSelector(): ReactNode {
@@ -19,11 +19,11 @@ export function TopicSelector(): ReactNode {
   const sheet = useDisclosure();
   const topic =
     bookings.find(({ id }) => id === bookingId)?.property.name ?? t('support.generalTopic');
-
-  function selectBooking(selectedId: string | null): void {
-    setDraftBooking(selectedId);
-    sheet.onClose();
-  }
+  const bookingOptions = bookings.map(({ id, property, date, code }) => ({
+    value: id,
+    title: property.name,
+    subtitle: joinDetails(formatDate(date, 'shortWithYear'), code),
+  }));
 
   if (bookings.length === 0) {
     return null;
@@ -46,26 +46,13 @@ export function TopicSelector(): ReactNode {
         </Text>
         <Icon name="chevron-down" size={16} color="primary" />
       </Touchable>
-      <Sheet {...sheet} title={t('support.topicTitle')}>
-        <Column role="radiogroup" aria-label={t('support.topicTitle')}>
-          <OptionRow
-            role="radio"
-            title={t('support.generalTopic')}
-            isSelected={bookingId === null}
-            onPress={() => selectBooking(null)}
-          />
-          {bookings.map((booking) => (
-            <OptionRow
-              key={booking.id}
-              role="radio"
-              title={booking.property.name}
-              subtitle={joinDetails(formatDate(booking.date, 'shortWithYear'), booking.code)}
-              isSelected={booking.id === bookingId}
-              onPress={() => selectBooking(booking.id)}
-            />
-          ))}
-        </Column>
-      </Sheet>
+      <OptionSheet
+        {...sheet}
+        title={t('support.topicTitle')}
+        options={[{ value: null, title: t('support.generalTopic') }, ...bookingOptions]}
+        selectedValue={bookingId}
+        onSelect={setDraftBooking}
+      />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { useIsSignedIn } from '../../store/session';
 import { showToast } from '../../store/toast';
 import { storeBooking } from '../bookings/useBookings';
 
-export type CardStatus = {
+type CardStatus = {
   /** Undefined without an open card payment. `incomplete` only once the server has said so. */
   outcome: 'incomplete' | 'unknown' | undefined;
   isChecking: boolean;

@@ -16,9 +16,9 @@ import { invalidateBookings, storeBooking } from '../bookings/useBookings';
 
 const PAYMENT_MUTATION = { mutationKey: ['payment'] };
 
-export type PaymentInput = { booking: BookingDetail; method: PaymentMethod; amountCents: number };
+type PaymentInput = { booking: BookingDetail; method: PaymentMethod; amountCents: number };
 
-export type Payment = {
+type Payment = {
   /**
    * Never rejects. Resolves to false if the payment could not be started or another one is
    * running, and to true once the stored booking holds all that is known of the outcome.

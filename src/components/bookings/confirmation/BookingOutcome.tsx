@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BookingSummary } from './BookingSummary';
 import { Celebration } from './Celebration';
 import { ConfirmationLayout, OpenBookingButton } from './ConfirmationLayout';
 import { OutcomeIcon } from './OutcomeIcon';
-import { TripSummary } from './TripSummary';
 import { UnpaidOutcome } from './UnpaidOutcome';
 import type { BankTransferInstructions, BookingDetail } from '../../../../api/generated';
 import {
@@ -50,7 +50,7 @@ function ConfirmedOutcome({ booking }: Props): ReactNode {
       message={t('bookings.confirmation.message', { email })}
       footer={<OpenBookingButton bookingId={booking.id} />}
     >
-      <TripSummary booking={booking} />
+      <BookingSummary booking={booking} />
       <Card>
         <BalanceSummary booking={booking} variant="title" />
         <NextDueLine booking={booking} />
@@ -69,7 +69,7 @@ function TransferOutcome({ booking, instructions }: TransferProps): ReactNode {
       footer={<OpenBookingButton bookingId={booking.id} />}
     >
       <TransferInstructions canBookingExpire instructions={instructions} />
-      <TripSummary booking={booking} />
+      <BookingSummary booking={booking} />
     </ConfirmationLayout>
   );
 }
@@ -89,7 +89,7 @@ function CancelledOutcome({ booking, ...text }: Props & CancellationText): React
       }
     >
       <RefundNotice booking={booking} />
-      <TripSummary booking={booking} />
+      <BookingSummary booking={booking} />
     </ConfirmationLayout>
   );
 }

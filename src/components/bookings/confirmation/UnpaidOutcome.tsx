@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BookingSummary } from './BookingSummary';
 import { ConfirmationLayout } from './ConfirmationLayout';
 import { OutcomeIcon } from './OutcomeIcon';
-import { TripSummary } from './TripSummary';
 import type { BookingDetail } from '../../../../api/generated';
 import { useErrorMessage } from '../../../hooks/common/useErrorMessage';
 import { useIsOnline } from '../../../hooks/common/useIsOnline';
@@ -52,7 +52,7 @@ export function UnpaidOutcome({ booking }: Props): ReactNode {
           isDisabled={!isOnline || !isSignedIn}
         />
       ))}
-      <TripSummary booking={booking} />
+      <BookingSummary booking={booking} />
     </ConfirmationLayout>
   );
 }

@@ -12,7 +12,7 @@ import { ListCard, ListRow } from '../../ui';
 
 type Props = { booking: BookingDetail };
 
-export function TripSummary({ booking }: Props): ReactNode {
+export function BookingSummary({ booking }: Props): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const { formatDateRange, formatParty } = useFormatters();

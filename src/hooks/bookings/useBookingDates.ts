@@ -6,10 +6,10 @@ import type { BookingDetail } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { getTripPhase } from '../../utils/bookings';
 
-type TripDates = { dateRange: string; countdown: string | undefined };
+type BookingDates = { dateRange: string; countdown: string | undefined };
 
 /** A cancelled or completed trip has no countdown. Only this year's active trips omit the year. */
-export function useTripDates(booking: BookingDetail): TripDates {
+export function useBookingDates(booking: BookingDetail): BookingDates {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
 
