@@ -1,17 +1,9 @@
-import asyncio
-
 import pytest
-from typer.testing import CliRunner
 
-from salpa import cli
+from tests.entry_points.commands import run_command
 from tests.fixtures.accounts import STAFF_EMAIL
 
 STAFF_PATH = "/staff/support/threads"
-
-
-async def run_command(database_url, *arguments):
-    environment = {"DATABASE_URL": database_url}
-    return await asyncio.to_thread(CliRunner().invoke, cli.app, arguments, env=environment)
 
 
 async def test_granted_role_applies_to_an_open_session(user_client, database_url):

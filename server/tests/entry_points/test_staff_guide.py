@@ -8,6 +8,7 @@ from pathlib import Path
 
 from PIL import Image
 
+from tests.entry_points.commands import run_command
 from tests.fixtures.accounts import extract_code
 
 GUIDE_TEXT = (Path(__file__).parents[3] / "docs" / "staff-guide.md").read_text(encoding="utf-8")
@@ -35,15 +36,17 @@ async def run_guide(api_url, working_directory, smtp_server):
     output = await shell.stdout.read()
     typing_task.cancel()
     assert await shell.wait() == 0, output.decode()[-1000:]
+    return output.decode()
 
 
 async def test_examples_publish_a_departure_that_is_booked_by_transfer(
-    start_server, create_user_client, smtp_server, tmp_path
+    empty_database_url, environment, start_server, smtp_server, tmp_path
 ):
-    staff_client = await create_user_client("anna@example.com", is_staff=True)
+    await run_command(empty_database_url, "migrate")
+    await run_command(empty_database_url, "grant-staff", "anna@example.com")
+    environment["DATABASE_URL"] = empty_database_url
     _, client = await start_server("salpa.main", "--workers", 1)
 
-    await run_guide(str(client.base_url).rstrip("/"), tmp_path, smtp_server)
+    output = await run_guide(str(client.base_url).rstrip("/"), tmp_path, smtp_server)
 
-    [booking] = (await staff_client.get("/staff/bookings")).json()["items"]
-    assert (booking["totalCents"], booking["paidCents"]) == (80_000, 20_000)
+    assert '"action":"payment_succeeded","status":"confirmed","actorRole":"staff"' in output
