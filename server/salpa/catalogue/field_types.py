@@ -4,9 +4,17 @@ from functools import cache
 from typing import Annotated, TypeVar
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
+from pydantic import AfterValidator, ConfigDict, Field, StrictInt, StringConstraints
 
-from salpa.core.schemas import MAX_PAGE_SIZE, LongText, PageOffset, PageSize, Schema, ShortText
+from salpa.core.schemas import (
+    MAX_CENTS,
+    MAX_PAGE_SIZE,
+    LongText,
+    PageOffset,
+    PageSize,
+    Schema,
+    ShortText,
+)
 from salpa.pricing.party import MAX_CHILD_AGE, MAX_PARTY_SIZE
 from salpa.pricing.plans import MIN_TOTAL_CENTS
 
@@ -56,7 +64,6 @@ AdultCount = Annotated[int, Field(ge=1, le=MAX_PARTY_SIZE)]
 ChildAges = Annotated[
     list[Annotated[int, Field(ge=0, le=MAX_CHILD_AGE)]], Field(max_length=MAX_PARTY_SIZE - 1)
 ]
-Allotment = Annotated[int, Field(ge=0, le=100_000)]
 CountryCode = Annotated[str, StringConstraints(pattern=r"^[A-Za-z]{2}$", to_upper=True)]
 IataCode = Annotated[str, StringConstraints(pattern=r"^[A-Za-z]{3}$", to_upper=True)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
@@ -66,5 +73,9 @@ PictureId = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{32}$")]
 RoomCode = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,40}$")]
 Score = Annotated[float, Field(ge=0, le=10)]
 TimeZoneName = Annotated[ShortText, AfterValidator(validate_time_zone)]
-UnitCents = Annotated[int, Field(ge=0, le=MAX_UNIT_PRICE_CENTS)]
-AdultRateCents = Annotated[int, Field(ge=MIN_TOTAL_CENTS, le=MAX_UNIT_PRICE_CENTS)]
+
+# A lax integer would read 850.00 (euros) as 850 cents, and the Italian 1.000 as 1.
+Allotment = Annotated[StrictInt, Field(ge=0, le=100_000)]
+UnitCents = Annotated[StrictInt, Field(ge=0, le=MAX_UNIT_PRICE_CENTS)]
+AdultRateCents = Annotated[StrictInt, Field(ge=MIN_TOTAL_CENTS, le=MAX_UNIT_PRICE_CENTS)]
+StaffCents = Annotated[StrictInt, Field(ge=0, le=MAX_CENTS)]

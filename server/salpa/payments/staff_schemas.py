@@ -6,8 +6,8 @@ from pydantic import AfterValidator, Field
 
 from salpa.bookings.enums import PaymentStatus
 from salpa.bookings.schemas import PaymentSummary
-from salpa.catalogue.field_types import StaffFilter, StaffInput
-from salpa.core.schemas import Cents, Schema, ShortText
+from salpa.catalogue.field_types import StaffCents, StaffFilter, StaffInput
+from salpa.core.schemas import Schema, ShortText
 
 
 def normalize_transaction_id(value: str) -> str:
@@ -18,7 +18,7 @@ def normalize_transaction_id(value: str) -> str:
     return transaction_id
 
 
-PositiveCents = Annotated[Cents, Field(gt=0)]
+PositiveCents = Annotated[StaffCents, Field(gt=0)]
 TransactionId = Annotated[ShortText, AfterValidator(normalize_transaction_id)]
 
 
@@ -49,7 +49,7 @@ class TransferConfirmationInput(StaffInput):
 
 
 class CancellationInput(StaffInput):
-    fee_cents: Cents
+    fee_cents: StaffCents
 
 
 class RefundInput(StaffInput):

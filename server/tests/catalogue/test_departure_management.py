@@ -84,3 +84,11 @@ async def test_list_applies_filters(catalogue, staff_client, departure_id, param
     page = (await staff_client.get("/staff/departures", params=params)).json()
 
     assert [item["date"] for item in page["items"]] == expected_dates
+
+
+async def test_price_typed_in_euros_is_refused(staff_client, departure_id):
+    path = f"/staff/departures/{departure_id}/prices"
+
+    response = await staff_client.patch(path, json={"adultCents": 850.00})
+
+    assert get_error_fields(response) == ["adultCents"]

@@ -164,3 +164,8 @@ async def test_transaction_id_without_a_visible_character_is_refused(booking):
     response = await booking.confirm_transfer(40_000, "\ufeff")
 
     assert get_error_fields(response) == ["bankTransactionId"]
+
+
+@pytest.mark.parametrize("typed_amount", [400.00, "40.000"])
+async def test_amount_with_a_decimal_or_thousands_separator_is_refused(booking, typed_amount):
+    assert get_error_fields(await booking.confirm_transfer(typed_amount)) == ["amountCents"]
