@@ -66,12 +66,14 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   cell: {
     alignSelf: 'stretch',
     alignItems: 'center',
-    minWidth: 0,
+
     paddingVertical: 6,
     borderRadius: radii.button,
-    ...(isLargeText
-      ? { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.md }
-      : { marginHorizontal: 0.5 }),
+    ...(isLargeText && {
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      paddingHorizontal: spacing.md,
+    }),
   },
   disabled: { opacity: 0.45 },
   unavailable: { backgroundColor: colors.surfaceMuted },

@@ -4,7 +4,7 @@ import { Calendar, type DateData } from 'react-native-calendars';
 
 import { CalendarDayCell } from './CalendarDayCell';
 import { useFormatters } from '../../i18n/useFormatters';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import type { CalendarDay } from '../../utils/calendarDays';
 import { addDays, type IsoDate } from '../../utils/dates';
 import { Row, Text } from '../ui';
@@ -63,8 +63,14 @@ function GridDay({ date }: { date?: DateData }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The grid extends into its parent's padding, so that seven days fit at 320 points.
-  calendar: { paddingLeft: 0, paddingRight: 0, marginHorizontal: -spacing.md },
+  // On a narrow phone, seven touch targets extend into the parent's padding.
+  calendar: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: REFERENCE_WEEK.length * sizes.touchTarget,
+    paddingLeft: 0,
+    paddingRight: 0,
+  },
   weekdays: { paddingBottom: spacing.xs },
   weekday: { flex: 1 },
 });

@@ -73,3 +73,21 @@ test('large text lists only the days that have content', () => {
 
   expect(screen.getAllByRole('radio')).toHaveLength(3);
 });
+
+test('large text lists the empty days when they can be selected', () => {
+  renderCalendar({ fontScale: 1.3, canSelectEmptyDays: true });
+
+  expect(getDay('giovedì 10 giugno, nessuna partenza')).toBeEnabled();
+});
+
+test('the legend names the only day with the lowest price', () => {
+  renderCalendar();
+
+  expect(screen.getByText('Prezzo più basso: mar 15')).toBeOnTheScreen();
+});
+
+test('the legend gives the lowest price when several days share it', () => {
+  renderCalendar({ prices: [...PRICES, { date: '2027-06-22', priceCents: 77_900 }] });
+
+  expect(screen.getByText('Prezzo più basso: 779,00 €')).toBeOnTheScreen();
+});

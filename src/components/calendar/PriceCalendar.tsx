@@ -38,9 +38,9 @@ export function PriceCalendar({
         onChange={setMonth}
       />
       {isLargeText ? (
-        // Seven columns cannot hold large prices, so the days that have content form a list.
+        // Seven columns cannot hold large prices, so the days form a list.
         days
-          .filter((day) => day.priceCents !== null || day.isUnavailable || day.isSelected)
+          .filter((day) => day.isSelectable || day.isUnavailable || day.isSelected)
           .map((day) => <CalendarDayCell key={day.date} day={day} onSelect={onSelectDate} />)
       ) : (
         <MonthGrid month={month} days={days} onSelectDate={onSelectDate} />

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { DayOffers } from './DayOffers';
 import { DepartureSheetFooter } from './DepartureSheetFooter';
 import type { EmptyReason } from '../../../api/generated';
 import { useDeparturePicker, type DeparturePicker } from '../../hooks/property/useDeparturePicker';
-import { spacing } from '../../theme';
 import { listDayPrices } from '../../utils/datePrices';
 import { createFlexibleWindow } from '../../utils/dateWindows';
 import type { Trip } from '../../utils/departureOffers';
@@ -90,24 +88,21 @@ function DepartureCalendar({ picker, party }: CalendarProps): ReactNode {
 
   return (
     <>
-      <View style={styles.calendar}>
-        <PriceCalendar
-          prices={listDayPrices(items)}
-          minDate={minDate}
-          maxDate={maxDate}
-          selectedDate={selectedDate}
-          highlightedRange={createFlexibleWindow(picker.draft.date, 0)}
-          renderMonthAction={() => (
-            <Text variant="caption" color="textSecondary">
-              {t('property.dates.priceNote')}
-            </Text>
-          )}
-          onSelectDate={(date) => updateDraft({ date })}
-        />
-      </View>
+      <PriceCalendar
+        prices={listDayPrices(items)}
+        minDate={minDate}
+        maxDate={maxDate}
+        selectedDate={selectedDate}
+        highlightedRange={createFlexibleWindow(picker.draft.date, 0)}
+        renderMonthAction={() => (
+          <Text variant="caption" color="textSecondary">
+            {t('property.dates.priceNote')}
+          </Text>
+        )}
+        onSelectDate={(date) => updateDraft({ date })}
+      />
+
       <DayOffers picker={picker} party={party} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ calendar: { marginHorizontal: -spacing.sm } });

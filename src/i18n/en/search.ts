@@ -62,6 +62,7 @@ export const search: Translations['search'] = {
     noDepartures: 'no departures',
     lowestPrice: 'lowest price',
     lowestPriceOn: 'Lowest price: {{day}}',
+    sharedLowestPrice: 'Lowest price: {{price}}',
     unavailable: 'not available',
     unavailableShort: 'n/a',
     unavailableLegend: 'n/a = not available',

@@ -60,6 +60,7 @@ export const search = {
     noDepartures: 'nessuna partenza',
     lowestPrice: 'prezzo più basso',
     lowestPriceOn: 'Prezzo più basso: {{day}}',
+    sharedLowestPrice: 'Prezzo più basso: {{price}}',
     unavailable: 'non disponibile',
     unavailableShort: 'n.d.',
     unavailableLegend: 'n.d. = non disponibile',
