@@ -53,4 +53,7 @@ export const previewServices: Services = {
   documentFiles,
   MapView,
   useFontScale,
+  setColorScheme(colorScheme) {
+    document.body.style.colorScheme = colorScheme === 'unspecified' ? '' : colorScheme;
+  },
 };

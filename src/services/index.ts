@@ -28,6 +28,8 @@ export type Services = {
   /** Null where a map cannot be drawn. */
   MapView: MapComponent | null;
   useFontScale: () => number;
+  /** `unspecified` follows the system's setting. */
+  setColorScheme: (colorScheme: 'light' | 'dark' | 'unspecified') => void;
 };
 
 let registeredServices: Services | undefined;

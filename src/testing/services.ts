@@ -32,5 +32,6 @@ export function createTestServices({ isOnline = true, fontScale = 1 } = {}) {
     documentFiles: createMemoryDocumentFiles(),
     MapView: null,
     useFontScale: () => fontScale,
+    setColorScheme: jest.fn(),
   };
 }

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { useUpdateProfile } from '../../hooks/account/useProfile';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
@@ -12,6 +13,7 @@ type Props = { isOpen: boolean; onClose: () => void; savedName: string };
 /** The form outlives the sheet's content, so dismissing the sheet keeps what was typed. */
 export function NameSheet({ isOpen, onClose, savedName }: Props): ReactNode {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
   const update = useUpdateProfile();
   const updateError = useErrorMessage(update.error);
   const { control, handleSubmit } = useForm({ values: { name: savedName } });
@@ -34,11 +36,12 @@ export function NameSheet({ isOpen, onClose, savedName }: Props): ReactNode {
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
+      initialFocusRef={inputRef}
       title={t('account.profile.nameTitle')}
       footer={<Button label={t('common.save')} isPending={update.isPending} onPress={saveName} />}
     >
       <TextField
-        autoFocus
+        ref={inputRef}
         label={t('account.profile.name')}
         hint={t('account.profile.nameHint')}
         value={field.value}

@@ -1,10 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getServerUrl } from '../../../api/client';
 import type { Picture } from '../../../api/generated';
-import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { createThemedStyles } from '../../theme';
 import { Icon } from '../ui';
 
@@ -28,17 +28,22 @@ export function RemotePicture({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
-  const path = size === 'card' ? picture?.cardPath : picture?.galleryPath;
-  // A new picture or a change of connectivity is a new attempt.
-  const attemptKey = `${path} ${useIsOnline()}`;
-  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
+  const [failedPaths, setFailedPaths] = useState<string[]>([]);
+  const path = listPaths(picture, size).find((candidate) => !failedPaths.includes(candidate));
+
+  useEffect(() => {
+    // A change of connectivity allows a new attempt.
+    if (failedPaths.length > 0) {
+      return onlineManager.subscribe(() => setFailedPaths([]));
+    }
+  }, [failedPaths]);
 
   return (
     <View style={[styles.frame, style]}>
       <View style={styles.fallback}>
         <Icon name="image-outline" size={28} color="controlBorder" />
       </View>
-      {picture && path && attemptKey !== failedAttemptKey && (
+      {picture && path && (
         <Image
           source={getServerUrl(path)}
           // The card size is usually cached by the list that led here.
@@ -50,14 +55,21 @@ export function RemotePicture({
           transition={120}
           accessible={label !== ''}
           accessibilityLabel={label}
-          onError={() => setFailedAttemptKey(attemptKey)}
-          onLoad={() => setFailedAttemptKey(undefined)}
+          onError={() => setFailedPaths([...failedPaths, path])}
           style={StyleSheet.absoluteFill}
         />
       )}
       {children}
     </View>
   );
+}
+
+/** In order of preference. Offline, the disk cache often has the card size only. */
+function listPaths(picture: Props['picture'], size: Props['size']): string[] {
+  if (!picture) {
+    return [];
+  }
+  return size === 'gallery' ? [picture.galleryPath, picture.cardPath] : [picture.cardPath];
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

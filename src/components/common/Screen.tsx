@@ -40,7 +40,7 @@ export function Screen({
 
   return (
     // Android needs "padding" too: an edge-to-edge window is not resized for the keyboard.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" enabled={isFocused} style={styles.screen}>
       {isFocused && <StatusBar style={isDark || headerMode === 'transparent' ? 'light' : 'dark'} />}
       {title !== undefined && (
         <ScreenHeader mode={headerMode} title={title} subtitle={subtitle} action={headerAction} />

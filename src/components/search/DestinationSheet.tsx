@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { DestinationSuggestions } from './DestinationSuggestions';
 import { applyAndClose, type EditorSheetProps } from './editorProps';
@@ -15,6 +16,7 @@ type Props = EditorSheetProps<DestinationSummary | null> & {
 
 export function DestinationSheet({ recentDestinations = [], ...sheet }: Props): ReactNode {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
   const [text, setText] = useSheetDraft('', sheet.isOpen);
 
   const clearButton = (
@@ -22,7 +24,7 @@ export function DestinationSheet({ recentDestinations = [], ...sheet }: Props): 
   );
 
   return (
-    <Sheet {...sheet} isFullHeight title={t('search.destination.title')}>
+    <Sheet {...sheet} isFullHeight initialFocusRef={inputRef} title={t('search.destination.title')}>
       <TextField
         isLabelHidden
         label={t('search.destination.input')}
@@ -31,7 +33,7 @@ export function DestinationSheet({ recentDestinations = [], ...sheet }: Props): 
         value={text}
         onChangeText={setText}
         maxLength={MAX_QUERY_LENGTH}
-        autoFocus
+        ref={inputRef}
         autoCorrect={false}
         autoComplete="off"
         returnKeyType="search"

@@ -6,6 +6,7 @@ import { applyAndClose, type EditorSheetProps } from './editorProps';
 import { FilterOptions } from './FilterOptions';
 import { PriceRangeField } from './PriceRangeField';
 import type { SearchCriteria } from '../../../api/generated';
+import { useSheetDraft } from '../../hooks/common/useSheetDraft';
 import { useFilterDraft } from '../../hooks/search/useFilterDraft';
 import { spacing } from '../../theme';
 import type { Filters } from '../../utils/searchCriteria';
@@ -17,6 +18,7 @@ export function FilterSheet({ criteria, areas = [], ...sheet }: Props): ReactNod
   const { t } = useTranslation();
   const draft = useFilterDraft(criteria, sheet.isOpen);
   const { changes, offerCount } = draft;
+  const [isSliding, setIsSliding] = useSheetDraft(false, sheet.isOpen);
 
   function getSubmitLabel(): string {
     if (!changes) {
@@ -49,12 +51,19 @@ export function FilterSheet({ criteria, areas = [], ...sheet }: Props): ReactNod
   );
 
   return (
-    <Sheet {...sheet} isFullHeight title={t('results.filters.title')} footer={footer}>
+    <Sheet
+      {...sheet}
+      isFullHeight
+      isScrollEnabled={!isSliding}
+      title={t('results.filters.title')}
+      footer={footer}
+    >
       <PriceRangeField
         text={draft.priceText}
         errors={draft.priceErrors}
         onChange={draft.updatePriceText}
         onBlur={draft.showPriceErrors}
+        onSlidingChange={setIsSliding}
       />
       <FilterOptions filters={draft.filters} areas={areas} onChange={draft.updateFilters} />
     </Sheet>

@@ -22,9 +22,16 @@ type Props = {
   errors: PriceRangeErrors;
   onChange: (text: PriceRangeText) => void;
   onBlur: () => void;
+  onSlidingChange: (isSliding: boolean) => void;
 };
 
-export function PriceRangeField({ text, errors, onChange, onBlur }: Props): ReactNode {
+export function PriceRangeField({
+  text,
+  errors,
+  onChange,
+  onBlur,
+  onSlidingChange,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const maxInputRef = useRef<TextInput>(null);
@@ -55,7 +62,7 @@ export function PriceRangeField({ text, errors, onChange, onBlur }: Props): Reac
       <Text variant="caption" color="textSecondary">
         {t('results.price.hint')}
       </Text>
-      <PriceSlider text={text} onChange={onChange} />
+      <PriceSlider text={text} onChange={onChange} onSlidingChange={onSlidingChange} />
       <Column gap="md" style={styles.fields}>
         <Column style={styles.field}>
           <TextField
@@ -74,7 +81,11 @@ export function PriceRangeField({ text, errors, onChange, onBlur }: Props): Reac
 }
 
 /** A thumb at its end of the track means no limit. */
-function PriceSlider({ text, onChange }: Pick<Props, 'text' | 'onChange'>): ReactNode {
+function PriceSlider({
+  text,
+  onChange,
+  onSlidingChange,
+}: Omit<Props, 'errors' | 'onBlur'>): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { language } = useFormatters();
@@ -99,6 +110,10 @@ function PriceSlider({ text, onChange }: Pick<Props, 'text' | 'onChange'>): Reac
       maximumValue={SLIDER_MAX_CENTS}
       step={SLIDER_STEP_CENTS}
       onValueChange={changeRange}
+      onSlidingStart={() => onSlidingChange(true)}
+      onSlidingComplete={() => onSlidingChange(false)}
+      // At an end of the track, half of a thumb lies outside the slider.
+      hitSlop={{ left: THUMB_SIZE / 2, right: THUMB_SIZE / 2 }}
       inboundColor={colors.primary}
       outboundColor={colors.border}
       thumbTintColor={colors.surface}

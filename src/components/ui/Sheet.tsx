@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, ScrollView, View } from 'react-native';
+import { Animated, Easing, ScrollView, View, type TextInput } from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { BottomBar } from './BottomBar';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useSheetPresentation } from './useSheetPresentation';
 import { createThemedStyles, radii, spacing, useReducedMotion } from '../../theme';
 
 const SLIDE_DISTANCE = 320;
@@ -24,6 +25,10 @@ type Props = {
   isFullHeight?: boolean;
   /** Ignores touches and Android's Back, so that the user cannot dismiss the sheet. */
   isLocked?: boolean;
+  /** False while a control in the content is dragged, since a scroll would take its touch. */
+  isScrollEnabled?: boolean;
+  /** On Android, `autoFocus` runs before the modal's window can show the keyboard. */
+  initialFocusRef?: RefObject<TextInput | null>;
 };
 
 /** `children` and `footer` are mounted only while the sheet is open. */
@@ -35,31 +40,15 @@ export function Sheet({
   footer,
   isFullHeight = false,
   isLocked = false,
+  isScrollEnabled = true,
+  initialFocusRef,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const slideOffset = useSlideOffset(isOpen && !isMotionReduced);
-  const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
-
-  // The library's drag handler keeps the first `onClose`, and it also reports our own `close()`.
-  const dismissHandlerRef = useRef<(() => void) | null>(null);
-  useEffect(() => {
-    dismissHandlerRef.current = isOpen ? onClose : null;
-  });
-
-  useEffect(() => {
-    if (!isOpen) {
-      return;
-    }
-    const sheet = sheetRef.current;
-    sheet?.open();
-    return () => {
-      dismissHandlerRef.current = null;
-      sheet?.close();
-    };
-  }, [isOpen]);
+  const { sheetRef, handleShow, handleDismiss } = useSheetPresentation(isOpen, onClose);
 
   return (
     <RawBottomSheet
@@ -69,12 +58,16 @@ export function Sheet({
       closeOnPressMask={!isLocked}
       openDuration={0}
       closeDuration={0}
-      onClose={() => dismissHandlerRef.current?.()}
+      onClose={handleDismiss}
       customModalProps={{
         'aria-label': title,
         animationType: isMotionReduced ? 'none' : 'fade',
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
+        onShow: () => {
+          handleShow();
+          initialFocusRef?.current?.focus();
+        },
       }}
       customAvoidingViewProps={{ behavior: 'padding' }}
       customStyles={{
@@ -87,26 +80,33 @@ export function Sheet({
         draggableIcon: styles.handle,
       }}
     >
-      <Row justify="space-between" style={styles.header}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <IconButton
-          variant="plain"
-          icon="close"
-          label={t('common.close')}
-          isDisabled={isLocked}
-          onPress={onClose}
-        />
-      </Row>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
+      <View
+        collapsable={false}
+        onAccessibilityEscape={isLocked ? undefined : onClose}
+        style={styles.body}
       >
-        {children}
-      </ScrollView>
-      {footer ? <BottomBar>{footer}</BottomBar> : <View style={{ height: insets.bottom }} />}
+        <Row justify="space-between" style={styles.header}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('common.close')}
+            isDisabled={isLocked}
+            onPress={onClose}
+          />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          scrollEnabled={isScrollEnabled}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <BottomBar>{footer}</BottomBar> : <View style={{ height: insets.bottom }} />}
+      </View>
     </RawBottomSheet>
   );
 }
@@ -140,6 +140,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   locked: { pointerEvents: 'none' },
   fullHeight: { height: '100%' },
   handle: { width: 44, backgroundColor: colors.border },
+  body: { flexGrow: 1, flexShrink: 1 },
   header: { paddingLeft: spacing.gutter, paddingRight: spacing.sm },
   content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.sm },
 }));

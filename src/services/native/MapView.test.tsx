@@ -47,3 +47,12 @@ test('a pressed marker reports its pin', () => {
 
   expect(onPinPress).toHaveBeenCalledWith('baia');
 });
+
+test('a new price replaces the marker, whose bitmap Android would keep', () => {
+  render(<MapView pins={[PIN]} onTilesLoaded={jest.fn()} />);
+  const oldContent = screen.getByText('800 €');
+
+  screen.rerender(<MapView pins={[{ ...PIN, label: 'Baia, 900 €' }]} onTilesLoaded={jest.fn()} />);
+
+  expect(screen.getByText('800 €') === oldContent).toBe(false);
+});

@@ -50,8 +50,8 @@ export function MapView({ pins, onPinPress, onTilesLoaded }: MapProps): ReactNod
     >
       {pins.map((pin) => (
         <Marker
-          // Android draws a marker as a bitmap, so a change of selection needs a new marker.
-          key={`${pin.id} ${pin.isSelected}`}
+          // Android draws a marker as a bitmap, so a change of its content needs a new marker.
+          key={`${pin.id} ${pin.label} ${pin.isSelected} ${isDark}`}
           coordinate={{ latitude: pin.latitude, longitude: pin.longitude }}
           accessibilityLabel={pin.label}
           zIndex={pin.isSelected ? 1 : 0}

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { Appearance, useWindowDimensions } from 'react-native';
 
 import type { Services } from '..';
 import { connectivity } from './connectivity';
@@ -23,5 +23,6 @@ export function createNativeServices(apiBaseUrl: string | undefined): Services {
     documentFiles,
     MapView: isGoogleMapsAvailable() ? MapView : null,
     useFontScale,
+    setColorScheme: Appearance.setColorScheme,
   };
 }
