@@ -139,3 +139,30 @@ test('Back from a property keeps the filters and the scroll position', async ({ 
   await expect(page.getByRole('button', { name: /Rimuovi il filtro: Fino a 3.000/ })).toBeVisible();
   await expect.poll(() => lastCard.boundingBox()).toEqual(expectedBox);
 });
+
+test('dragging the upper thumb to the middle of the slider sets the maximum', async ({ page }) => {
+  await submitSearch(page);
+  await pressButton(page, 'Filtri');
+  // Waits for the end of the slide, which a forced hover does not.
+  await page.getByRole('heading', { name: 'Prezzo a persona' }).hover();
+
+  await page.locator('[aria-label="max"]').hover({ force: true, position: { x: 6, y: 14 } });
+  await page.mouse.down();
+  await page.mouse.move(page.viewportSize().width / 2, 0, { steps: 5 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('textbox', { name: 'Prezzo massimo' })).toHaveValue('2.000');
+});
+
+test('a calendar day is a full touch target on a narrow phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await pressButton(page, /^Data di partenza/);
+
+  const dayBox = await page
+    .getByRole('radio', { name: /^lunedì/ })
+    .first()
+    .boundingBox();
+
+  expect(dayBox.width).toBeGreaterThanOrEqual(44);
+  expect(dayBox.x).toBeGreaterThanOrEqual(0);
+});

@@ -31,6 +31,12 @@ test('assistant criteria and matches', async ({ page }) => {
   await captureState(page, 'assistant-nights-sheet');
 });
 
+test('assistant with assumed exclusions', async ({ page }) => {
+  await submitDescription(page, 'Io e mia moglie a Capodanno al caldo');
+  await expect(page.getByRole('heading', { name: 'Le prime proposte' })).toBeVisible();
+  await captureContent(page, 'assistant-exclusions');
+});
+
 test('assistant without a match', async ({ page }) => {
   await submitDescription(page, 'Maldive ad agosto, massimo 500 euro a testa');
   await expect(page.getByRole('button', { name: /^Applica/ })).toBeVisible();

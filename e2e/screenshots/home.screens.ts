@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { createSearch } from '../../src/utils/searches';
 import { captureContent, captureState } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { waitForStoredQuery } from '../support/offlineCache';
@@ -28,7 +29,7 @@ async function scrollToSection(page: Page, title: string): Promise<void> {
 }
 
 async function storeLastSearch(page: Page, criteria: object): Promise<void> {
-  const storedState = { state: { lastSearch: { criteria, destination: null } }, version: 1 };
+  const storedState = { state: { lastSearch: createSearch(criteria) }, version: 1 };
   await page.addInitScript(
     (value) => localStorage.setItem('salpa.search', value),
     JSON.stringify(storedState),

@@ -69,7 +69,12 @@ export function RootNavigator(props: Props): ReactNode {
         <Stack.Screen name="Reviews" component={ReviewsScreen} />
         <Stack.Screen name="Favourites" component={FavouritesScreen} />
         <Stack.Screen name="Comparison" component={ComparisonScreen} />
-        <Stack.Screen name="Destination" component={DestinationScreen} />
+        <Stack.Screen
+          name="Destination"
+          component={DestinationScreen}
+          // From iOS 26 a swipe anywhere goes back, which would compete with panning the map.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Experiences" component={ExperiencesScreen} />
         <Stack.Screen name="Experience" component={ExperienceScreen} />
         <Stack.Screen name="Tours" component={ToursScreen} />

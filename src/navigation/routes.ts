@@ -5,12 +5,13 @@ import type {
 
 import type { Board, Offer, Region } from '../../api/generated';
 import type { Party } from '../utils/party';
+import type { Search } from '../utils/searches';
 import type { TravellerFieldPath } from '../utils/travellers';
 
 export type RootStackParamList = {
   Home: undefined;
   Search: undefined;
-  Results: undefined;
+  Results: { search: Search };
   Assistant: undefined;
   Property: {
     departureId: number;

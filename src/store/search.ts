@@ -1,21 +1,22 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import { createPersistedStore } from './createPersistedStore';
-import type { AssumedField, DestinationSummary, SearchCriteria } from '../../api/generated';
+import type { DestinationSummary, SearchCriteria } from '../../api/generated';
+import type { IsoDate } from '../utils/dates';
 import { DEFAULT_PARTY, type Party } from '../utils/party';
+import { getDestinationKey, getParty } from '../utils/searchCriteria';
 import {
-  getDestinationCriteria,
-  getDestinationKey,
-  getParty,
+  changeCriteria,
+  changeDestination,
+  createSearch,
+  removePastDates,
   type Search,
-} from '../utils/searchCriteria';
+} from '../utils/searches';
 
 const MAX_RECENT_DESTINATION_COUNT = 3;
 
+/** The search in the form, and those submitted before. */
 type SearchState = Search & {
-  /** The fields whose value the assistant assumed and the traveller has not yet changed. */
-  assumedFields: AssumedField[];
-  /** The search that Results last showed. Edits of the form reach it on submission. */
   lastSearch: Search | null;
   recentDestinations: DestinationSummary[];
 };
@@ -25,9 +26,7 @@ export const useSearchStore = createPersistedStore<SearchState>({
   version: 1,
   scope: 'device',
   initialState: {
-    criteria: DEFAULT_PARTY,
-    destination: null,
-    assumedFields: [],
+    ...createSearch(DEFAULT_PARTY),
     lastSearch: null,
     recentDestinations: [],
   },
@@ -37,42 +36,35 @@ export function useLastParty(): Party {
   return useSearchStore(useShallow(({ lastSearch }) => getParty(lastSearch?.criteria ?? {})));
 }
 
+export function fillSearchForm(search: Search): void {
+  useSearchStore.setState(search);
+}
+
 export function updateCriteria(changes: SearchCriteria): void {
-  useSearchStore.setState((state) => {
-    const criteria = { ...state.criteria, ...changes };
-    return {
-      criteria,
-      destination: criteria.destinationId || criteria.region ? state.destination : null,
-      assumedFields: state.assumedFields.filter((field) => !(field in changes)),
-    };
-  });
+  useSearchStore.setState((state) => changeCriteria(state, changes));
 }
 
 export function setDestination(destination: DestinationSummary | null): void {
-  // Areas and exclusions are parts of the previous destination.
-  updateCriteria({ ...getDestinationCriteria(destination), area: [], excludedDestinationIds: [] });
-  useSearchStore.setState({ destination });
+  useSearchStore.setState((state) => changeDestination(state, destination));
 }
 
-/** Applies `changes`, and records the result as the last search. */
-export function submitSearch(changes: SearchCriteria = {}): void {
-  updateCriteria(changes);
-  useSearchStore.setState(({ criteria, destination, recentDestinations }) => ({
-    lastSearch: { criteria, destination },
+/** Records `search` as the one to resume, and as the starting point of the form. */
+export function saveSearch(search: Search): void {
+  const { destination } = search;
+  useSearchStore.setState(({ recentDestinations }) => ({
+    ...search,
+    lastSearch: search,
     recentDestinations: destination
       ? prependDestination(recentDestinations, destination)
       : recentDestinations,
   }));
 }
 
-/** Replaces the whole search. */
-export function startSearch(
-  criteria: SearchCriteria,
-  destination: DestinationSummary | null = null,
-  assumedFields: AssumedField[] = [],
-): void {
-  useSearchStore.setState({ criteria, destination, assumedFields });
-  submitSearch();
+export function expireSearchDates(today: IsoDate): void {
+  useSearchStore.setState((state) => ({
+    ...removePastDates(state, today),
+    lastSearch: state.lastSearch && removePastDates(state.lastSearch, today),
+  }));
 }
 
 function prependDestination(

@@ -1,4 +1,4 @@
-import type { PricedSelection } from './selection';
+import { resolveSelection, type PricedSelection } from './selection';
 import type { DepartureDetail, Offer } from '../../api/generated';
 
 /** The part of an offer that does not depend on the party or the selection. */
@@ -33,6 +33,15 @@ export function findPriceChange(oldOffer: Offer, newOffer: Offer): PriceChange |
   return isComparable && oldOffer.totalCents !== newOffer.totalCents
     ? { oldTotalCents: oldOffer.totalCents, newTotalCents: newOffer.totalCents }
     : undefined;
+}
+
+/** True when `departure` no longer sells the room and board of `offer` at its total. */
+export function isOfferOutdated(
+  { roomCode, board, totalCents }: Offer,
+  departure: DepartureDetail,
+): boolean {
+  const pricedSelection = resolveSelection(departure, { roomCode, board, extraIds: [] });
+  return departure.unbookableReason !== null || pricedSelection?.totalCents !== totalCents;
 }
 
 /** Moves the offer that is most like `trip` to the front. The others keep their order. */

@@ -1,33 +1,4 @@
-import { getDestinationCriteria } from './searchCriteria';
-import type {
-  CriteriaSuggestion,
-  DestinationSummary,
-  Interpretation,
-  SearchCriteria,
-} from '../../api/generated';
-
-/** Applies `changes`. A field that the user has set is no longer assumed. */
-export function changeCriteria(
-  interpretation: Interpretation,
-  changes: SearchCriteria,
-): Interpretation {
-  const criteria = { ...interpretation.criteria, ...changes };
-  return {
-    ...interpretation,
-    criteria,
-    destination: criteria.destinationId || criteria.region ? interpretation.destination : null,
-    assumedFields: interpretation.assumedFields.filter((field) => !(field in changes)),
-  };
-}
-
-/** Also removes the exclusions, which could contradict `destination`. */
-export function changeDestination(
-  interpretation: Interpretation,
-  destination: DestinationSummary | null,
-): Interpretation {
-  const changes = { ...getDestinationCriteria(destination), area: [], excludedDestinationIds: [] };
-  return { ...changeCriteria(interpretation, changes), destination };
-}
+import type { CriteriaSuggestion, Interpretation } from '../../api/generated';
 
 export function applySuggestion(
   interpretation: Interpretation,

@@ -1,9 +1,6 @@
 import { DEFAULT_PARTY, type Party } from './party';
 import type { AirportSummary, DestinationSummary, SearchCriteria } from '../../api/generated';
 
-/** The criteria, with the destination that their `destinationId` or `region` refers to. */
-export type Search = { criteria: SearchCriteria; destination: DestinationSummary | null };
-
 export const EMPTY_FILTERS = {
   minPricePerPersonCents: null,
   maxPricePerPersonCents: null,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +5,7 @@ import type { Interpretation } from '../../../api/generated';
 import type { Assistant } from '../../hooks/assistant/useAssistant';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useOffers } from '../../hooks/search/useOffers';
-import { startSearch } from '../../store/search';
+import { useOpenResults } from '../../hooks/search/useOpenResults';
 import { Button } from '../ui';
 
 type Props = { assistant: Assistant };
@@ -33,21 +32,16 @@ export function AssistantAction({ assistant }: Props): ReactNode {
 
 function ResultsButton({ interpretation }: ResultsButtonProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openResults = useOpenResults();
   const isOnline = useIsOnline();
   const { criteria, destination, assumedFields } = interpretation;
   const hasNoMatch = useOffers(criteria).data?.totalCount === 0;
-
-  function openResults(): void {
-    startSearch(criteria, destination, assumedFields);
-    navigation.navigate('Results');
-  }
 
   return (
     <Button
       label={t(hasNoMatch ? 'results.noProperties' : 'assistant.seeResults')}
       isDisabled={!isOnline || hasNoMatch}
-      onPress={openResults}
+      onPress={() => openResults({ criteria, destination, assumedFields })}
     />
   );
 }

@@ -1,4 +1,5 @@
 export * from './Carousel';
+export * from './LinkFallback';
 export * from './NextPageFallback';
 export * from './PictureLayout';
 export * from './QueryFallback';

@@ -15,6 +15,7 @@ export function CountryChips({ countries, selectedCode, onSelect }: Props): Reac
   return (
     <ScrollView
       horizontal
+      role="radiogroup"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
       contentContainerStyle={styles.content}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DestinationFilters } from './DestinationFilters';
 import { DESTINATION_PICTURE_HEIGHT, DestinationIntro } from './DestinationIntro';
@@ -16,6 +17,7 @@ type Props = { offers: DestinationOffers; onShowMap: () => void };
 export function DestinationList({ offers, onShowMap }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatParty } = useFormatters();
+  const insets = useSafeAreaInsets();
   const { headerMode, onScroll } = usePictureHeader(DESTINATION_PICTURE_HEIGHT);
   const party = formatParty(getParty(offers.criteria));
 
@@ -41,6 +43,7 @@ export function DestinationList({ offers, onShowMap }: Props): ReactNode {
     >
       <OfferList
         shouldKeepScrollOffset
+        topInset={insets.top}
         query={offers.query}
         header={header}
         emptyState={<EmptyDestination {...offers} />}

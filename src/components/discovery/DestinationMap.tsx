@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { DestinationFilters } from './DestinationFilters';
 import { EmptyDestination } from './EmptyDestination';
 import { loadNextPage } from '../../hooks/common/paging';
+import { useBackOverride } from '../../hooks/common/useBackOverride';
 import type { DestinationOffers } from '../../hooks/discovery/useDestinationOffers';
 import { spacing } from '../../theme';
 import { QueryFallback, Screen, ScrollContent } from '../common';
@@ -19,6 +20,7 @@ export function DestinationMap({ offers, onShowList }: Props): ReactNode {
   const { t } = useTranslation();
   const { page, query } = offers;
   const pinCount = query.data?.offers.length ?? 0;
+  useBackOverride(onShowList);
 
   useEffect(() => {
     if (pinCount < MAX_PIN_COUNT) {

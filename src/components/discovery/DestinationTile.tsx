@@ -16,14 +16,15 @@ export function DestinationTile({ destination, style }: Props): ReactNode {
   const navigation = useNavigation<StackNavigation>();
   const { region, destinationId, name, picture, propertyCount } = destination;
 
+  function openDestination(): void {
+    // The second tap of a double tap arrives after the screen has lost the focus.
+    if (navigation.isFocused()) {
+      navigation.push('Destination', { region, destinationId: destinationId ?? undefined });
+    }
+  }
+
   return (
-    <Touchable
-      role="button"
-      onPress={() =>
-        navigation.push('Destination', { region, destinationId: destinationId ?? undefined })
-      }
-      style={style}
-    >
+    <Touchable role="button" onPress={openDestination} style={style}>
       <RemotePicture picture={picture} style={styles.picture}>
         <PictureScrim style={styles.scrim}>
           <Text weight="extrabold" color="onPicture">

@@ -34,7 +34,7 @@ export function EmptyDestination({ criteria, onChange }: CriteriaEditorProps): R
       icon="calendar"
       title={t('discovery.destination.noOffersTitle')}
       message={t('discovery.destination.noOffersMessage', { party })}
-      action={{ label: t('discovery.destination.openSearch'), onPress: openSearch }}
+      action={{ label: t('common.searchAnother'), onPress: openSearch }}
     />
   );
 }

@@ -1,13 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { QueryFallback, Screen, ScrollContent } from '../common';
+import { LinkFallback, Screen, ScrollContent } from '../common';
 import { Skeleton, SkeletonBlock } from '../ui';
 
 type Props = { title: string; query: UseQueryResult };
 
 /** The loading, error and offline states of a page with a picture and an introduction. */
 export function PageFallback({ title, query }: Props): ReactNode {
+  const { t } = useTranslation();
   const skeleton = (
     <Skeleton>
       <SkeletonBlock height={180} radius="card" />
@@ -20,7 +22,11 @@ export function PageFallback({ title, query }: Props): ReactNode {
   return (
     <Screen title={title}>
       <ScrollContent>
-        <QueryFallback query={query} skeleton={skeleton} />
+        <LinkFallback
+          query={query}
+          skeleton={skeleton}
+          notFoundTitle={t('discovery.notFoundTitle')}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -1,26 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveFilters } from '../../hooks/search/useActiveFilters';
+import { useOpenResults } from '../../hooks/search/useOpenResults';
 import { useSearchSummary } from '../../hooks/search/useSearchSummary';
-import { startSearch } from '../../store/search';
 import { joinDetails } from '../../utils/lists';
-import type { Search } from '../../utils/searchCriteria';
+import type { Search } from '../../utils/searches';
 import { ListCard, ListRow } from '../ui';
 
 type Props = { search: Search };
 
 export function LastSearchCard({ search }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openResults = useOpenResults();
   const { title, details } = useSearchSummary(search);
   const [firstFilter] = useActiveFilters(search.criteria);
-
-  function resumeSearch(): void {
-    startSearch(search.criteria, search.destination);
-    navigation.navigate('Results');
-  }
 
   return (
     <ListCard>
@@ -29,7 +23,7 @@ export function LastSearchCard({ search }: Props): ReactNode {
         label={t('home.resumeSearch')}
         title={joinDetails(title, firstFilter?.label)}
         subtitle={details}
-        onPress={resumeSearch}
+        onPress={() => openResults(search)}
       />
     </ListCard>
   );

@@ -3,13 +3,13 @@ import { memo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { createSearch } from '../../utils/searches';
 import { Carousel } from '../common';
 import { DEAL_CARD_SIZE, DealCard } from './DealCard';
 import { FestiveCard } from './FestiveCard';
 import { LastMinuteCard } from './LastMinuteCard';
 import { ResortCard } from './ResortCard';
 import type { HomeSection, HomeSectionKind, Offer } from '../../../api/generated';
-import { startSearch } from '../../store/search';
 import { createThemedStyles, spacing } from '../../theme';
 import type { IsoDate } from '../../utils/dates';
 import type { Party } from '../../utils/party';
@@ -47,9 +47,9 @@ export const OfferSection = memo(function OfferSection({
   const title = t(`home.sections.${section.kind}.title`);
   const actionLabel = t(`home.sections.${section.kind}.seeAll`);
 
+  // A section is not the traveller's own search, so it does not replace the one to resume.
   function openResults(): void {
-    startSearch(section.criteria);
-    navigation.navigate('Results');
+    navigation.navigate('Results', { search: createSearch(section.criteria) });
   }
 
   function renderCard(offer: Offer): ReactNode {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Offer } from '../../../api/generated';
+import { invalidateDeparture } from '../../hooks/property/useDeparture';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import type { Party } from '../../utils/party';
 import { FavouriteButton } from '../favourites/FavouriteButton';
@@ -20,6 +21,8 @@ export function OfferLink({ offer, party, children }: LinkProps): ReactNode {
 
   function openProperty(): void {
     const { departureId, roomCode, board } = offer;
+    // Property's cached prices may be older than the card's.
+    void invalidateDeparture(departureId);
     navigation.navigate('Property', { departureId, party, roomCode, board, offer });
   }
 

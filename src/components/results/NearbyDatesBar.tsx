@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { usePriceCalendar } from '../../hooks/search/usePriceCalendar';
 import { spacing, typography, useTheme } from '../../theme';
 import { findCenterIndex, findLowestPriceCents } from '../../utils/datePrices';
+import type { IsoDate } from '../../utils/dates';
 import {
   createFlexibleWindow,
   getDateWindow,
   isInWindow,
   OPEN_DATES,
+  type DateCriteria,
 } from '../../utils/dateWindows';
 import { CenteredDateList } from '../search/CenteredDateList';
 import { DatePriceTile } from '../search/DatePriceTile';
@@ -25,7 +27,7 @@ export function NearbyDatesBar({ criteria, onChange }: CriteriaEditorProps): Rea
   const { t } = useTranslation();
   const calendarQuery = usePriceCalendar(criteria);
   const dateWindow = getDateWindow(criteria);
-  const [initialDates] = useState(dateWindow ?? OPEN_DATES);
+  const toggleDate = useDateToggle({ criteria, onChange });
   const items = calendarQuery.data?.items ?? [];
 
   // The list below the bar reports errors and empty results.
@@ -47,20 +49,35 @@ export function NearbyDatesBar({ criteria, onChange }: CriteriaEditorProps): Rea
       label={t('results.nearbyDates')}
       items={items}
       centerIndex={centerIndex}
-      renderTile={(item) => {
-        const isSelected = item.date === criteria.dateFrom && item.date === criteria.dateTo;
-        return (
-          <DatePriceTile
-            item={item}
-            isSelected={isSelected}
-            isHighlighted={!!dateWindow && isInWindow(item.date, dateWindow)}
-            isLowestPrice={item.pricePerPersonCents === lowestCents}
-            onPress={() => onChange(isSelected ? initialDates : createFlexibleWindow(item.date, 0))}
-          />
-        );
-      }}
+      renderTile={(item) => (
+        <DatePriceTile
+          item={item}
+          isSelected={isExactDate(criteria, item.date)}
+          isHighlighted={!!dateWindow && isInWindow(item.date, dateWindow)}
+          isLowestPrice={item.pricePerPersonCents === lowestCents}
+          onPress={() => toggleDate(item.date)}
+        />
+      )}
     />
   );
+}
+
+function isExactDate({ dateFrom, dateTo }: DateCriteria, date: IsoDate): boolean {
+  return dateFrom === date && dateTo === date;
+}
+
+/** Returns the function that narrows the search to a date, or restores the dates before that. */
+function useDateToggle({ criteria, onChange }: CriteriaEditorProps): (date: IsoDate) => void {
+  const [lastTap, setLastTap] = useState<{ date: IsoDate; searchedDates: DateCriteria }>();
+  const isNarrowed = lastTap && isExactDate(criteria, lastTap.date);
+  const searchedDates = isNarrowed
+    ? lastTap.searchedDates
+    : (getDateWindow(criteria) ?? OPEN_DATES);
+
+  return (date) => {
+    setLastTap({ date, searchedDates });
+    onChange(isExactDate(criteria, date) ? searchedDates : createFlexibleWindow(date, 0));
+  };
 }
 
 function NearbyDatesSkeleton(): ReactNode {

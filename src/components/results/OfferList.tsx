@@ -19,6 +19,8 @@ type Props = Pick<ScrollViewProps, 'onScroll'> & {
   emptyState: ReactElement;
   /** For filters inside a tall `header`: new results then do not scroll to the top. */
   shouldKeepScrollOffset?: boolean;
+  /** The height of the status bar, when the list starts under it. */
+  topInset?: number;
 };
 
 export function OfferList({
@@ -26,6 +28,7 @@ export function OfferList({
   header,
   emptyState,
   shouldKeepScrollOffset = false,
+  topInset,
   onScroll,
 }: Props): ReactNode {
   const listRef = useRef<FlashListRef<Offer>>(null);
@@ -34,7 +37,7 @@ export function OfferList({
     // The prices by date must keep agreeing with the cards.
     void invalidatePriceCalendars();
     return query.refetch();
-  });
+  }, topInset);
   const isSuperseded = query.isPlaceholderData;
   // Offline, the previous search's offers would stay under the new criteria indefinitely.
   const results = isSuperseded && query.isPaused ? undefined : query.data;

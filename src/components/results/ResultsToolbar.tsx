@@ -2,14 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { OfferSort } from '../../../api/generated';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useActiveFilters } from '../../hooks/search/useActiveFilters';
 import { joinDetails } from '../../utils/lists';
 import type { CriteriaEditorProps } from '../search/editorProps';
 import { FilterSheet } from '../search/FilterSheet';
-import { SortSheet } from '../search/SortSheet';
-import { Chip, Column, Row, Text } from '../ui';
+import { Chip, Column, OptionSheet, Row, Text } from '../ui';
+
+const SORTS: OfferSort[] = ['price', 'rating'];
 
 type Props = CriteriaEditorProps & {
   totalCount?: number;
@@ -49,7 +51,17 @@ export function ResultsToolbar({ criteria, totalCount, areas, onChange }: Props)
         )}
       </Row>
       <FilterSheet {...filterSheet} criteria={criteria} areas={areas} onApply={onChange} />
-      <SortSheet {...sortSheet} sort={sort} onApply={(newSort) => onChange({ sort: newSort })} />
+      <OptionSheet
+        {...sortSheet}
+        title={t('results.sort.title')}
+        options={SORTS.map((value) => ({
+          value,
+          title: t(`results.sort.${value}.label`),
+          subtitle: t(`results.sort.${value}.hint`),
+        }))}
+        selectedValue={sort}
+        onSelect={(newSort) => onChange({ sort: newSort })}
+      />
     </Column>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Amenity, Board } from '../../../api/generated';
+import type { Amenity, Board, Tag } from '../../../api/generated';
 import { catalogue } from '../../i18n/it/catalogue';
 import { useFormatters } from '../../i18n/useFormatters';
 import { toggleItem } from '../../utils/lists';
@@ -11,6 +11,7 @@ import { Chip, Column, Divider, OptionRow, Row, Text } from '../ui';
 // The type check keeps the keys of these translations equal to the API's enums.
 const BOARDS = Object.keys(catalogue.boards) as Board[];
 const AMENITIES = Object.keys(catalogue.amenities) as Amenity[];
+const TAGS = Object.keys(catalogue.tags) as Tag[];
 const MIN_RATINGS = [7, 8, 8.5, 9];
 const MIN_STAR_COUNTS = [3, 4, 5];
 
@@ -27,7 +28,15 @@ type GroupProps<Value> = {
 export function FilterOptions({ filters, areas, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { boards = [], amenities = [], area = [], minRating, minStars, italianResort } = filters;
+  const {
+    boards = [],
+    amenities = [],
+    area = [],
+    tags = [],
+    minRating,
+    minStars,
+    italianResort,
+  } = filters;
 
   return (
     <>
@@ -67,6 +76,13 @@ export function FilterOptions({ filters, areas, onChange }: Props): ReactNode {
         selectedValues={amenities}
         getLabel={(amenity) => t(`catalogue.amenities.${amenity}`)}
         onToggle={(amenity) => onChange({ amenities: toggleItem(amenities, amenity) })}
+      />
+      <FilterGroup
+        title={t('results.filters.tags')}
+        options={TAGS}
+        selectedValues={tags}
+        getLabel={(tag) => t(`catalogue.tags.${tag}`)}
+        onToggle={(tag) => onChange({ tags: toggleItem(tags, tag) })}
       />
       <Divider />
       <OptionRow

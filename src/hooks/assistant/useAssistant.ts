@@ -37,7 +37,7 @@ export function useAssistant(): Assistant {
 
   function submitText(newText: string): void {
     setText(newText);
-    if (!isOnline) {
+    if (!isOnline || newText.trim() === '') {
       return;
     }
     Keyboard.dismiss();

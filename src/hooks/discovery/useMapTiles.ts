@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { onlineManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 
 import { getServices } from '../../services';
@@ -14,17 +16,22 @@ type MapTiles = {
 /** Google Maps reports no tile error, so a failure is detected by a timeout. */
 export function useMapTiles(): MapTiles {
   const { MapView } = getServices();
-  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>(
-    MapView ? 'loading' : 'failed',
-  );
+  const isFocused = useIsFocused();
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const onTilesLoaded = useCallback(() => setStatus('loaded'), []);
 
   useEffect(() => {
-    if (status !== 'loading') {
-      return;
+    // A map below another screen is not drawn, so it loads no tiles.
+    if (MapView && status === 'loading' && isFocused) {
+      const timer = setTimeout(() => setStatus('failed'), TILE_TIMEOUT_MS);
+      return () => clearTimeout(timer);
     }
-    const timer = setTimeout(() => setStatus('failed'), TILE_TIMEOUT_MS);
-    return () => clearTimeout(timer);
+  }, [MapView, status, isFocused]);
+
+  useEffect(() => {
+    if (status === 'failed') {
+      return onlineManager.subscribe((isOnline) => setStatus(isOnline ? 'loading' : 'failed'));
+    }
   }, [status]);
 
   return { MapView: status === 'failed' ? null : MapView, onTilesLoaded };

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { getResponseData } from '../../../api/client';
 import { getHome } from '../../../api/generated';
-import { OFFLINE_QUERY_OPTIONS } from '../../store/queryCache';
+import { OFFLINE_QUERY_OPTIONS, queryClient } from '../../store/queryCache';
 import { useLastParty } from '../../store/search';
 import {
   advanceHomePage,
@@ -45,4 +45,8 @@ export function useHomePage(): UseQueryResult<PricedHomePage> {
   }, [hasOutdatedParty, party, refetch]);
 
   return query;
+}
+
+export function invalidateHomePage(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: HOME_QUERY_KEY });
 }

@@ -20,7 +20,10 @@ export function useDeparture(
   });
 }
 
-/** Reloads the departure for every party, once its price or availability is known to differ. */
+/** Reloads the departure for every party, when its price or availability may have changed. */
 export function invalidateDeparture(departureId: number): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [DEPARTURE_QUERY_KEY, departureId] });
+  const queryKey = [DEPARTURE_QUERY_KEY, departureId];
+  // A stale copy would be shown until its reload ends.
+  queryClient.removeQueries({ queryKey, type: 'inactive' });
+  return queryClient.invalidateQueries({ queryKey });
 }

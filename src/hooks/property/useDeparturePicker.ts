@@ -41,9 +41,9 @@ export function useDeparturePicker(trip: Trip, party: Party, isOpen: boolean): D
   };
   const calendarQuery = usePriceCalendar(criteria, isOpen);
   const isDateBookable = calendarQuery.data?.items.some((item) => item.date === draft.date);
-  const selectedDate = isOpen && isDateBookable ? draft.date : null;
+  const selectedDate = isDateBookable ? draft.date : null;
 
-  const offersQuery = usePropertyOffers(property.id, selectedDate, party);
+  const offersQuery = usePropertyOffers(property.id, selectedDate, party, isOpen);
   const matchingOffers = offersQuery.data?.items
     .filter((offer) => !draft.isSameAirportOnly || offer.airportIata === airportIata)
     .filter((offer) => !draft.isSameNightsOnly || offer.nights === nights);

@@ -37,9 +37,11 @@ export function usePropertyOffers(
   propertyId: string,
   date: IsoDate | null,
   party: Party,
+  isEnabled: boolean,
 ): UseQueryResult<OfferList> {
   return useQuery({
     queryKey: [PROPERTY_QUERY_KEY, propertyId, 'offers', date, party],
+    enabled: isEnabled,
     queryFn: date
       ? ({ signal }) =>
           getResponseData(

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import type { Offer } from '../../../api/generated';
 import type { RootStackParamList } from '../../navigation/routes';
@@ -6,6 +6,9 @@ import { useLastParty } from '../../store/search';
 import type { Trip } from '../../utils/departureOffers';
 import type { Party } from '../../utils/party';
 import type { PreferredSelection } from '../../utils/selection';
+
+/** iOS can fail to present a sheet while its screen is still sliding in. */
+const SCREEN_TRANSITION_MS = 500;
 
 export type PropertyParams = RootStackParamList['Property'];
 
@@ -30,21 +33,28 @@ export function usePropertyChoices(
     setState({ params, choices: createChoices(params, lastParty) });
   }
 
-  function updateChoices(changes: Partial<PropertyChoices>): void {
+  const updateChoices = useCallback((changes: Partial<PropertyChoices>) => {
     setState((current) => ({ ...current, choices: { ...current.choices, ...changes } }));
-  }
+  }, []);
+
+  useEffect(() => {
+    if (params.shouldOpenDates) {
+      const timer = setTimeout(() => updateChoices({ activeSheet: 'dates' }), SCREEN_TRANSITION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [params, updateChoices]);
 
   return [state.choices, updateChoices];
 }
 
 function createChoices(params: PropertyParams, lastParty: Party): PropertyChoices {
-  const { departureId, party = lastParty, roomCode, board, offer, shouldOpenDates } = params;
+  const { departureId, party = lastParty, roomCode, board, offer } = params;
   return {
     departureId,
     party,
     preferredSelection: { roomCode, board, extraIds: [] },
     cardOffer: offer,
     fallbackTrip: offer,
-    activeSheet: shouldOpenDates ? 'dates' : null,
+    activeSheet: null,
   };
 }

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { usePricedDeparture, type PricedDeparture } from './usePricedDeparture';
 import { useProperty } from './useProperty';
@@ -12,11 +13,15 @@ import {
   buildOffer,
   findPriceChange,
   getTrip,
+  isOfferOutdated,
   type PriceChange,
   type Trip,
 } from '../../utils/departureOffers';
 import type { Party } from '../../utils/party';
 import type { Selection } from '../../utils/selectionPrice';
+import { invalidateHomePage } from '../home/useHomePage';
+import { invalidateOffers } from '../search/useOffers';
+import { invalidatePriceCalendars } from '../search/usePriceCalendar';
 
 export type PropertyScreenState = PricedDeparture &
   Pick<PropertyChoices, 'party' | 'preferredSelection' | 'activeSheet'> & {
@@ -41,6 +46,13 @@ export function usePropertyScreen(params: PropertyParams): PropertyScreenState {
   const trip = departure ? getTrip(departure) : choices.fallbackTrip;
   const offer = departure ? pricedSelection && buildOffer(departure, pricedSelection) : cardOffer;
   const propertyQuery = useProperty(trip?.property.id);
+  // Only a response that is newer than the card can contradict it.
+  const isCardOutdated =
+    departureQuery.isFetchedAfterMount &&
+    !!cardOffer &&
+    !!departure &&
+    isOfferOutdated(cardOffer, departure);
+  useOfferListRefresh(isCardOutdated);
 
   // A default that is on screen counts as a preference, so that a later replacement is reported.
   const { roomCode = offer?.roomCode, board = offer?.board, extraIds } = choices.preferredSelection;
@@ -63,7 +75,7 @@ export function usePropertyScreen(params: PropertyParams): PropertyScreenState {
     propertyQuery,
     trip,
     offer,
-    priceChange: cardOffer && offer && findPriceChange(cardOffer, offer),
+    priceChange: isCardOutdated && offer ? findPriceChange(cardOffer, offer) : undefined,
     changeSelection: (changes) =>
       updateChoices({ preferredSelection: { ...preferredSelection, ...changes } }),
     changeTrip: (newTrip) =>
@@ -72,4 +84,15 @@ export function usePropertyScreen(params: PropertyParams): PropertyScreenState {
     setActiveSheet: (sheet) => updateChoices({ activeSheet: sheet }),
     refetchQueries,
   };
+}
+
+/** Reloads the lists that may hold an outdated card, so that Back shows the same total. */
+function useOfferListRefresh(isCardOutdated: boolean): void {
+  useEffect(() => {
+    if (isCardOutdated) {
+      void invalidateOffers();
+      void invalidatePriceCalendars();
+      void invalidateHomePage();
+    }
+  }, [isCardOutdated]);
 }

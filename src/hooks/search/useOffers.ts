@@ -14,9 +14,12 @@ import {
   type OfferPage,
   type SearchCriteria,
 } from '../../../api/generated';
+import { queryClient } from '../../store/queryCache';
 import type { Party } from '../../utils/party';
 import { getParty } from '../../utils/searchCriteria';
 import { OFFSET_PAGING_OPTIONS, PAGE_SIZE } from '../common/paging';
+
+const OFFERS_QUERY_KEY = 'offers';
 
 type LoadedPage = OfferPage & { criteria: SearchCriteria };
 
@@ -42,7 +45,7 @@ function mergePages({ pages }: InfiniteData<LoadedPage>): OfferResults {
 
 export function useOffers(criteria: SearchCriteria): OffersQuery {
   return useInfiniteQuery({
-    queryKey: ['offers', 'pages', criteria],
+    queryKey: [OFFERS_QUERY_KEY, 'pages', criteria],
     queryFn: async ({ pageParam: offset, signal }): Promise<LoadedPage> => {
       const query = { ...criteria, limit: PAGE_SIZE, offset };
       return { ...(await getResponseData(searchDepartures({ query, signal }))), criteria };
@@ -55,7 +58,7 @@ export function useOffers(criteria: SearchCriteria): OffersQuery {
 
 export function useOfferCount(criteria: SearchCriteria, isEnabled = true): UseQueryResult<number> {
   return useQuery({
-    queryKey: ['offers', 'count', criteria],
+    queryKey: [OFFERS_QUERY_KEY, 'count', criteria],
     queryFn: async ({ signal }) => {
       const query = { ...criteria, limit: 1 };
       return (await getResponseData(searchDepartures({ query, signal }))).totalCount;
@@ -63,4 +66,8 @@ export function useOfferCount(criteria: SearchCriteria, isEnabled = true): UseQu
     enabled: isEnabled,
     placeholderData: keepPreviousData,
   });
+}
+
+export function invalidateOffers(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [OFFERS_QUERY_KEY] });
 }

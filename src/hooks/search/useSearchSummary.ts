@@ -4,9 +4,13 @@ import { useCriteriaFormatters } from './useCriteriaFormatters';
 import { useTranslatedDestination } from './useDestinationPage';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/lists';
-import { getParty, type Search } from '../../utils/searchCriteria';
+import { getParty } from '../../utils/searchCriteria';
+import type { Search } from '../../utils/searches';
 
-export function useSearchSummary({ criteria, destination }: Search): {
+export function useSearchSummary({
+  criteria,
+  destination,
+}: Pick<Search, 'criteria' | 'destination'>): {
   title: string;
   details: string;
 } {
@@ -16,12 +20,15 @@ export function useSearchSummary({ criteria, destination }: Search): {
   const translatedDestination = useTranslatedDestination(destination);
   const { nights = [] } = criteria;
 
+  const details = joinDetails(
+    formatDates(criteria),
+    nights.length > 0 && formatNights(nights),
+    formatParty(getParty(criteria)),
+  );
+
   return {
     title: translatedDestination?.name ?? t('search.destination.anywhere'),
-    details: joinDetails(
-      formatDates(criteria),
-      nights.length > 0 && formatNights(nights),
-      formatParty(getParty(criteria)),
-    ),
+    // A line never ends between a number and its noun.
+    details: details.replace(/(\d) (?=[a-z])/gi, '$1\u00A0'),
   };
 }

@@ -11,6 +11,7 @@ export const common: Translations['common'] = {
   loading: 'Loading',
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',
+  searchAnother: 'Find another holiday',
   errorTitle: 'Something went wrong',
   offlineTitle: 'You are offline',
   offlineMessage: 'This page will load by itself as soon as you are back online.',

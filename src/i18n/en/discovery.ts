@@ -2,6 +2,7 @@ import type { Translations } from '../it';
 
 export const discovery: Translations['discovery'] = {
   requestInformation: 'Ask for information',
+  notFoundTitle: 'Page not found',
   destination: {
     title: 'Destination',
     propertiesTitle: 'Where to stay',
@@ -13,7 +14,6 @@ export const discovery: Translations['discovery'] = {
     clearFilters: 'Clear filters',
     noOffersTitle: 'No departures on sale',
     noOffersMessage: 'We have no availability here for {{party}} at the moment.',
-    openSearch: 'Search for another holiday',
   },
   map: {
     pin: '{{name}} on the map, {{price}} per person',

@@ -5,7 +5,6 @@ export const property: Translations['property'] = {
   fallbackTitle: 'Your holiday',
   departureFrom: 'Departing from {{airport}}',
   travellers: 'Travellers',
-  searchAnother: 'Find another holiday',
   notFoundTitle: 'Departure not found',
   gallery: {
     title: 'Photos',

@@ -38,6 +38,7 @@ export const results: Translations['results'] = {
     stars: 'Minimum category',
     area: 'Area',
     amenities: 'Amenities',
+    tags: 'Special offers',
     priceFrom: 'From {{price}}',
     priceUpTo: 'Up to {{price}}',
     ratingFrom: 'Rated {{rating}}+',

@@ -9,6 +9,7 @@ export const common = {
   loading: 'Caricamento in corso',
   increase: 'Aumenta: {{label}}',
   decrease: 'Diminuisci: {{label}}',
+  searchAnother: 'Cerca un’altra vacanza',
   errorTitle: 'Qualcosa non ha funzionato',
   offlineTitle: 'Sei offline',
   offlineMessage: 'Questa pagina si caricherà da sola appena torna la connessione.',

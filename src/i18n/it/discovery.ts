@@ -1,5 +1,6 @@
 export const discovery = {
   requestInformation: 'Richiedi informazioni',
+  notFoundTitle: 'Pagina non trovata',
   destination: {
     title: 'Destinazione',
     propertiesTitle: 'Dove soggiornare',
@@ -11,7 +12,6 @@ export const discovery = {
     clearFilters: 'Azzera i filtri',
     noOffersTitle: 'Nessuna partenza in vendita',
     noOffersMessage: 'Al momento qui non abbiamo posto per {{party}}.',
-    openSearch: 'Cerca un’altra vacanza',
   },
   map: {
     pin: '{{name}} sulla mappa, {{price}} a persona',

@@ -3,7 +3,6 @@ export const property = {
   fallbackTitle: 'La tua vacanza',
   departureFrom: 'Partenza da {{airport}}',
   travellers: 'Viaggiatori',
-  searchAnother: 'Cerca un’altra vacanza',
   notFoundTitle: 'Partenza non trovata',
   gallery: {
     title: 'Foto',

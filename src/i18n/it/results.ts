@@ -36,6 +36,7 @@ export const results = {
     stars: 'Categoria minima',
     area: 'Zona',
     amenities: 'Servizi',
+    tags: 'Occasioni',
     priceFrom: 'Da {{price}}',
     priceUpTo: 'Fino a {{price}}',
     ratingFrom: 'Voto {{rating}}+',

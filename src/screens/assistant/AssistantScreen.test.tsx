@@ -230,6 +230,15 @@ describe('failures', () => {
     expect(JSON.parse(mockApi.history.post[1].data)).toEqual({ text: DESCRIPTION });
   });
 
+  test('the return key sends no request for an empty field', async () => {
+    await renderApp({ routes: [{ name: 'Assistant' }] });
+
+    fireEvent(getField(), 'submitEditing');
+    await advanceTime(0);
+
+    expect(mockApi.history.post).toHaveLength(0);
+  });
+
   test('text written offline can be submitted once the connection returns', async () => {
     const services = createTestServices({ isOnline: false });
     await submitDescription(services);

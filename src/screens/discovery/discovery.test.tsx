@@ -38,7 +38,11 @@ describe('Destination', () => {
     return <LoadingMap {...props} />;
   }
 
-  function renderDestination({ MapView = LoadedMap, offers = createOffers(3) } = {}) {
+  function renderDestination({
+    MapView = LoadedMap,
+    offers = createOffers(3),
+    services = createTestServices(),
+  } = {}) {
     mockSearchApi({ getOffers: () => offers });
     mockApi.onGet('/destinations/marsa-alam').reply(200, {
       ...createDestination(),
@@ -49,9 +53,10 @@ describe('Destination', () => {
     });
     return renderApp({
       routes: [
+        { name: 'Search' },
         { name: 'Destination', params: { region: 'red_sea_egypt', destinationId: 'marsa-alam' } },
       ],
-      services: { ...createTestServices(), MapView },
+      services: { ...services, MapView },
     });
   }
 
@@ -97,6 +102,47 @@ describe('Destination', () => {
     await advanceTime(TILE_TIMEOUT_MS);
 
     expect(screen.getAllByText(address)).toHaveLength(3);
+  });
+
+  test('a map that timed out is tried again when the connection returns', async () => {
+    const services = createTestServices();
+    const user = await renderDestination({ MapView: LoadingMap, services });
+    await user.press(await findButton('Vedi sulla mappa'));
+    await services.connectivity.setIsOnline(false);
+    await advanceTime(TILE_TIMEOUT_MS);
+
+    await services.connectivity.setIsOnline(true);
+
+    expect(await findButton(/Hotel 1 sulla mappa/i)).toBeOnTheScreen();
+  });
+
+  test('the tiles do not time out below another screen', async () => {
+    const user = await renderDestination({ MapView: LoadingMap });
+    await user.press(await findButton('Vedi sulla mappa'));
+    await user.press(await screen.findByTestId('offer-card'));
+    await advanceTime(TILE_TIMEOUT_MS);
+
+    await user.press(await findButton('Indietro'));
+
+    expect(await findButton(/Hotel 1 sulla mappa/i)).toBeOnTheScreen();
+  });
+
+  test('Back from the map returns to the list', async () => {
+    const user = await renderDestination();
+    await user.press(await findButton('Vedi sulla mappa'));
+
+    await user.press(await findButton('Indietro'));
+
+    expect(screen.getByText('Barriera corallina')).toBeOnTheScreen();
+  });
+
+  test('a map without offers leads to the search form', async () => {
+    const user = await renderDestination({ offers: [] });
+    await user.press(await findButton('Vedi sulla mappa'));
+
+    await user.press(await findButton('Cerca un’altra vacanza'));
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Search');
   });
 
   test('a map whose tiles loaded stays after the timeout', async () => {
@@ -180,3 +226,18 @@ describe('Tours', () => {
     expect(await screen.findByText('Ancora nessun tour qui')).toBeOnTheScreen();
   });
 });
+
+test.each([
+  ['Destination', { region: 'atlantis' }, 422, 'validation_failed'],
+  ['Tour', { tourId: 'unknown' }, 404, 'not_found'],
+  ['Experience', { experienceId: 'unknown' }, 404, 'not_found'],
+])(
+  'an invalid link to %s offers a search instead of a retry',
+  async (name, params, status, code) => {
+    mockApi.onGet().reply(status, { code, message: code });
+
+    await renderApp({ routes: [{ name, params }] });
+
+    expect(await findButton('Cerca un’altra vacanza')).toBeOnTheScreen();
+  },
+);

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import moment from 'moment';
 
-import { startSearch } from '../../store/search';
 import {
   createSection,
   findCard,
@@ -11,6 +10,7 @@ import {
   renderHome,
 } from '../../testing/fixtures/home';
 import { createOffer } from '../../testing/fixtures/offers';
+import { storeSearch } from '../../testing/fixtures/search';
 import { advanceTime, mockApi, navigationRef, stopApp } from '../../testing/renderApp';
 import { createTestServices } from '../../testing/services';
 
@@ -40,7 +40,7 @@ describe('refetch', () => {
     await screen.findByText('Prezzi per 2 adulti, tasse incluse');
     mockTotal(214_000);
 
-    act(() => startSearch(FAMILY));
+    act(() => storeSearch(FAMILY));
 
     await screen.findByText('Prezzi per 2 adulti, 1 bambino, tasse incluse');
     expect(mockApi.history.get.at(-1)?.url).toBe('/home?adultCount=2&childAges=8');
@@ -76,7 +76,7 @@ describe('cold start', () => {
 
     await renderHome({
       services: createTestServices({ isOnline: false }),
-      prepareState: () => startSearch(FAMILY),
+      prepareState: () => storeSearch(FAMILY),
     });
 
     expect(screen.getByTestId('offer-card')).toHaveTextContent(/Totale 1\.600,00/);
@@ -114,7 +114,7 @@ describe('cold start', () => {
 
   test('storage holds only the page of the latest party', async () => {
     await fillCache();
-    await renderHome({ prepareState: () => startSearch(FAMILY) });
+    await renderHome({ prepareState: () => storeSearch(FAMILY) });
     await screen.findByText(/Prezzi per 2 adulti, 1 bambino/);
 
     await stopApp();

@@ -1,7 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 
-import { startSearch } from '../../store/search';
 import {
   createSection,
   findCard,
@@ -15,7 +14,9 @@ import {
   createOffers,
   getLastOfferQuery,
   mockSearchApi,
+  storeSearch,
 } from '../../testing/fixtures/search';
+import { pressButton } from '../../testing/pressControl';
 import { mockApi, navigationRef } from '../../testing/renderApp';
 
 beforeEach(() => {
@@ -95,13 +96,42 @@ describe('navigation', () => {
   });
 
   test('the last search resumes in Results', async () => {
-    const prepareState = () => startSearch({ destinationId: 'marsa-alam' }, createDestination());
+    const prepareState = () => storeSearch({ destinationId: 'marsa-alam' }, createDestination());
     const user = await renderHome({ prepareState });
 
     await user.press(screen.getByText('Riprendi la ricerca'));
 
     await screen.findByText('Hotel 1');
     expect(getLastOfferQuery().get('destinationId')).toBe('marsa-alam');
+  });
+
+  test('"see all" keeps the search to resume', async () => {
+    const prepareState = () => storeSearch({ destinationId: 'marsa-alam' }, createDestination());
+    await renderHome({ prepareState });
+
+    await pressButton('Tutti: Last minute al mare');
+    await pressButton('Indietro');
+
+    expect(screen.getByRole('button', { name: /^Riprendi/ })).toHaveTextContent(/Marsa Alam/);
+  });
+
+  test('a last search whose dates have passed resumes with open dates', async () => {
+    const prepareState = () => storeSearch({ dateFrom: '2027-06-01', dateTo: '2027-06-07' });
+    await renderHome({ prepareState });
+
+    expect(await screen.findByText('Qualsiasi data · 2 adulti')).toBeOnTheScreen();
+  });
+
+  test('a double tap on a region tile opens one Destination', async () => {
+    await renderHome();
+    const tile = await screen.findByText('Caraibi');
+
+    await act(async () => {
+      fireEvent.press(tile);
+      fireEvent.press(tile);
+    });
+
+    expect(navigationRef.getRootState().routes).toHaveLength(2);
   });
 
   test('a region tile opens Destination', async () => {
@@ -161,7 +191,7 @@ describe('without offers', () => {
 
   test('a party with no offers is named', async () => {
     mockHome({ sections: [] });
-    await renderHome({ prepareState: () => startSearch({ adultCount: 9 }) });
+    await renderHome({ prepareState: () => storeSearch({ adultCount: 9 }) });
 
     expect(await screen.findByText('Nessuna offerta in vetrina per 9 adulti')).toBeOnTheScreen();
   });

@@ -15,6 +15,7 @@ import { HERO_HEIGHT, HomeHero } from '../../components/home/HomeHero';
 import { LastSearchCard } from '../../components/home/LastSearchCard';
 import { SearchBar } from '../../components/home/SearchBar';
 import { useHomePage } from '../../hooks/home/useHomePage';
+import { useSearchDateExpiry } from '../../hooks/search/useSearchDateExpiry';
 import { useSearchStore } from '../../store/search';
 
 export function HomeScreen(): ReactNode {
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactNode {
   const lastSearch = useSearchStore((state) => state.lastSearch);
   const { headerMode, onScroll } = usePictureHeader(HERO_HEIGHT);
   const refreshControl = useRefreshControl(query.refetch, useSafeAreaInsets().top);
+  useSearchDateExpiry(query.data?.today);
 
   return (
     <Screen headerMode={headerMode}>

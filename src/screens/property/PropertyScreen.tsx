@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   PictureLayout,
@@ -42,7 +43,7 @@ export function PropertyScreen({ route }: ScreenProps<'Property'>): ReactNode {
 
 function PropertyPage({ state, trip }: PageProps): ReactNode {
   const { headerMode, onScroll } = usePictureHeader(PHOTO_HEIGHT - radii.sheet);
-  const refreshControl = useRefreshControl(state.refetchQueries);
+  const refreshControl = useRefreshControl(state.refetchQueries, useSafeAreaInsets().top);
   const { offer, party, propertyQuery, setActiveSheet } = state;
   const details = propertyQuery.data;
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import type { UnbookableReason } from '../../../api/generated';
-import { startSearch } from '../../store/search';
 import { createBoards, createDeparture } from '../../testing/fixtures/departures';
 import { createOffer } from '../../testing/fixtures/offers';
+import { storeSearch } from '../../testing/fixtures/search';
 import {
   getBookButton,
   getLiveTotal,
@@ -102,8 +102,9 @@ describe('dates', () => {
     expect(screen.queryByText('Bergamo · 7 notti')).not.toBeOnTheScreen();
   });
 
-  test('shouldOpenDates opens the sheet at once', async () => {
+  test('shouldOpenDates opens the sheet after the screen transition', async () => {
     await renderProperty({ departureId: 1, shouldOpenDates: true });
+    expect(screen.queryByText('Date e aeroporti')).not.toBeOnTheScreen();
 
     expect(await screen.findByText('Partenze di sabato 12 giugno')).toBeOnTheScreen();
   });
@@ -119,7 +120,7 @@ describe('party', () => {
   }
 
   test('a link is priced for the last searched party', async () => {
-    const prepareState = () => startSearch({ adultCount: 1, childAges: [5] });
+    const prepareState = () => storeSearch({ adultCount: 1, childAges: [5] });
 
     await renderProperty({ departureId: 1 }, { prepareState });
 

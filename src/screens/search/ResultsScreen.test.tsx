@@ -1,7 +1,7 @@
+import { RangeSlider } from '@react-native-assets/slider';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { startSearch } from '../../store/search';
 import {
   createDestination,
   createOffers,
@@ -12,6 +12,7 @@ import {
 } from '../../testing/fixtures/search';
 import { pressButton, pressControl } from '../../testing/pressControl';
 import { advanceTime, mockApi, navigationRef, renderApp } from '../../testing/renderApp';
+import { createSearch } from '../../utils/searches';
 
 const CARD_HEIGHT = 200;
 const SLOW_RESPONSE_MS = 10_000;
@@ -20,8 +21,9 @@ const EXACT_DATE = { dateFrom: '2027-06-12', dateTo: '2027-06-12' };
 async function renderResults({ criteria = {}, destination, assumedFields, ...handlers } = {}) {
   mockSearchApi(handlers);
   const user = await renderApp({
-    routes: [{ name: 'Results' }],
-    prepareState: () => startSearch(criteria, destination, assumedFields),
+    routes: [
+      { name: 'Results', params: { search: createSearch(criteria, destination, assumedFields) } },
+    ],
   });
   await advanceTime(100);
   return user;
@@ -78,13 +80,31 @@ describe('header', () => {
     expect(screen.queryByText(/Età ipotizzata/)).not.toBeOnTheScreen();
     expect(getLastOfferQuery().getAll('childAges')).toEqual(['5']);
   });
+});
 
-  test('without a form below, the edit button replaces Results with it', async () => {
-    await renderResults();
-
+describe('editing without a form below', () => {
+  async function editNights() {
+    await renderResults({ criteria: EXACT_DATE });
     await pressButton('Modifica la ricerca');
+    await pressControl('checkbox', '14 notti');
+  }
 
-    expect(navigationRef.getRootState().routes).toMatchObject([{ name: 'Search' }]);
+  test('Back returns to the unchanged results', async () => {
+    await editNights();
+
+    await pressButton('Indietro');
+
+    expect(screen.getByText('12 giugno · 2 adulti')).toBeOnTheScreen();
+  });
+
+  test('submitting updates the same Results screen', async () => {
+    await editNights();
+
+    await pressButton(/^Cerca · /);
+
+    expect(navigationRef.getRootState().routes).toMatchObject([
+      { name: 'Results', params: { search: { criteria: { ...EXACT_DATE, nights: [14] } } } },
+    ]);
   });
 });
 
@@ -97,6 +117,19 @@ describe('nearby dates', () => {
 
     await pressControl('checkbox', /^martedì 15 giugno/);
     expect(screen.getByText('9 – 15 giugno · 2 adulti')).toBeOnTheScreen();
+  });
+
+  test('a second tap restores dates that were widened after the search', async () => {
+    await renderResults({
+      criteria: { dateFrom: '2027-06-20', dateTo: '2027-06-20' },
+      getOffers: (query) => createOffers(query.get('dateFrom') === '2027-06-20' ? 0 : 1),
+    });
+    await pressButton('Allarga a ±7 giorni');
+
+    await pressControl('checkbox', /^martedì 15 giugno/);
+    await pressControl('checkbox', /^martedì 15 giugno/);
+
+    expect(screen.getByText('13 – 27 giugno · 2 adulti')).toBeOnTheScreen();
   });
 
   test('the previous offers stay visible while new ones load', async () => {
@@ -138,7 +171,14 @@ describe('filters and sorting', () => {
     await pressButton('Filtri');
     await user.paste(screen.getByLabelText('Prezzo minimo'), '900 €');
     await user.paste(screen.getByLabelText('Prezzo massimo'), '1.200');
-    for (const name of ['All inclusive', '8,5+', '4 stelle', 'Spa', /^Gestione italiana/]) {
+    for (const name of [
+      'All inclusive',
+      '8,5+',
+      '4 stelle',
+      'Spa',
+      'Last minute',
+      /^Gestione italiana/,
+    ]) {
       await pressControl('checkbox', name);
     }
     await pressButton(/^Mostra/);
@@ -150,6 +190,7 @@ describe('filters and sorting', () => {
       minRating: '8.5',
       minStars: '4',
       amenities: 'spa',
+      tags: 'lastminute',
       italianResort: 'true',
       offset: '0',
     });
@@ -164,6 +205,15 @@ describe('filters and sorting', () => {
 
     expect(await screen.findByLabelText('Prezzo minimo')).toHaveDisplayValue('50');
     expect(screen.getByLabelText('Prezzo massimo')).toHaveDisplayValue('5.123');
+  });
+
+  test('the sheet does not scroll while the slider is held', async () => {
+    await renderResults();
+    await pressButton(/^Filtri/);
+
+    act(() => screen.UNSAFE_getByType(RangeSlider.type).props.onSlidingStart());
+
+    expect(screen.UNSAFE_queryAllByProps({ scrollEnabled: false })).not.toHaveLength(0);
   });
 
   test('a maximum below the minimum is explained and keeps the typed text', async () => {
@@ -181,7 +231,7 @@ describe('filters and sorting', () => {
     ['Last minute', { tags: ['lastminute'] }],
     ['Al mare', { isSeaside: true }],
     ['1 meta esclusa', { excludedDestinationIds: ['egypt'] }],
-  ])('"%s", which the sheet lacks, is removable', async (label, criteria) => {
+  ])('the chip "%s" removes its filter', async (label, criteria) => {
     await renderResults({ criteria });
 
     await pressButton(`Rimuovi il filtro: ${label}`);

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { SearchCriteria } from '../../../api/generated';
 import { Screen } from '../../components/common';
 import { ActiveFilterChips } from '../../components/results/ActiveFilterChips';
 import { ChildrenField } from '../../components/results/ChildrenField';
@@ -15,26 +16,36 @@ import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { useOffers } from '../../hooks/search/useOffers';
 import { useSearchSummary } from '../../hooks/search/useSearchSummary';
 import type { ScreenProps } from '../../navigation/routes';
-import { submitSearch, useSearchStore } from '../../store/search';
+import { fillSearchForm, saveSearch } from '../../store/search';
 import { spacing, useTheme } from '../../theme';
 import { getParty } from '../../utils/searchCriteria';
+import { changeCriteria } from '../../utils/searches';
 
 /** Below this window height, at the normal text size, the date bar scrolls with the list. */
 const MIN_HEIGHT_FOR_FIXED_DATE_BAR = 700;
 
-export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactNode {
+export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): ReactNode {
   const { t } = useTranslation();
-  const { criteria, destination, assumedFields } = useSearchStore();
-  const { title, details } = useSearchSummary({ criteria, destination });
+  const { search } = route.params;
+  const { criteria, assumedFields } = search;
+  const { title, details } = useSearchSummary(search);
   const offersQuery = useOffers(criteria);
   const partySheet = useDisclosure();
   const { fontScale } = useTheme();
   const isDateBarFixed = useWindowDimensions().height / fontScale >= MIN_HEIGHT_FOR_FIXED_DATE_BAR;
   const party = getParty(criteria);
-  const editorProps = { criteria, onChange: submitSearch };
+  const editorProps = { criteria, onChange: refineSearch };
 
-  // Without a Search screen below, `popTo` replaces this one, so the stack never grows.
-  const editSearch = (): void => navigation.popTo('Search');
+  function refineSearch(changes: SearchCriteria): void {
+    const refinedSearch = changeCriteria(search, changes);
+    navigation.setParams({ search: refinedSearch });
+    saveSearch(refinedSearch);
+  }
+
+  function editSearch(): void {
+    fillSearchForm(search);
+    navigation.navigate('Search', undefined, { pop: true });
+  }
 
   const dateBar = <NearbyDatesBar {...editorProps} />;
   const listHeader = (
@@ -76,7 +87,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactNode
           />
         }
       />
-      <PartySheet {...partySheet} party={party} onApply={submitSearch} />
+      <PartySheet {...partySheet} party={party} onApply={refineSearch} />
     </Screen>
   );
 }

@@ -1,15 +1,16 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { startSearch } from '../../store/search';
+import { useSearchStore } from '../../store/search';
 import {
   createDestination,
   createOffers,
   createPriceCalendar,
   getLastOfferQuery,
   mockSearchApi,
+  storeSearch,
 } from '../../testing/fixtures/search';
 import { pressButton, pressControl } from '../../testing/pressControl';
-import { navigationRef, renderApp, stopApp } from '../../testing/renderApp';
+import { advanceTime, navigationRef, renderApp, stopApp } from '../../testing/renderApp';
 import { createTestServices } from '../../testing/services';
 
 const EMPTY_DAY = { dateFrom: '2027-06-10', dateTo: '2027-06-10' };
@@ -19,7 +20,7 @@ function renderSearch({ criteria, services, ...handlers } = {}) {
   return renderApp({
     routes: [{ name: 'Search' }],
     services,
-    prepareState: () => criteria && startSearch(criteria),
+    prepareState: () => criteria && storeSearch(criteria),
   });
 }
 
@@ -171,6 +172,17 @@ describe('dates', () => {
     await pressButton('Conferma agosto 2027');
 
     expect(getSearchedDates()).toEqual(['2027-08-01', '2027-08-31']);
+  });
+
+  test.each([
+    ['2027-05-20', [null, null]],
+    ['2027-05-21', ['2027-05-15', '2027-05-21']],
+  ])('on 20 May, stored dates that end on %s become %j', async (dateTo, expectedDates) => {
+    await renderSearch({ criteria: { dateFrom: '2027-05-15', dateTo } });
+    await advanceTime(100);
+
+    const { criteria } = useSearchStore.getState();
+    expect([criteria.dateFrom, criteria.dateTo]).toEqual(expectedDates);
   });
 
   test('chosen dates can be made open again', async () => {

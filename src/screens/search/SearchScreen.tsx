@@ -8,20 +8,24 @@ import { ActiveFilterChips } from '../../components/results/ActiveFilterChips';
 import { SearchButton } from '../../components/search/SearchButton';
 import { SearchForm } from '../../components/search/SearchForm';
 import { useEmptySearch } from '../../hooks/search/useEmptySearch';
-import type { ScreenProps } from '../../navigation/routes';
-import { submitSearch, updateCriteria, useSearchStore } from '../../store/search';
+import { useOpenResults } from '../../hooks/search/useOpenResults';
+import { usePriceCalendar } from '../../hooks/search/usePriceCalendar';
+import { useSearchDateExpiry } from '../../hooks/search/useSearchDateExpiry';
+import { updateCriteria, useSearchStore } from '../../store/search';
 import { spacing, useReducedMotion } from '../../theme';
+import { changeCriteria } from '../../utils/searches';
 
-export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
+export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
-  const criteria = useSearchStore((state) => state.criteria);
+  const { criteria, destination, assumedFields } = useSearchStore();
   const emptySearch = useEmptySearch(criteria);
+  const openResults = useOpenResults();
+  useSearchDateExpiry(usePriceCalendar(criteria).data?.today);
 
-  function openResults(changes: SearchCriteria): void {
-    submitSearch(changes);
-    navigation.navigate('Results', undefined, { pop: true });
+  function submitSearch(changes: SearchCriteria): void {
+    openResults(changeCriteria({ criteria, destination, assumedFields }, changes));
   }
 
   return (
@@ -31,7 +35,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
         <SearchButton
           criteria={criteria}
           relaxation={emptySearch?.relaxation}
-          onSubmit={openResults}
+          onSubmit={submitSearch}
         />
       }
     >
