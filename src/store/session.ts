@@ -46,8 +46,10 @@ export async function restoreSession(): Promise<void> {
 }
 
 async function clearAccountCaches(): Promise<void> {
-  // Unlike removeQueries, resetQueries also clears what mounted screens show.
-  await queryClient.resetQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
+  // removeQueries would leave the data on mounted screens, and resetQueries would refetch it.
+  for (const query of queryClient.getQueryCache().findAll({ queryKey: [ACCOUNT_QUERY_KEY] })) {
+    query.reset();
+  }
   await getServices().documentFiles.deleteAllFiles();
 }
 
