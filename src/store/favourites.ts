@@ -1,5 +1,5 @@
 import { createPersistedStore } from './createPersistedStore';
-import { useAccountStore } from './session';
+import { isGuest } from './session';
 import type { Favourite, Offer } from '../../api/generated';
 import {
   applyAddition,
@@ -57,15 +57,6 @@ export function useFavouriteCount(): number {
 
 export function useHasQueuedChanges(): boolean {
   return useFavouritesStore(({ queue }) => hasQueuedChanges(queue));
-}
-
-export function useIsGuestList(): boolean {
-  return useAccountStore(({ user }) => user === null);
-}
-
-/** False after a token expires: the list still belongs to the account. */
-function isGuest(): boolean {
-  return useAccountStore.getState().user === null;
 }
 
 /** Also drops the snapshots of departures that are no longer favourites. */

@@ -29,9 +29,3 @@ export function renderBookingDetail(booking: BookingDetail, services = createTes
   mockBooking(booking);
   return renderApp({ routes: createBookingRoutes(), isSignedIn: true, services });
 }
-
-export function listPaymentRequests() {
-  return mockApi.history.post
-    .filter(({ url }) => url === PAYMENTS_PATH)
-    .map(({ data, headers }) => ({ ...JSON.parse(data), key: headers?.['Idempotency-Key'] }));
-}

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { CHECKED_AT, createNumberedOffer, createPricedFavourite } from './fixtures/favourites';
 import { mockApi } from './renderApp';
+import { listRequestBodies } from './requests';
 import type {
   Favourite,
   FavouritePricesRequest,
@@ -28,10 +29,6 @@ export function mockPrices(overridesById: Record<number, Partial<PricedFavourite
 export function mockAccountList(items: Favourite[], refusedDepartureIds: number[] = []) {
   mockApi.onGet('/me/favourites').reply(200, { items });
   mockApi.onPost(SYNC_PATH).reply(200, { items, refusedDepartureIds });
-}
-
-function listRequestBodies(path: string) {
-  return mockApi.history.post.filter(({ url }) => url === path).map(({ data }) => JSON.parse(data));
 }
 
 export function listSyncRequests(): Required<FavouriteSyncRequest>[] {

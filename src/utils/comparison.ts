@@ -28,7 +28,7 @@ export const CRITERIA = [
 export type Criterion = (typeof CRITERIA)[number];
 
 /** The best airport and room depend on the traveller. */
-export type RankedCriterion = Exclude<Criterion, 'airport' | 'room'>;
+type RankedCriterion = Exclude<Criterion, 'airport' | 'room'>;
 
 const BOARD_SCORES: Record<Board, number> = { RO: 0, BB: 1, HB: 2, FB: 3, AI: 4 };
 /** Longer than any flight, so that the duration only decides between equal stop counts. */

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFavouriteCount, useIsGuestList } from '../../store/favourites';
+import { useFavouriteCount } from '../../store/favourites';
+import { useIsGuest } from '../../store/session';
 import { Column, Notice, Text } from '../ui';
 
 type Props = { loadedCount: number };
@@ -10,7 +11,7 @@ type Props = { loadedCount: number };
 export function FavouriteListFooter({ loadedCount }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isGuestList = useIsGuestList();
+  const isGuest = useIsGuest();
   const unloadedCount = useFavouriteCount() - loadedCount;
 
   return (
@@ -20,7 +21,7 @@ export function FavouriteListFooter({ loadedCount }: Props): ReactNode {
           ? t('favourites.unloadedCount', { count: unloadedCount })
           : t('favourites.priceNote')}
       </Text>
-      {isGuestList && (
+      {isGuest && (
         <Notice
           tone="info"
           message={t('favourites.guest.message')}

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { FAVOURITE_SORTS, type FavouriteSort } from '../../utils/favouriteEntries';
-import { applyAndClose } from '../search/editorProps';
-import { Chip, Column, OptionRow, Sheet } from '../ui';
+import { Chip, OptionSheet } from '../ui';
 
 export type SortProps = { sort: FavouriteSort; onChangeSort: (sort: FavouriteSort) => void };
 
@@ -22,20 +21,17 @@ export function FavouriteSortChip({ sort, onChangeSort }: SortProps): ReactNode 
         accessibilityLabel={t('favourites.sort.label', { sort: sortLabel })}
         onPress={sheet.onOpen}
       />
-      <Sheet {...sheet} title={t('favourites.sort.title')}>
-        <Column gap="xs" role="radiogroup" aria-label={t('favourites.sort.title')}>
-          {FAVOURITE_SORTS.map((option) => (
-            <OptionRow
-              key={option}
-              role="radio"
-              title={t(`favourites.sort.options.${option}`)}
-              subtitle={t(`favourites.sort.descriptions.${option}`)}
-              isSelected={option === sort}
-              onPress={() => applyAndClose({ ...sheet, onApply: onChangeSort }, option)}
-            />
-          ))}
-        </Column>
-      </Sheet>
+      <OptionSheet
+        {...sheet}
+        title={t('favourites.sort.title')}
+        options={FAVOURITE_SORTS.map((value) => ({
+          value,
+          title: t(`favourites.sort.options.${value}`),
+          subtitle: t(`favourites.sort.descriptions.${value}`),
+        }))}
+        selectedValue={sort}
+        onSelect={onChangeSort}
+      />
     </View>
   );
 }

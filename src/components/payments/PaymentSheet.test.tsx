@@ -2,7 +2,6 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createBookingRoutes,
-  listPaymentRequests,
   PAYMENT_STATUS_PATH,
   PAYMENTS_PATH,
   pushBookingUpdate,
@@ -15,6 +14,7 @@ import {
   createUnpaidBooking,
 } from '../../testing/fixtures/bookings';
 import { advanceTime, mockApi, renderApp, stopApp } from '../../testing/renderApp';
+import { listPostRequests, listRequestBodies } from '../../testing/requests';
 import { createTestServices } from '../../testing/services';
 
 const OPEN_LABEL = 'Paga l’acconto · 400,00 €';
@@ -39,7 +39,7 @@ test('a double tap sends one payment', async () => {
   fireEvent.press(submitButton);
   await advanceTime(0);
 
-  expect(listPaymentRequests()).toMatchObject([{ method: 'card', amountCents: 40_000 }]);
+  expect(listRequestBodies(PAYMENTS_PATH)).toMatchObject([{ method: 'card', amountCents: 40_000 }]);
 });
 
 test('a retry after a timeout and a restart repeats the idempotency key', async () => {
@@ -54,8 +54,8 @@ test('a retry after a timeout and a restart repeats the idempotency key', async 
   await user.press(await screen.findByText(OPEN_LABEL));
   await user.press(await screen.findByText(SUBMIT_LABEL));
 
-  const [firstRequest, secondRequest] = listPaymentRequests();
-  expect(firstRequest.key).toBeDefined();
+  const [firstRequest, secondRequest] = listPostRequests(PAYMENTS_PATH);
+  expect(firstRequest.idempotencyKey).toBeDefined();
   expect(secondRequest).toEqual(firstRequest);
 });
 
@@ -67,7 +67,9 @@ test('everything left can be paid by transfer', async () => {
   await user.press(screen.getByText('Bonifico bancario'));
   await user.press(screen.getByText('Paga 1.600,00 € con bonifico'));
 
-  expect(listPaymentRequests()).toMatchObject([{ method: 'transfer', amountCents: 160_000 }]);
+  expect(listRequestBodies(PAYMENTS_PATH)).toMatchObject([
+    { method: 'transfer', amountCents: 160_000 },
+  ]);
 });
 
 test('a closed card page counts for nothing until the server answers', async () => {

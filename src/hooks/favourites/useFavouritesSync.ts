@@ -37,14 +37,9 @@ async function sendQueue(queue: ChangeQueue, signal: AbortSignal): Promise<Favou
 
 /** Repeats until the queue is empty, because the user may change it during a request. */
 async function flushQueue(signal: AbortSignal): Promise<null> {
-  const token = getToken();
   do {
     const queue = getQueue();
     const { items, refusedDepartureIds } = await sendQueue(queue, signal);
-    // An answer that arrives after sign-out must not write the account's list back.
-    if (token === null || getToken() !== token) {
-      return null;
-    }
     storeServerList(queue, items);
     if (refusedDepartureIds.length > 0) {
       const values = { count: refusedDepartureIds.length, limit: MAX_FAVOURITE_COUNT };

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { expireSession, getToken } from '../../store/session';
 import { advanceTime, mockApi, navigationRef, renderApp, TEST_USER } from '../../testing/renderApp';
+import { listRequestBodies } from '../../testing/requests';
 
 const CODE_LABEL = 'Codice di 6 cifre';
 const INVALID_EMAIL_MESSAGE = 'Controlla l’indirizzo email: non sembra valido.';
@@ -29,10 +30,6 @@ async function openCodeStep() {
 async function enterCode(text: string) {
   fireEvent.changeText(screen.getByLabelText(CODE_LABEL), text);
   await advanceTime(10);
-}
-
-function listRequestBodies(path: string) {
-  return mockApi.history.post.filter(({ url }) => url === path).map(({ data }) => JSON.parse(data));
 }
 
 beforeEach(() => {
