@@ -15,6 +15,8 @@ import { queryClient } from '../store/queryCache';
 import { startSession } from '../store/session';
 import { hideToast } from '../store/toast';
 
+const RESPONSE_DELAY_MS = 50;
+
 export const TEST_USER: UserProfile = {
   id: 'user-1',
   email: 'giulia@example.com',
@@ -72,6 +74,12 @@ export async function renderApp({
 
 export async function advanceTime(milliseconds: number) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** Twice, because the render after one response can start another request. */
+export async function flushResponses() {
+  await advanceTime(RESPONSE_DELAY_MS);
+  await advanceTime(RESPONSE_DELAY_MS);
 }
 
 /** Unmounts the app, lets pending writes reach storage, and drops what was only in memory. */

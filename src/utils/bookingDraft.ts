@@ -106,6 +106,15 @@ export function buildSelectionFields(
   return { departureId: departure.id, roomCode, board, extraIds };
 }
 
+/** Whether `booking` has been confirmed, for the departure and travellers of `request`. */
+export function isConfirmedBookingOf(booking: BookingDetail, request: BookingRequest): boolean {
+  // Birth dates, because staff can correct a name.
+  const getTripKey = ({ departureId, travellers }: BookingDetail | BookingRequest): string =>
+    [departureId, ...travellers.map(({ birthDate }) => birthDate)].join();
+  const isConfirmed = booking.status !== 'pending_payment' && booking.status !== 'cancelled';
+  return isConfirmed && getTripKey(booking) === getTripKey(request);
+}
+
 export function buildBookingRequest(
   draft: BookingDraft,
   acceptance: Acceptance,

@@ -33,11 +33,6 @@ export function isBookableEntry({ offer }: FavouriteEntry): boolean {
   return getUnbookableReason(offer) === null;
 }
 
-/** False when another room, board or party may still be booked on the same departure. */
-export function requiresOtherDates(reason: UnbookableReason | null): boolean {
-  return reason !== null && reason !== 'option_unavailable' && reason !== 'party_too_large';
-}
-
 const SORT_KEY_GETTERS: Record<FavouriteSort, (entry: FavouriteEntry) => number> = {
   saved: ({ favourite }) => -Date.parse(favourite.savedAt),
   price: ({ offer }) => offer.totalCents ?? 0,

@@ -1,22 +1,7 @@
 import type { BookingDraft } from './bookingDraft';
 import { getTravellerSlot, type TravellerSlot } from './travellerSlots';
-import { getErrorCode, type ApiError } from '../../api/errors';
-import type {
-  PaymentPlan,
-  Quote,
-  ScheduleEntry,
-  Traveller,
-  UnbookableReason,
-} from '../../api/generated';
-
-const UNBOOKABLE_REASONS: UnbookableReason[] = [
-  'flight_sold_out',
-  'hotel_sold_out',
-  'party_too_large',
-  'sales_closed',
-  'withdrawn',
-  'option_unavailable',
-];
+import type { ApiError } from '../../api/errors';
+import type { PaymentPlan, Quote, ScheduleEntry, Traveller } from '../../api/generated';
 
 export type Difference<Value> = { oldValue: Value; newValue: Value };
 
@@ -31,10 +16,6 @@ export type QuoteChange = {
   /** The travellers whose birth dates explain `totalCents`. */
   ageChanges?: AgeChange[];
 };
-
-export function findUnbookableReason(error: unknown): UnbookableReason | undefined {
-  return UNBOOKABLE_REASONS.find((reason) => reason === getErrorCode(error));
-}
 
 /** Returns the totals of a `price_changed` refusal. */
 export function findRefusedTotal({ body }: ApiError): Difference<number> | undefined {

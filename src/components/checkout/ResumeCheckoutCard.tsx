@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { TripSummary } from './TripSummary';
 import { useResumeCheckout } from '../../hooks/checkout/useResumeCheckout';
+import { useSettledBooking } from '../../hooks/checkout/useSettledBooking';
 import { discardDraft, selectOpenDraft, useBookingDraftStore } from '../../store/bookingDraft';
 import { showToast } from '../../store/toast';
 import { spacing } from '../../theme';
@@ -14,7 +15,8 @@ export function ResumeCheckoutCard(): ReactNode {
   const { t } = useTranslation();
   const draft = useBookingDraftStore(selectOpenDraft);
   const resumeCheckout = useResumeCheckout();
-  if (!draft) {
+  const settledBooking = useSettledBooking();
+  if (!draft || draft.departure.id === settledBooking?.departureId) {
     return null;
   }
 

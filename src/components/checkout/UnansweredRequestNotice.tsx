@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBookingsAction } from './useBookingsAction';
+import { useSettledBooking } from '../../hooks/checkout/useSettledBooking';
 import { useBookingDraftStore } from '../../store/bookingDraft';
 import { Notice } from '../ui';
 
@@ -11,7 +12,8 @@ type Props = { message: string };
 export function UnansweredRequestNotice({ message }: Props): ReactNode {
   const { t } = useTranslation();
   const bookingsAction = useBookingsAction();
-  const hasUnansweredRequest = useBookingDraftStore((state) => state.submission !== null);
+  const hasSubmission = useBookingDraftStore((state) => state.submission !== null);
+  const hasUnansweredRequest = !useSettledBooking() && hasSubmission;
   return (
     hasUnansweredRequest && (
       <Notice

@@ -2,9 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { sendBookingRequest } from './sendBookingRequest';
 import type { BookingDetail, BookingRequest } from '../../../api/generated';
-import { GIULIA, listPostRequests } from '../../testing/checkout';
+import { GIULIA, MARCO } from '../../testing/checkout';
 import { createUnpaidBooking } from '../../testing/fixtures/bookings';
 import { mockApi, renderApp, stopApp } from '../../testing/renderApp';
+import { listPostRequests } from '../../testing/requests';
 
 const REQUEST: BookingRequest = {
   departureId: 1,
@@ -27,7 +28,10 @@ let currentFault: Fault | undefined;
 function applyRequest(idempotencyKey: string, body: string): [number, object] {
   const record = recordsByKey.get(idempotencyKey) ?? {
     body,
-    booking: createUnpaidBooking({ id: `booking-${recordsByKey.size + 1}` }),
+    booking: createUnpaidBooking({
+      id: `booking-${recordsByKey.size + 1}`,
+      travellers: JSON.parse(body).travellers,
+    }),
   };
   recordsByKey.set(idempotencyKey, record);
   return record.body === body ? [201, record.booking] : [409, { code: 'idempotency_conflict' }];
@@ -140,4 +144,20 @@ test('books another departure once the booking of the unanswered request is paid
   expect(await sendBookingRequest({ ...REQUEST, departureId: 2 })).toMatchObject({
     booking: { id: 'booking-2' },
   });
+});
+
+test('books a second room for other people once the unanswered request’s is paid', async () => {
+  await sendWithFault(REQUEST, 'lostResponse');
+  setBookingStatus('confirmed');
+
+  expect(await sendBookingRequest({ ...REQUEST, travellers: [MARCO] })).toMatchObject({
+    booking: { id: 'booking-2' },
+  });
+});
+
+test('does not book the same people again once the unanswered request’s booking is paid', async () => {
+  await sendWithFault(REQUEST, 'lostResponse');
+  setBookingStatus('confirmed');
+
+  expect(await sendBookingRequest(EDITED_REQUEST)).toMatchObject({ booking: { id: 'booking-1' } });
 });

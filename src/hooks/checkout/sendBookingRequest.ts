@@ -9,8 +9,9 @@ import {
   useBookingDraftStore,
   type Submission,
 } from '../../store/bookingDraft';
+import { isConfirmedBookingOf } from '../../utils/bookingDraft';
 
-export type BookingResult = {
+type BookingResult = {
   booking: BookingDetail;
   /** True if an earlier, unanswered request with other content made `booking`. */
   isFromEarlierRequest: boolean;
@@ -34,14 +35,9 @@ async function sendSubmission({ idempotencyKey, requests }: Submission): Promise
   throw conflictError;
 }
 
-/** False for a booking that has since been cancelled, or paid and is for another trip. */
-function isBookingRelevant(
-  { status, departureId }: BookingDetail,
-  request: BookingRequest,
-): boolean {
-  return (
-    status === 'pending_payment' || (status !== 'cancelled' && departureId === request.departureId)
-  );
+/** False for a booking that has since been cancelled, or paid for another trip or other people. */
+function isBookingRelevant(booking: BookingDetail, request: BookingRequest): boolean {
+  return booking.status === 'pending_payment' || isConfirmedBookingOf(booking, request);
 }
 
 /**

@@ -4,6 +4,7 @@ import { useCheckoutStack } from './useCheckoutStack';
 import type { UnbookableReason } from '../../../api/generated';
 import type { RootStackParamList } from '../../navigation/routes';
 import type { BookingDraft } from '../../utils/bookingDraft';
+import { requiresOtherDates } from '../../utils/unbookableReasons';
 
 /** The next step for an unbookable draft: its Property page, on other dates if those can help. */
 export function useOfferAction(
@@ -12,7 +13,7 @@ export function useOfferAction(
 ): { label: string; onPress: () => void } | undefined {
   const { t } = useTranslation();
   const rebuildStack = useCheckoutStack();
-  const shouldOpenDates = reason !== 'option_unavailable' && reason !== 'party_too_large';
+  const shouldOpenDates = requiresOtherDates(reason);
   const params: RootStackParamList['Property'] = {
     departureId: departure.id,
     party,

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type Query, type UseQueryResult } from '@tanstack/react-query';
 
 import { getResponseData } from '../../../api/client';
 import { createQuote, type Quote, type QuoteRequest } from '../../../api/generated';
@@ -7,6 +7,7 @@ import { queryClient } from '../../store/queryCache';
 import { buildSelectionFields, type BookingDraft } from '../../utils/bookingDraft';
 import type { IsoDate } from '../../utils/dates';
 import type { Party } from '../../utils/party';
+import { findQuoteChange } from '../../utils/quoteChanges';
 
 const QUOTE_QUERY_KEY = 'quote';
 
@@ -17,12 +18,20 @@ function buildQuoteRequest(draft: BookingDraft, { adultCount, childAges }: Party
 /** Quotes `draft` each time that the screen gets the focus. */
 export function useQuote(draft: BookingDraft): UseQueryResult<Quote> {
   const body = buildQuoteRequest(draft, draft.party);
-  return useQuery({
+
+  // A refetch would close and reopen the sheet that asks to confirm a change.
+  function hasNoChange({ state }: Query<Quote>): boolean {
+    return !state.data || state.status === 'error' || !findQuoteChange(draft, state.data);
+  }
+
+  return useQuery<Quote>({
     queryKey: [QUOTE_QUERY_KEY, body],
     queryFn: ({ signal }) => getResponseData(createQuote({ body, signal })),
     // A booked draft may have taken the last room, and would then be quoted as sold out.
     enabled: useIsFocused() && !draft.isBooked,
     staleTime: 0,
+    refetchOnWindowFocus: hasNoChange,
+    refetchOnReconnect: hasNoChange,
   });
 }
 

@@ -5,7 +5,8 @@ import { useQuote } from './useQuote';
 import type { Quote, UnbookableReason } from '../../../api/generated';
 import { confirmQuoteChange } from '../../store/bookingDraft';
 import type { BookingDraft } from '../../utils/bookingDraft';
-import { findQuoteChange, findUnbookableReason, type QuoteChange } from '../../utils/quoteChanges';
+import { findQuoteChange, type QuoteChange } from '../../utils/quoteChanges';
+import { findUnbookableReason } from '../../utils/unbookableReasons';
 import { invalidateDeparture } from '../property/useDeparture';
 
 export type ChangePrompt = { change: QuoteChange; onConfirm: () => void; onClose: () => void };

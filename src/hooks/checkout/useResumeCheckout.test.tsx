@@ -1,21 +1,35 @@
 import { act, screen } from '@testing-library/react-native';
 
 import {
-  flushResponses,
+  GIULIA,
   listRouteNames,
+  MARCO,
   mockCheckoutApi,
   openCheckout,
-  pressControl,
   SUBMIT_LABEL,
 } from '../../testing/checkout';
-import { createCancelledBooking } from '../../testing/fixtures/bookings';
-import { mockApi, navigationRef, renderApp, stopApp } from '../../testing/renderApp';
+import { createBooking, createCancelledBooking } from '../../testing/fixtures/bookings';
+import { pressButton } from '../../testing/pressControl';
+import {
+  flushResponses,
+  mockApi,
+  navigationRef,
+  renderApp,
+  stopApp,
+} from '../../testing/renderApp';
 import { CHECKOUT_STEPS } from '../../utils/bookingDraft';
+import { invalidateBookings } from '../bookings/useBookings';
 
 let catalogue: ReturnType<typeof mockCheckoutApi>;
 beforeEach(() => {
   catalogue = mockCheckoutApi();
 });
+
+async function restartOnHome() {
+  await stopApp();
+  await renderApp({ routes: [{ name: 'Home' }], isSignedIn: true });
+  await flushResponses();
+}
 
 describe('booking again', () => {
   async function bookAgainAboveCheckout() {
@@ -23,7 +37,7 @@ describe('booking again', () => {
     await openCheckout('CheckoutPlan');
     act(() => navigationRef.navigate('BookingDetail', { bookingId: 'booking-1' }));
     await flushResponses();
-    await pressControl('Prenota di nuovo');
+    await pressButton('Prenota di nuovo');
   }
 
   test('opens the last step with the cancelled booking’s travellers and plan', async () => {
@@ -49,17 +63,11 @@ describe('booking again', () => {
 });
 
 describe('after a restart, Home', () => {
-  async function restartOnHome() {
-    await stopApp();
-    await renderApp({ routes: [{ name: 'Home' }], isSignedIn: true });
-    await flushResponses();
-  }
-
   test('resumes the draft on the step that it reached', async () => {
     await openCheckout('CheckoutPlan');
     await restartOnHome();
 
-    await pressControl(/Completa la prenotazione/);
+    await pressButton(/Completa la prenotazione/);
 
     expect(listRouteNames()).toEqual([
       'Home',
@@ -71,7 +79,7 @@ describe('after a restart, Home', () => {
 
   test('does not offer a draft that was booked', async () => {
     await openCheckout('CheckoutMethod');
-    await pressControl(SUBMIT_LABEL);
+    await pressButton(SUBMIT_LABEL);
 
     await restartOnHome();
 
@@ -81,11 +89,38 @@ describe('after a restart, Home', () => {
   test('deletes the draft with an undo', async () => {
     await openCheckout('CheckoutPlan');
     await restartOnHome();
-    await pressControl('Elimina la bozza di prenotazione');
+    await pressButton('Elimina la bozza di prenotazione');
     expect(screen.queryByText('Completa la prenotazione')).not.toBeOnTheScreen();
 
-    await pressControl('Ripristina');
+    await pressButton('Ripristina');
 
     expect(screen.getByText('Completa la prenotazione')).toBeOnTheScreen();
+  });
+});
+
+describe('once the booking of an unanswered request is paid', () => {
+  beforeEach(async () => {
+    await openCheckout('CheckoutMethod');
+    const travellers = [GIULIA, MARCO].map((traveller) => ({
+      ...traveller,
+      documentNo: null,
+      isChild: false,
+    }));
+    mockApi.onGet('/me/bookings').reply(200, { items: [createBooking({ travellers })] });
+    mockApi.onPost('/bookings').timeout();
+    await pressButton(SUBMIT_LABEL);
+  });
+
+  test('Home does not offer its draft', async () => {
+    await restartOnHome();
+
+    expect(screen.queryByText('Completa la prenotazione')).not.toBeOnTheScreen();
+  });
+
+  test('checkout no longer warns about the request', async () => {
+    await act(invalidateBookings);
+    await flushResponses();
+
+    expect(screen.queryByText(/Non sappiamo se la richiesta/)).not.toBeOnTheScreen();
   });
 });

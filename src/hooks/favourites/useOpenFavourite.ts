@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import {
   getBookableOffer,
   getUnbookableReason,
-  requiresOtherDates,
   type FavouriteEntry,
 } from '../../utils/favouriteEntries';
 import { getParty } from '../../utils/searchCriteria';
+import { requiresOtherDates } from '../../utils/unbookableReasons';
 import { invalidateDeparture } from '../property/useDeparture';
 
 /** Returns the function that opens Property with a favourite's party, room and board. */

@@ -12,7 +12,7 @@ import {
   type Traveller,
 } from '../../../api/generated';
 import { ACCOUNT_QUERY_KEY, OFFLINE_QUERY_OPTIONS, queryClient } from '../../store/queryCache';
-import { getToken, useIsSignedIn } from '../../store/session';
+import { useIsSignedIn } from '../../store/session';
 
 const SAVED_TRAVELLERS_QUERY_KEY = [ACCOUNT_QUERY_KEY, 'travellers'];
 
@@ -35,11 +35,6 @@ export function useReplaceSavedTravellers(): UseMutationResult<Traveller[], Erro
   return useMutation({
     mutationFn: async (items) =>
       (await getResponseData(replaceSavedTravellers({ body: { items } }))).items,
-    onSuccess: (travellers) => {
-      // A response that arrives after sign-out must not put the account's data back.
-      if (getToken()) {
-        queryClient.setQueryData(SAVED_TRAVELLERS_QUERY_KEY, travellers);
-      }
-    },
+    onSuccess: (travellers) => queryClient.setQueryData(SAVED_TRAVELLERS_QUERY_KEY, travellers),
   });
 }

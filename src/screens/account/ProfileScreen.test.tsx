@@ -6,6 +6,7 @@ import { getToken, useAccountStore } from '../../store/session';
 import { setDraftText } from '../../store/supportDraft';
 import { enqueueDraft } from '../../store/supportQueue';
 import { createOffer } from '../../testing/fixtures/offers';
+import { pressButton, pressControl } from '../../testing/pressControl';
 import { advanceTime, mockApi, navigationRef, renderApp, TEST_USER } from '../../testing/renderApp';
 import { createTestServices } from '../../testing/services';
 
@@ -16,18 +17,13 @@ function openProfile(options: Parameters<typeof renderApp>[0] = {}) {
   return renderApp({ routes: [{ name: 'Profile' }], isSignedIn: true, ...options });
 }
 
-async function pressControl(name: string | RegExp, role: 'button' | 'radio' = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(50);
-}
-
 async function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime(0);
 }
 
 async function fillNewTraveller(firstName: string, birthDate: string) {
-  await pressControl('Aggiungi un viaggiatore');
+  await pressButton('Aggiungi un viaggiatore');
   await fillField('Nome', firstName);
   await fillField('Cognome', 'Rossi');
   await fillField('Data di nascita', birthDate);
@@ -46,9 +42,9 @@ beforeEach(() => {
 describe('the name', () => {
   async function submitName(name: string) {
     await openProfile();
-    await pressControl('Giulia');
+    await pressButton('Giulia');
     await fillField('Nome', name);
-    await pressControl('Salva');
+    await pressButton('Salva');
   }
 
   test('is saved without extra spaces', async () => {
@@ -78,7 +74,7 @@ describe('saved travellers', () => {
     await openProfile();
 
     await fillNewTraveller('Luca', '05/06/2019');
-    await pressControl('Salva');
+    await pressButton('Salva');
 
     const luca = { ...ANNA, firstName: 'Luca', birthDate: '2019-06-05' };
     expect(getSubmittedTravellers()).toEqual([ANNA, MARCO, luca]);
@@ -86,10 +82,10 @@ describe('saved travellers', () => {
 
   test('an edit shows in the list', async () => {
     await openProfile();
-    await pressControl('Anna Rossi');
+    await pressButton('Anna Rossi');
 
     await fillField('Cognome', 'Bianchi');
-    await pressControl('Salva');
+    await pressButton('Salva');
 
     expect(getSubmittedTravellers()).toEqual([{ ...ANNA, lastName: 'Bianchi' }, MARCO]);
     expect(await screen.findByRole('button', { name: 'Anna Bianchi' })).toBeOnTheScreen();
@@ -97,10 +93,10 @@ describe('saved travellers', () => {
 
   test('a traveller is removed after confirmation', async () => {
     await openProfile();
-    await pressControl('Anna Rossi');
+    await pressButton('Anna Rossi');
 
-    await pressControl('Rimuovi viaggiatore');
-    await pressControl('Rimuovi');
+    await pressButton('Rimuovi viaggiatore');
+    await pressButton('Rimuovi');
 
     expect(getSubmittedTravellers()).toEqual([MARCO]);
   });
@@ -109,7 +105,7 @@ describe('saved travellers', () => {
     await openProfile();
 
     await fillNewTraveller('marco', '02/11/1988');
-    await pressControl('Salva');
+    await pressButton('Salva');
 
     expect(screen.getByRole('alert')).toBeOnTheScreen();
     expect(mockApi.history.put).toHaveLength(0);
@@ -129,7 +125,7 @@ describe('saved travellers', () => {
     await openProfile();
 
     await fillNewTraveller('Luca', '05/06/2019');
-    await pressControl('Salva');
+    await pressButton('Salva');
 
     expect(screen.getByText(/Non riusciamo a raggiungere/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Luca');
@@ -142,8 +138,8 @@ describe('saved travellers', () => {
     await openProfile();
     await fillNewTraveller('Luca', '');
 
-    await pressControl('Indietro');
-    await pressControl(answer);
+    await pressButton('Indietro');
+    await pressButton(answer);
 
     expect(navigationRef.getCurrentRoute()?.name).toBe(expectedRoute);
   });
@@ -155,15 +151,15 @@ describe('a guest’s settings', () => {
   });
 
   test('the language changes at once', async () => {
-    await pressControl('Lingua');
-    await pressControl('English', 'radio');
+    await pressButton('Lingua');
+    await pressControl('radio', 'English');
 
     expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 
   test('the appearance is stored', async () => {
-    await pressControl('Aspetto');
-    await pressControl('Scuro', 'radio');
+    await pressButton('Aspetto');
+    await pressControl('radio', 'Scuro');
 
     expect(usePreferencesStore.getState().appearance).toBe('dark');
   });
@@ -173,8 +169,8 @@ describe('sign-out', () => {
   async function signOutOffline() {
     const services = createTestServices({ isOnline: false });
     await openProfile({ services });
-    await pressControl('Esci dall’account');
-    await pressControl('Esci');
+    await pressButton('Esci dall’account');
+    await pressButton('Esci');
     return services;
   }
 
@@ -203,7 +199,7 @@ describe('sign-out', () => {
       },
     });
 
-    await pressControl('Esci dall’account');
+    await pressButton('Esci dall’account');
 
     expect(screen.getByText(/Un messaggio all’assistenza non è stato inviato/)).toBeOnTheScreen();
   });
@@ -213,7 +209,7 @@ describe('sign-out', () => {
       prepareState: () => addFavourite(createOffer(), { adultCount: 2, childAges: [] }),
     });
 
-    await pressControl('Esci dall’account');
+    await pressButton('Esci dall’account');
 
     expect(screen.getByText(/Le ultime modifiche ai preferiti/)).toBeOnTheScreen();
   });
@@ -222,8 +218,8 @@ describe('sign-out', () => {
 describe('account deletion', () => {
   async function confirmDeletion() {
     await openProfile();
-    await pressControl('Elimina l’account');
-    await pressControl('Elimina per sempre');
+    await pressButton('Elimina l’account');
+    await pressButton('Elimina per sempre');
   }
 
   test('clears the phone', async () => {

@@ -1,20 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { startSession } from '../../store/session';
+import { setAppState } from '../../testing/appState';
 import {
-  flushResponses,
   getCurrentRouteName,
   GIULIA,
-  listPostRequests,
   listRouteNames,
   MARCO,
   mockCheckoutApi,
   openCheckout,
-  pressControl,
   SUBMIT_LABEL,
 } from '../../testing/checkout';
 import { createUnpaidBooking } from '../../testing/fixtures/bookings';
-import { mockApi, navigationRef, TEST_USER } from '../../testing/renderApp';
+import { pressButton, pressControl } from '../../testing/pressControl';
+import { flushResponses, mockApi, navigationRef, TEST_USER } from '../../testing/renderApp';
+import { listPostRequests } from '../../testing/requests';
 import { createTestServices } from '../../testing/services';
 
 const PAYMENTS_PATH = '/bookings/booking-1/payments';
@@ -26,7 +26,7 @@ beforeEach(() => {
 
 async function submitWithRefusal(code: string, details = {}) {
   mockApi.onPost('/bookings').reply(code === 'unauthorized' ? 401 : 409, { code, ...details });
-  await pressControl(SUBMIT_LABEL);
+  await pressButton(SUBMIT_LABEL);
 }
 
 async function completeSignIn(user = TEST_USER) {
@@ -47,7 +47,7 @@ test('reviews the itinerary, the travellers, the schedule and the amount due now
 test('returns from the review to the step that is to be edited', async () => {
   await openCheckout('CheckoutMethod');
 
-  await pressControl('Modifica gli extra');
+  await pressButton('Modifica gli extra');
 
   expect(listRouteNames()).toEqual(['CheckoutTravellers', 'CheckoutExtras']);
 });
@@ -56,7 +56,7 @@ describe('submitting', () => {
   test('sends the total, schedule and terms that were accepted', async () => {
     await openCheckout('CheckoutMethod');
 
-    await pressControl(SUBMIT_LABEL);
+    await pressButton(SUBMIT_LABEL);
 
     expect(listPostRequests('/bookings')[0]?.body).toMatchObject({
       travellers: [GIULIA, MARCO],
@@ -69,9 +69,9 @@ describe('submitting', () => {
 
   test('pays the first amount by the selected method', async () => {
     await openCheckout('CheckoutMethod');
-    await pressControl(/Bonifico/, 'radio');
+    await pressControl('radio', /Bonifico/);
 
-    await pressControl(SUBMIT_LABEL);
+    await pressButton(SUBMIT_LABEL);
 
     expect(listPostRequests(PAYMENTS_PATH)).toMatchObject([
       { body: { method: 'transfer', amountCents: 40_000 } },
@@ -82,7 +82,7 @@ describe('submitting', () => {
     mockApi.onPost(PAYMENTS_PATH).reply(503, { code: 'gateway_unavailable' });
     await openCheckout('CheckoutMethod');
 
-    await pressControl(SUBMIT_LABEL);
+    await pressButton(SUBMIT_LABEL);
 
     expect(listRouteNames()).toEqual(['Home', 'Confirmation']);
   });
@@ -98,6 +98,16 @@ describe('submitting', () => {
     expect(listPostRequests('/bookings')).toHaveLength(1);
   });
 
+  test.each(['Indietro', 'Modifica gli extra'])('ignores %s until the answer', async (label) => {
+    mockApi.onPost('/bookings').reply(() => new Promise(() => {}));
+    await openCheckout('CheckoutMethod');
+    await pressButton(SUBMIT_LABEL);
+
+    await pressButton(label);
+
+    expect(getCurrentRouteName()).toBe('CheckoutMethod');
+  });
+
   test('is disabled offline', async () => {
     const services = createTestServices();
     await openCheckout('CheckoutMethod', { services });
@@ -111,7 +121,7 @@ describe('submitting', () => {
     mockApi.onPost('/bookings').timeout();
     await openCheckout('CheckoutMethod');
 
-    await pressControl(SUBMIT_LABEL);
+    await pressButton(SUBMIT_LABEL);
 
     expect(
       screen.getByText(/non ha risposto in tempo.*Non creeremo una seconda prenotazione/),
@@ -121,18 +131,30 @@ describe('submitting', () => {
   test('starts no payment for a booking that an earlier, different request made', async () => {
     mockApi.onPost('/bookings').timeout();
     await openCheckout('CheckoutMethod');
-    await pressControl(SUBMIT_LABEL);
+    await pressButton(SUBMIT_LABEL);
     const replies: [number, object][] = [
       [409, { code: 'idempotency_conflict' }],
       [201, createUnpaidBooking()],
     ];
     mockApi.onPost('/bookings').reply(() => replies.shift()!);
 
-    await pressControl(SUBMIT_LABEL);
+    await pressButton(SUBMIT_LABEL);
 
     expect(screen.getByText(/La richiesta precedente era già arrivata/)).toBeOnTheScreen();
     expect(listPostRequests(PAYMENTS_PATH)).toEqual([]);
   });
+});
+
+test('a price change stays on screen through a return to the foreground', async () => {
+  catalogue.adultCents = 85_000;
+  await openCheckout('CheckoutMethod');
+  mockApi.onPost('/quotes').networkError();
+
+  await setAppState('background');
+  await setAppState('active');
+  await flushResponses();
+
+  expect(screen.getByText('Il prezzo è aumentato')).toBeOnTheScreen();
 });
 
 describe('a refusal', () => {
@@ -141,7 +163,7 @@ describe('a refusal', () => {
     catalogue.adultCents = 85_000;
     await submitWithRefusal('price_changed', { oldTotalCents: 160_000, newTotalCents: 170_000 });
 
-    await pressControl('Accetta il nuovo totale');
+    await pressButton('Accetta il nuovo totale');
 
     expect(screen.getByTestId('live-total')).toHaveTextContent('1.700,00 €');
     expect(screen.getByRole('checkbox', { name: /accetto/ })).not.toBeChecked();
@@ -172,9 +194,9 @@ describe('a refusal', () => {
     const schedule = [{ amountCents: 160_000, dueDate: '2027-05-14' }];
     catalogue.quoteOverrides = { plans: [{ plan: 'full', schedule }] };
     await submitWithRefusal('plan_changed');
-    await pressControl('Rivedi piano e condizioni');
+    await pressButton('Rivedi piano e condizioni');
 
-    await pressControl('Continua');
+    await pressButton('Continua');
 
     expect(screen.getByText(/Scegli un piano di pagamento/)).toBeOnTheScreen();
   });
@@ -185,7 +207,7 @@ describe('a refusal', () => {
     await submitWithRefusal('terms_changed');
     expect(screen.getByTestId('new-value')).toHaveTextContent(/Versione 2/);
 
-    await pressControl('Rivedi piano e condizioni');
+    await pressButton('Rivedi piano e condizioni');
 
     expect(screen.getByRole('checkbox', { name: /accetto/ })).not.toBeChecked();
   });
@@ -203,7 +225,7 @@ describe('a refusal', () => {
     await openCheckout('CheckoutMethod');
     await submitWithRefusal('unpaid_booking_limit_reached');
 
-    await pressControl('Vai alle tue prenotazioni');
+    await pressButton('Vai alle tue prenotazioni');
 
     expect(getCurrentRouteName()).toBe('PersonalArea');
   });

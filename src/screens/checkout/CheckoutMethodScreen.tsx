@@ -10,7 +10,8 @@ import { SubmissionNotices } from '../../components/checkout/SubmissionNotices';
 import { useScrollToError } from '../../components/checkout/useScrollToError';
 import { QueryFallback } from '../../components/common';
 import { PaymentMethodOptions } from '../../components/payments';
-import { CardsSkeleton } from '../../components/ui';
+import { CardsSkeleton, Column } from '../../components/ui';
+import { useBackLock } from '../../hooks/checkout/useBackLock';
 import { useBookingSubmission } from '../../hooks/checkout/useBookingSubmission';
 import { useQuoteReview } from '../../hooks/checkout/useQuoteReview';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
@@ -18,6 +19,7 @@ import { usePaymentMethods } from '../../hooks/payments/usePaymentMethods';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { StackNavigation } from '../../navigation/routes';
 import { updateDraft } from '../../store/bookingDraft';
+import { useTheme } from '../../theme';
 import type { BookingDraft } from '../../utils/bookingDraft';
 import { findSchedule } from '../../utils/quoteChanges';
 
@@ -30,6 +32,7 @@ export function CheckoutMethodScreen(): ReactNode {
 function MethodStep({ draft }: StepProps): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
+  const { isLargeText } = useTheme();
   const navigation = useNavigation<StackNavigation>();
   const isOnline = useIsOnline();
   const review = useQuoteReview(draft);
@@ -38,10 +41,14 @@ function MethodStep({ draft }: StepProps): ReactNode {
   const scrollRef = useScrollToError(submission.error);
   const quote = review.quote.data;
   const firstEntry = quote && findSchedule(quote, draft.plan)?.[0];
+  // With large text this label takes two lines of a bar that is already tall.
   const totalLabel =
-    firstEntry && draft.plan !== 'full'
+    firstEntry && draft.plan !== 'full' && !isLargeText
       ? t('checkout.method.totalLabel', { amount: formatPrice(firstEntry.amountCents) })
       : undefined;
+
+  // An edit made while the request runs would not be in the booking that is then paid.
+  useBackLock(submission.isPending);
 
   // Confirming a change resets the acceptance, which only the plan step can give again.
   useEffect(() => {
@@ -67,14 +74,14 @@ function MethodStep({ draft }: StepProps): ReactNode {
     >
       {!submission.isPending && <SubmissionNotices error={submission.error} />}
       {quote ? (
-        <>
+        <Column gap="md" style={{ pointerEvents: submission.isPending ? 'none' : 'auto' }}>
           {firstEntry && <AmountDueCard plan={draft.plan} amountCents={firstEntry.amountCents} />}
           <PaymentMethodOptions
             {...paymentMethods}
             onSelect={(method) => updateDraft({ method })}
           />
           <BookingReview draft={draft} quote={quote} />
-        </>
+        </Column>
       ) : (
         <QueryFallback
           query={review.quote}

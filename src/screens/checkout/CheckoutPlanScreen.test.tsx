@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  getCurrentRouteName,
-  mockCheckoutApi,
-  openCheckout,
-  pressControl,
-} from '../../testing/checkout';
+import { getCurrentRouteName, mockCheckoutApi, openCheckout } from '../../testing/checkout';
 import { createTerms } from '../../testing/fixtures/quotes';
+import { pressButton, pressControl } from '../../testing/pressControl';
 import { mockApi } from '../../testing/renderApp';
 
 const ACCEPTANCE_LABEL = /accetto le condizioni/;
@@ -19,7 +15,7 @@ beforeEach(() => {
 test('shows the dated schedule of the selected plan', async () => {
   await openCheckout('CheckoutPlan');
 
-  await pressControl(/3 rate/, 'radio');
+  await pressControl('radio', /3 rate/);
 
   expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(
     /533,34 €Oggi.*533,33 €11 marzo 2027.*533,33 €13 maggio 2027/,
@@ -50,7 +46,7 @@ test('names the minimum when a plan needs a higher total', async () => {
 test('does not continue without acceptance', async () => {
   await openCheckout('CheckoutPlan');
 
-  await pressControl('Continua');
+  await pressButton('Continua');
 
   expect(screen.getByText('Per continuare, accetta le condizioni.')).toBeOnTheScreen();
   expect(getCurrentRouteName()).toBe('CheckoutPlan');
@@ -58,29 +54,29 @@ test('does not continue without acceptance', async () => {
 
 test('continues after acceptance', async () => {
   await openCheckout('CheckoutPlan');
-  await pressControl(ACCEPTANCE_LABEL, 'checkbox');
+  await pressControl('checkbox', ACCEPTANCE_LABEL);
 
-  await pressControl('Continua');
+  await pressButton('Continua');
 
   expect(getCurrentRouteName()).toBe('CheckoutMethod');
 });
 
 test('resets the acceptance when another plan is selected', async () => {
   await openCheckout('CheckoutPlan');
-  await pressControl(ACCEPTANCE_LABEL, 'checkbox');
+  await pressControl('checkbox', ACCEPTANCE_LABEL);
 
-  await pressControl(/Acconto e saldo/, 'radio');
+  await pressControl('radio', /Acconto e saldo/);
 
   expect(screen.getByRole('checkbox')).not.toBeChecked();
 });
 
 test('resets the acceptance when an extra changes the total', async () => {
   await openCheckout('CheckoutPlan');
-  await pressControl(ACCEPTANCE_LABEL, 'checkbox');
-  await pressControl('Indietro');
+  await pressControl('checkbox', ACCEPTANCE_LABEL);
+  await pressButton('Indietro');
 
-  await pressControl(/Assicurazione/, 'checkbox');
-  await pressControl('Continua');
+  await pressControl('checkbox', /Assicurazione/);
+  await pressButton('Continua');
 
   expect(screen.getByRole('checkbox')).not.toBeChecked();
 });
@@ -97,7 +93,7 @@ test('opens every published section of the terms, for the destination’s countr
   const { version, publishedAt, ...sections } = createTerms();
   await openCheckout('CheckoutPlan');
 
-  await pressControl('Leggi tutte le condizioni');
+  await pressButton('Leggi tutte le condizioni');
 
   expect(mockApi.history.get.map(({ url }) => url)).toContain(
     `/terms?version=${version}&countryCode=EG`,

@@ -3,17 +3,22 @@ import { TextInput } from 'react-native';
 
 import { TravellerFormField } from '../../components/travellers/TravellerFormField';
 import {
-  flushResponses,
   getCurrentRouteName,
   getTravellerField,
   GIULIA,
   MARCO,
   mockCheckoutApi,
   openCheckout,
-  pressControl,
   SOFIA,
 } from '../../testing/checkout';
-import { mockApi, navigationRef, renderApp, stopApp } from '../../testing/renderApp';
+import { pressButton, pressControl } from '../../testing/pressControl';
+import {
+  flushResponses,
+  mockApi,
+  navigationRef,
+  renderApp,
+  stopApp,
+} from '../../testing/renderApp';
 
 jest.mock('../../components/travellers/TravellerFormField', () => {
   const actual = jest.requireActual('../../components/travellers/TravellerFormField');
@@ -60,8 +65,8 @@ describe('the form', () => {
       .reply(200, { items: [GIULIA, MARCO, { ...GIULIA, firstName: 'Anna' }] });
     await openCheckout('CheckoutTravellers');
 
-    await pressControl(/salvato per Adulto 2/);
-    await pressControl(/Anna Rossi/, 'radio');
+    await pressButton(/salvato per Adulto 2/);
+    await pressControl('radio', /Anna Rossi/);
 
     expect(getTravellerField('Adulto 2', 'Nome')).toHaveDisplayValue('Anna');
   });
@@ -70,8 +75,8 @@ describe('the form', () => {
     mockApi.onGet('/me/travellers').reply(200, { items: [GIULIA, MARCO] });
     await openCheckout('CheckoutTravellers');
 
-    await pressControl(/salvato per Adulto 1/);
-    await pressControl(/Marco/, 'radio');
+    await pressButton(/salvato per Adulto 1/);
+    await pressControl('radio', /Marco/);
 
     expect(getTravellerField('Adulto 1', 'Nome')).toHaveDisplayValue('Marco');
     expect(getTravellerField('Adulto 2', 'Nome')).toHaveDisplayValue('Giulia');
@@ -81,8 +86,8 @@ describe('the form', () => {
     mockApi.onGet('/me/travellers').reply(200, { items: [GIULIA] });
     await openCheckout('CheckoutTravellers');
 
-    await pressControl(/salvato per Adulto 1/);
-    await pressControl('Un’altra persona');
+    await pressButton(/salvato per Adulto 1/);
+    await pressButton('Un’altra persona');
 
     expect(getTravellerField('Adulto 1', 'Cognome')).toHaveDisplayValue('');
   });
@@ -91,7 +96,7 @@ describe('the form', () => {
     await openCheckout('CheckoutTravellers', { travellers: [{ ...GIULIA, lastName: '' }, MARCO] });
     await typeInField('Adulto 2', 'Data di nascita', '31021990');
 
-    await pressControl('Continua');
+    await pressButton('Continua');
 
     expect(within(screen.getByLabelText('Adulto 1')).getByRole('alert')).toHaveTextContent(
       'Inserisci il cognome.',
@@ -107,7 +112,7 @@ describe('the form', () => {
     mockApi.onPost('/bookings').reply(422, { code: 'validation_failed', fieldErrors });
     await openCheckout('CheckoutMethod');
 
-    await pressControl('Prenota con obbligo di pagamento');
+    await pressButton('Prenota con obbligo di pagamento');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Controlla il numero/);
     expect(getFocusedFieldLabel()).toBe('Telefono (facoltativo)');
@@ -148,11 +153,11 @@ describe('the form', () => {
       isSignedIn: true,
     });
     await flushResponses();
-    await pressControl('Prenota');
+    await pressButton('Prenota');
     await typeInField('Adulto 1', 'Nome', 'Giu');
 
-    await pressControl('Indietro');
-    await pressControl('Prenota');
+    await pressButton('Indietro');
+    await pressButton('Prenota');
 
     expect(getTravellerField('Adulto 1', 'Nome')).toHaveDisplayValue('Giu');
   });
@@ -184,9 +189,9 @@ describe('the quote at the start', () => {
   test('asks again on Continue when the change was dismissed', async () => {
     catalogue.adultCents = 85_000;
     await openCheckout('CheckoutTravellers', { travellers: [GIULIA, MARCO] });
-    await pressControl('Chiudi');
+    await pressButton('Chiudi');
 
-    await pressControl('Continua');
+    await pressButton('Continua');
 
     expect(screen.getByText('Il prezzo è aumentato')).toBeOnTheScreen();
   });
@@ -196,7 +201,7 @@ describe('the quote at the start', () => {
     await openCheckout('CheckoutTravellers');
     expect(screen.getByText('Volo al completo')).toBeOnTheScreen();
 
-    await pressControl('Vedi altre date');
+    await pressButton('Vedi altre date');
 
     expect(navigationRef.getRootState()?.routes).toMatchObject([
       { name: 'Property', params: { departureId: 1, shouldOpenDates: true } },
@@ -213,7 +218,7 @@ describe('the quote after the birth dates', () => {
   test('continues when the total is unchanged', async () => {
     await openCheckout('CheckoutTravellers', { party: FAMILY, travellers: [GIULIA, MARCO, SOFIA] });
 
-    await pressControl('Continua');
+    await pressButton('Continua');
 
     expect(getCurrentRouteName()).toBe('CheckoutExtras');
   });
@@ -221,16 +226,16 @@ describe('the quote after the birth dates', () => {
   test('names the child whose age changes the total', async () => {
     await openCheckout('CheckoutTravellers', olderChildOptions);
 
-    await pressControl('Continua');
+    await pressButton('Continua');
 
     expect(screen.getByText(/Sofia avrà 12 anni.*calcolato per 5 anni/)).toBeOnTheScreen();
   });
 
   test('continues with the new total once it is confirmed', async () => {
     await openCheckout('CheckoutTravellers', olderChildOptions);
-    await pressControl('Continua');
+    await pressButton('Continua');
 
-    await pressControl('Accetta il nuovo totale');
+    await pressButton('Accetta il nuovo totale');
 
     expect(getCurrentRouteName()).toBe('CheckoutExtras');
     expect(screen.getByTestId('live-total')).toHaveTextContent('2.400,00 €');
@@ -240,8 +245,17 @@ describe('the quote after the birth dates', () => {
     await openCheckout('CheckoutTravellers', { travellers: [GIULIA, MARCO] });
     mockApi.onPost('/quotes').reply(422, { code: 'invalid_party' });
 
-    await pressControl('Continua');
+    await pressButton('Continua');
 
     expect(screen.getByText(/con almeno un adulto/)).toBeOnTheScreen();
   });
+});
+
+test('labels the button above the iOS number pad in the app’s language', async () => {
+  await openCheckout('CheckoutTravellers');
+
+  expect(getTravellerField('Adulto 1', 'Data di nascita')).toHaveProp(
+    'inputAccessoryViewButtonLabel',
+    'Avanti',
+  );
 });

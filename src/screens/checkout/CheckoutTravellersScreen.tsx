@@ -15,8 +15,8 @@ import { useTravellersSubmission } from '../../hooks/checkout/useTravellersSubmi
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import type { ScreenProps } from '../../navigation/routes';
 import type { BookingDraft } from '../../utils/bookingDraft';
-import { findUnbookableReason } from '../../utils/quoteChanges';
 import type { TravellerFieldPath } from '../../utils/travellers';
+import { findUnbookableReason } from '../../utils/unbookableReasons';
 
 type StepProps = { draft: BookingDraft; invalidFields?: TravellerFieldPath[] };
 
