@@ -45,7 +45,6 @@ class ErrorCode(StrEnum):
     ACCOUNT_HAS_OPEN_BOOKING = auto()
     ACCOUNT_HAS_REFUND_DUE = auto()
     TRAVELLER_LIMIT_REACHED = auto()
-    FAVOURITE_LIMIT_REACHED = auto()
     STATE_CONFLICT = auto()
 
 

@@ -47,6 +47,5 @@ export const errors: Translations['errors'] = {
   account_has_refund_due:
     'We still owe you a refund. You can delete your account once you receive it.',
   traveller_limit_reached: 'You can save up to 20 travellers. Remove one to add another.',
-  favourite_limit_reached: 'You have reached 200 favourites. Remove one to save another.',
   state_conflict: 'Something changed in the meantime. Refresh and try again.',
 };

@@ -49,6 +49,5 @@ export const errors: Record<ApiErrorCode, string> = {
     'Ti dobbiamo ancora un rimborso. Potrai eliminare l’account appena lo ricevi.',
   traveller_limit_reached:
     'Puoi salvare fino a 20 viaggiatori. Rimuovine uno per aggiungerne un altro.',
-  favourite_limit_reached: 'Hai raggiunto i 200 preferiti. Rimuovine uno per salvarne un altro.',
   state_conflict: 'Nel frattempo qualcosa è cambiato. Aggiorna la pagina e riprova.',
 };
