@@ -19,7 +19,6 @@ import { usePaymentMethods } from '../../hooks/payments/usePaymentMethods';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { StackNavigation } from '../../navigation/routes';
 import { updateDraft } from '../../store/bookingDraft';
-import { useTheme } from '../../theme';
 import type { BookingDraft } from '../../utils/bookingDraft';
 import { findSchedule } from '../../utils/quoteChanges';
 
@@ -32,7 +31,6 @@ export function CheckoutMethodScreen(): ReactNode {
 function MethodStep({ draft }: StepProps): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
-  const { isLargeText } = useTheme();
   const navigation = useNavigation<StackNavigation>();
   const isOnline = useIsOnline();
   const review = useQuoteReview(draft);
@@ -41,9 +39,8 @@ function MethodStep({ draft }: StepProps): ReactNode {
   const scrollRef = useScrollToError(submission.error);
   const quote = review.quote.data;
   const firstEntry = quote && findSchedule(quote, draft.plan)?.[0];
-  // With large text this label takes two lines of a bar that is already tall.
   const totalLabel =
-    firstEntry && draft.plan !== 'full' && !isLargeText
+    firstEntry && draft.plan !== 'full'
       ? t('checkout.method.totalLabel', { amount: formatPrice(firstEntry.amountCents) })
       : undefined;
 
