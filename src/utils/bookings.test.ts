@@ -16,11 +16,17 @@ test('upcoming bookings are ordered by departure', () => {
     createBooking({ daysUntilDeparture }),
   );
 
-  expect(groupBookings([later, sooner]).upcoming).toEqual([sooner, later]);
+  expect(groupBookings([later, sooner], 0).upcoming).toEqual([sooner, later]);
 });
 
 test('cancelled and completed bookings are past', () => {
   const bookings = [createCancelledBooking(), createBooking({ isPast: true })];
 
-  expect(groupBookings(bookings)).toEqual({ upcoming: [], past: bookings });
+  expect(groupBookings(bookings, 0)).toEqual({ upcoming: [], past: bookings });
+});
+
+test('a trip that has ended since the list was stored is past', () => {
+  const bookings = [createBooking({ daysUntilDeparture: 1, nights: 7 })];
+
+  expect(groupBookings(bookings, 9).past).toEqual(bookings);
 });

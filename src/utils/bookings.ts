@@ -23,12 +23,16 @@ export function isBookingActive(booking: BookingDetail): boolean {
   return booking.status !== 'cancelled' && !booking.isPast;
 }
 
-export function groupBookings(bookings: BookingDetail[]): BookingGroups {
+/** `ageDays` have passed since the server sent `bookings`, so a trip may have ended since. */
+export function groupBookings(bookings: BookingDetail[], ageDays: number): BookingGroups {
+  const isUpcoming = (booking: BookingDetail): boolean =>
+    isBookingActive(booking) &&
+    getTripPhase(booking.daysUntilDeparture - ageDays, booking.nights) !== 'completed';
   return {
     upcoming: bookings
-      .filter(isBookingActive)
+      .filter(isUpcoming)
       .sort((first, second) => first.daysUntilDeparture - second.daysUntilDeparture),
-    past: bookings.filter((booking) => !isBookingActive(booking)),
+    past: bookings.filter((booking) => !isUpcoming(booking)),
   };
 }
 

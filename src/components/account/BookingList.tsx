@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { useBookings } from '../../hooks/bookings/useBookings';
+import { getBookingsAgeDays, useBookings } from '../../hooks/bookings/useBookings';
 import { useIsSignedIn } from '../../store/session';
 import { spacing } from '../../theme';
 import { groupBookings } from '../../utils/bookings';
@@ -19,7 +19,7 @@ export function BookingList({ header }: Props): ReactNode {
   const isSignedIn = useIsSignedIn();
   const { data: bookings = [], refetch } = useBookings();
   const refreshControl = useRefreshControl(refetch);
-  const { upcoming, past } = groupBookings(bookings);
+  const { upcoming, past } = groupBookings(bookings, getBookingsAgeDays());
   const sections = [
     { key: 'next', data: upcoming.slice(0, 1) },
     { key: 'upcoming', data: upcoming.slice(1) },
