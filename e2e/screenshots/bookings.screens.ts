@@ -14,7 +14,7 @@ import {
   startNextPayment,
   submitCardPage,
 } from '../support/bookings';
-import { captureContent, captureState } from '../support/capture';
+import { captureContent, captureState, scrollToHeading } from '../support/capture';
 import { findReferenceOffer } from '../support/catalogue';
 import { uploadPdf } from '../support/documents';
 import { test } from '../support/fixtures';
@@ -26,10 +26,6 @@ const PDF_RENDER_DELAY_MS = 3000;
 async function captureWhenShown(page: Page, text: string, stateName: string): Promise<void> {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
   await captureState(page, stateName);
-}
-
-async function scrollToSection(page: Page, name: string): Promise<void> {
-  await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
 }
 
 async function openConfirmation(page: Page, backend: Backend): Promise<BookingDetail> {
@@ -51,9 +47,9 @@ test('confirmed booking', async ({ page, backend }) => {
   await startNextPayment(page, 'card');
   await submitCardPage(page, 'decline');
   await captureWhenShown(page, 'è stato rifiutato', 'booking-declined');
-  await scrollToSection(page, 'Il viaggio');
+  await scrollToHeading(page, 'Il viaggio');
   await captureContent(page, 'booking-itinerary');
-  await scrollToSection(page, 'Serve una mano?');
+  await scrollToHeading(page, 'Serve una mano?');
   await captureContent(page, 'booking-help');
 });
 

@@ -1,9 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import moment from 'moment';
 
 import { REQUEST_TIMEOUT_MS } from '../../api/client';
 import { bookOffer } from '../support/bookings';
-import { captureContent, captureState } from '../support/capture';
+import { captureContent, captureState, scrollToHeading } from '../support/capture';
 import { findReferenceOffer } from '../support/catalogue';
 import {
   acceptPlan,
@@ -24,10 +24,6 @@ import { expect, test } from '../support/fixtures';
 import { failRequests, setOffline, stallRequests } from '../support/phone';
 import { pressButton } from '../support/search';
 import { signIn } from '../support/signIn';
-
-async function scrollToTop(locator: Locator) {
-  await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
 
 type Opener = { path: string; buttonName: RegExp };
 
@@ -62,7 +58,7 @@ test('checkout steps', async ({ page, backend }) => {
   await pressButton(page, /salvato per Adulto 1/);
   await captureState(page, 'checkout-saved-travellers');
   await pressButton(page, 'Chiudi');
-  await scrollToTop(page.getByRole('heading', { name: 'Contatti' }));
+  await scrollToHeading(page, 'Contatti');
   await captureState(page, 'checkout-contacts');
 
   await pressButton(page, 'Continua');
@@ -80,9 +76,9 @@ test('checkout steps', async ({ page, backend }) => {
 
   await acceptPlan(page, '3 rate');
   await captureContent(page, 'checkout-method');
-  await scrollToTop(page.getByRole('heading', { name: 'Viaggiatori' }));
+  await scrollToHeading(page, 'Viaggiatori');
   await captureContent(page, 'checkout-review');
-  await scrollToTop(page.getByRole('heading', { name: 'Scadenze' }));
+  await scrollToHeading(page, 'Scadenze');
   await captureState(page, 'checkout-review-schedule');
 
   await page.goto('/');

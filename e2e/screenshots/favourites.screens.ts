@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Offer } from '../../api/generated';
 import { MAX_FAVOURITE_COUNT } from '../../src/utils/favouriteChanges';
 import type { Account, Backend } from '../support/backend';
-import { captureContent, captureState } from '../support/capture';
+import { captureContent, captureState, scrollToHeading } from '../support/capture';
 import {
   findOffer,
   getFavouriteCard,
@@ -43,11 +43,6 @@ async function createShortlist(backend: Backend): Promise<Shortlist> {
 async function openList(page: Page, account: Account): Promise<void> {
   await openSignedIn(page, account, '/favourites');
   await expect(page.getByText('Prezzi aggiornati')).toBeVisible();
-}
-
-async function scrollToRow(page: Page, name: string): Promise<void> {
-  const heading = page.getByRole('heading', { name, exact: true });
-  await heading.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 test('favourites list', async ({ page, backend }) => {
@@ -121,9 +116,9 @@ test('comparison', async ({ page, backend }) => {
   await selectForComparison(page, offers);
   await pressButton(page, 'Confronta 3 vacanze');
   await captureContent(page, 'comparison');
-  await scrollToRow(page, 'Categoria');
+  await scrollToHeading(page, 'Categoria', 'center');
   await captureContent(page, 'comparison-middle');
-  await scrollToRow(page, 'Servizi');
+  await scrollToHeading(page, 'Servizi', 'center');
   await captureState(page, 'comparison-end');
   await setFontScale(page, 2);
   await pressButton(page, 'Scegli e prenota');

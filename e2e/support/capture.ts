@@ -57,3 +57,12 @@ export async function captureContent(page: Page, stateName: string): Promise<voi
   await saveScreenshot(page, `${stateName}.5-large-text`);
   await setFontScale(page, 1);
 }
+
+export async function scrollToHeading(
+  page: Page,
+  name: string,
+  block: ScrollLogicalPosition = 'start',
+): Promise<void> {
+  const heading = page.getByRole('heading', { name, exact: true });
+  await heading.evaluate((element, options) => element.scrollIntoView(options), { block });
+}
