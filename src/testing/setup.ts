@@ -25,6 +25,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 configure({ asyncUtilTimeout: 5000 });
 
+// Local noon, so that no test depends on the real date or runs across midnight.
+beforeAll(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-08T12:00:00') });
+});
+
 beforeEach(async () => {
   // The clock continues from the previous test: set back, it would stall the persister's throttle.
   jest.useFakeTimers({ now: Date.now() });

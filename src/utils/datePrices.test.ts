@@ -23,6 +23,6 @@ test.each([
   ['2027-06-12', '2027-06-12', 1],
   ['2027-06-09', '2027-06-15', 2],
   ['2027-08-01', '2027-08-01', 4],
-])('the centre of %s to %s has index %d', (dateFrom, dateTo, expectedIndex) => {
+])('the center of %s to %s has index %d', (dateFrom, dateTo, expectedIndex) => {
   expect(findCenterIndex(ITEMS, { dateFrom, dateTo })).toBe(expectedIndex);
 });
