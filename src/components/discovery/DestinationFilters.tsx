@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { DestinationOffers } from '../../hooks/discovery/useDestinationOffers';
+import { getVisibleResults } from '../../hooks/search/useOffers';
 import { spacing } from '../../theme';
 import { ActiveFilterChips } from '../results/ActiveFilterChips';
 import { ResultsToolbar } from '../results/ResultsToolbar';
@@ -18,7 +19,7 @@ export function DestinationFilters({
       <ResultsToolbar
         criteria={criteria}
         areas={page.areas}
-        totalCount={query.data?.totalCount}
+        totalCount={getVisibleResults(query)?.totalCount}
         onChange={onChange}
       />
       <ActiveFilterChips criteria={criteria} onChange={onChange} />

@@ -7,6 +7,7 @@ import { EmptyDestination } from './EmptyDestination';
 import { loadNextPage } from '../../hooks/common/paging';
 import { useBackOverride } from '../../hooks/common/useBackOverride';
 import type { DestinationOffers } from '../../hooks/discovery/useDestinationOffers';
+import { getVisibleResults } from '../../hooks/search/useOffers';
 import { spacing } from '../../theme';
 import { QueryFallback, Screen, ScrollContent } from '../common';
 import { OfferMap } from '../map';
@@ -19,7 +20,8 @@ type Props = { offers: DestinationOffers; onShowList: () => void };
 export function DestinationMap({ offers, onShowList }: Props): ReactNode {
   const { t } = useTranslation();
   const { page, query } = offers;
-  const pinCount = query.data?.offers.length ?? 0;
+  const results = getVisibleResults(query);
+  const pinCount = results?.offers.length ?? 0;
   useBackOverride(onShowList);
 
   useEffect(() => {
@@ -51,11 +53,11 @@ export function DestinationMap({ offers, onShowList }: Props): ReactNode {
       <View style={styles.filters}>
         <DestinationFilters {...offers} />
       </View>
-      {query.data && pinCount > 0 ? (
-        <OfferMap offers={query.data.offers} party={query.data.party} />
+      {results && pinCount > 0 ? (
+        <OfferMap offers={results.offers} party={results.party} />
       ) : (
         <ScrollContent>
-          {query.data ? (
+          {results ? (
             <EmptyDestination {...offers} />
           ) : (
             <QueryFallback query={query} skeleton={skeleton} />

@@ -5,7 +5,7 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import type { Offer } from '../../../api/generated';
 import { loadNextPage } from '../../hooks/common/paging';
-import type { OffersQuery } from '../../hooks/search/useOffers';
+import { getVisibleResults, type OffersQuery } from '../../hooks/search/useOffers';
 import { invalidatePriceCalendars } from '../../hooks/search/usePriceCalendar';
 import { spacing } from '../../theme';
 import { DEFAULT_PARTY } from '../../utils/party';
@@ -39,8 +39,7 @@ export function OfferList({
     return query.refetch();
   }, topInset);
   const isSuperseded = query.isPlaceholderData;
-  // Offline, the previous search's offers would stay under the new criteria indefinitely.
-  const results = isSuperseded && query.isPaused ? undefined : query.data;
+  const results = getVisibleResults(query);
   const { offers = [], party = DEFAULT_PARTY, criteria } = results ?? {};
 
   useEffect(() => {

@@ -71,3 +71,8 @@ export function useOfferCount(criteria: SearchCriteria, isEnabled = true): UseQu
 export function invalidateOffers(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [OFFERS_QUERY_KEY] });
 }
+
+/** Offline, the previous search's offers would stay under the new criteria indefinitely. */
+export function getVisibleResults(query: OffersQuery): OfferResults | undefined {
+  return query.isPlaceholderData && query.isPaused ? undefined : query.data;
+}

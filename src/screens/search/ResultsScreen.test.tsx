@@ -12,15 +12,23 @@ import {
 } from '../../testing/fixtures/search';
 import { pressButton, pressControl } from '../../testing/pressControl';
 import { advanceTime, mockApi, navigationRef, renderApp } from '../../testing/renderApp';
+import { createTestServices } from '../../testing/services';
 import { createSearch } from '../../utils/searches';
 
 const CARD_HEIGHT = 200;
 const SLOW_RESPONSE_MS = 10_000;
 const EXACT_DATE = { dateFrom: '2027-06-12', dateTo: '2027-06-12' };
 
-async function renderResults({ criteria = {}, destination, assumedFields, ...handlers } = {}) {
+async function renderResults({
+  criteria = {},
+  destination,
+  assumedFields,
+  services,
+  ...handlers
+} = {}) {
   mockSearchApi(handlers);
   const user = await renderApp({
+    services,
     routes: [
       { name: 'Results', params: { search: createSearch(criteria, destination, assumedFields) } },
     ],
@@ -140,6 +148,16 @@ describe('nearby dates', () => {
 
     await advanceTime(SLOW_RESPONSE_MS);
     expect(await screen.findByText('2027-06-13 1')).toBeOnTheScreen();
+  });
+
+  test('offline, the count of the previous search is hidden', async () => {
+    const services = createTestServices();
+    await renderResults({ criteria: EXACT_DATE, services });
+    await services.connectivity.setIsOnline(false);
+
+    await pressControl('checkbox', /^domenica 13 giugno/);
+
+    expect(screen.queryByText('3 strutture')).not.toBeOnTheScreen();
   });
 
   test('a superseded search is cancelled and never replaces the newer one', async () => {

@@ -13,7 +13,7 @@ import { ResultsToolbar } from '../../components/results/ResultsToolbar';
 import { PartySheet } from '../../components/search/PartySheet';
 import { Column, IconButton } from '../../components/ui';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
-import { useOffers } from '../../hooks/search/useOffers';
+import { getVisibleResults, useOffers } from '../../hooks/search/useOffers';
 import { useSearchSummary } from '../../hooks/search/useSearchSummary';
 import type { ScreenProps } from '../../navigation/routes';
 import { fillSearchForm, saveSearch } from '../../store/search';
@@ -74,7 +74,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
     >
       <Column gap="md" style={styles.controls}>
         {isDateBarFixed && dateBar}
-        <ResultsToolbar {...editorProps} totalCount={offersQuery.data?.totalCount} />
+        <ResultsToolbar {...editorProps} totalCount={getVisibleResults(offersQuery)?.totalCount} />
       </Column>
       <OfferList
         query={offersQuery}
