@@ -13,6 +13,8 @@ declare global {
   }
 }
 
+const apiBaseUrl = window.salpaApiBaseUrl ?? `http://${location.hostname}:${API_PORT}`;
+
 const secureStorage: SecureStorage = {
   getItem: async (key) => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
@@ -25,6 +27,13 @@ const connectivity: Connectivity = {
     window.addEventListener('online', () => listener(true), { signal: controller.signal });
     window.addEventListener('offline', () => listener(false), { signal: controller.signal });
     listener(navigator.onLine);
+    if (!navigator.onLine) {
+      // A computer without a network still reaches the API on loopback.
+      fetch(`${apiBaseUrl}/health`).then(
+        () => listener(true),
+        () => listener(navigator.onLine),
+      );
+    }
     return () => controller.abort();
   },
 };
@@ -46,7 +55,7 @@ function useFontScale(): number {
 }
 
 export const previewServices: Services = {
-  apiBaseUrl: window.salpaApiBaseUrl ?? `http://${location.hostname}:${API_PORT}`,
+  apiBaseUrl,
   secureStorage,
   connectivity,
   paymentBrowser,
