@@ -78,7 +78,13 @@ export function MapView({ pins, onPinPress, onTilesLoaded }: MapProps): ReactNod
         <Path d={ROADS_PATH} fill="none" stroke={colors.road} strokeWidth={3} />
       </Svg>
       {positionPins(pins, size).map(({ pin, x, y }) => (
-        <View key={pin.id} style={[styles.anchor, { left: x, bottom: size.height - y }]}>
+        <View
+          key={pin.id}
+          style={[
+            styles.anchor,
+            { left: x, bottom: size.height - y, zIndex: pin.isSelected ? 1 : 0 },
+          ]}
+        >
           <Pressable
             role={onPinPress ? 'button' : 'img'}
             aria-label={pin.label}
