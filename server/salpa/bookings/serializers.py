@@ -55,7 +55,7 @@ def build_booking_detail(
     payment = find_pending_payment(booking)
     can_expire = booking.status is BookingStatus.PENDING_PAYMENT
     return BookingDetail(
-        **dict(compute_balance(booking)),
+        **compute_balance(booking).model_dump(),
         id=booking.id,
         code=booking.code,
         status=booking.status,

@@ -40,9 +40,7 @@ def build_staff_departure(departure: Departure) -> StaffDeparture:
             BoardInput(board=board, supplement_cents=supplement_cents)
             for board, supplement_cents in departure.board_supplements.items()
         ],
-        rooms=[
-            StaffDepartureRoom.model_validate(room) for room in departure.rooms_by_code.values()
-        ],
+        rooms=[StaffDepartureRoom.model_validate(room) for room in departure.sorted_rooms],
         flights=departure.flights,
         tags=departure.tags,
         withdrawal_reason=departure.withdrawal_reason,

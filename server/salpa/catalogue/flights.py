@@ -4,7 +4,7 @@ from datetime import UTC, date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from salpa.catalogue.models import Airport, Departure
-from salpa.catalogue.schemas import FlightLeg
+from salpa.catalogue.schemas import AirportSummary, FlightLeg
 from salpa.catalogue.serializers import build_airport_summary
 from salpa.catalogue.staff_schemas import FlightInput
 from salpa.core.language import Language
@@ -21,17 +21,19 @@ def compute_flight_duration(
 
 
 def build_flight_leg(
-    flight: FlightInput, from_airport: Airport, to_airport: Airport, language: Language
+    flight: FlightInput,
+    duration: timedelta,
+    from_airport: AirportSummary,
+    to_airport: AirportSummary,
 ) -> FlightLeg:
-    duration = compute_flight_duration(flight, from_airport, to_airport)
     return FlightLeg(
         direction=flight.direction,
         depart=flight.depart,
         arrive=flight.arrive,
         stops=flight.stops,
         carrier=flight.carrier,
-        from_airport=build_airport_summary(from_airport, language),
-        to_airport=build_airport_summary(to_airport, language),
+        from_airport=from_airport,
+        to_airport=to_airport,
         arrival_day_offset=(flight.arrive.date() - flight.depart.date()).days,
         duration_minutes=duration // timedelta(minutes=1),
     )
@@ -40,9 +42,14 @@ def build_flight_leg(
 def build_flight_legs(departure: Departure, language: Language) -> list[FlightLeg]:
     """Return the outbound and the return leg. Both airports of `departure` must be loaded."""
     outbound_flight, return_flight = map(FlightInput.model_validate, departure.flights)
+    origin, destination = departure.airport, departure.arrival_airport
+    outbound_duration = compute_flight_duration(outbound_flight, origin, destination)
+    return_duration = compute_flight_duration(return_flight, destination, origin)
+    origin_summary = build_airport_summary(origin, language)
+    destination_summary = build_airport_summary(destination, language)
     return [
-        build_flight_leg(outbound_flight, departure.airport, departure.arrival_airport, language),
-        build_flight_leg(return_flight, departure.arrival_airport, departure.airport, language),
+        build_flight_leg(outbound_flight, outbound_duration, origin_summary, destination_summary),
+        build_flight_leg(return_flight, return_duration, destination_summary, origin_summary),
     ]
 
 

@@ -248,9 +248,12 @@ class Departure(Base):
 
     @property
     def rooms_by_code(self) -> dict[str, "DepartureRoom"]:
+        return {room.code: room for room in self.rooms}
+
+    @property
+    def sorted_rooms(self) -> list["DepartureRoom"]:
         """The rooms, cheapest first, in the order that search also uses."""
-        rooms = sorted(self.rooms, key=lambda room: (room.supplement_cents, room.code))
-        return {room.code: room for room in rooms}
+        return sorted(self.rooms, key=lambda room: (room.supplement_cents, room.code))
 
     # Declared after the methods above, because this name hides the built-in decorator.
     property: Mapped[Property] = relationship(lazy="raise")

@@ -65,7 +65,7 @@ async def load_departure_detail(
     charges = compute_package_charges(party.rate_counts, get_unit_prices(departure))
     traveller_lines = build_traveller_lines(charges)
     boards = [build_board_option(departure, board, party) for board in departure.board_supplements]
-    rooms = [build_room_option(room, party, language) for room in departure.rooms_by_code.values()]
+    rooms = [build_room_option(room, party, language) for room in departure.sorted_rooms]
     return DepartureDetail(
         id=departure.id,
         property=build_property_summary(departure.property, language),
