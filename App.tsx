@@ -5,6 +5,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/services';
 import { AppProviders } from './src/startup/AppProviders';
 import { BackgroundSync } from './src/startup/BackgroundSync';
+import { CrashBoundary } from './src/startup/CrashBoundary';
 import { initializeApp } from './src/startup/initializeApp';
 
 type Props = { services: Services };
@@ -21,8 +22,10 @@ export function App({ services }: Props): ReactNode {
   }
   return (
     <AppProviders>
-      <BackgroundSync />
-      <RootNavigator onReady={hideSplashScreen} />
+      <CrashBoundary>
+        <BackgroundSync />
+        <RootNavigator onReady={hideSplashScreen} />
+      </CrashBoundary>
     </AppProviders>
   );
 }
