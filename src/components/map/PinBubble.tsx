@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 
 type Props = { isSelected: boolean; children: ReactNode };
 
@@ -17,7 +17,12 @@ export function PinBubble({ isSelected, children }: Props): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  pin: { alignItems: 'center' },
+  pin: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
   bubble: {
     paddingHorizontal: spacing.sm,
     paddingVertical: 6,
