@@ -6,4 +6,13 @@ import { createElement } from 'react';
 import { previewServices } from './services';
 import { App } from '../../App';
 
-registerRootComponent(() => createElement(App, { services: previewServices }));
+const MAX_PHONE_WIDTH = 600;
+
+// On a desktop the page loads itself in a frame, so that the app's window has a phone's size.
+// A browser refuses a frame with its parent's exact URL, hence the query.
+const rootElement =
+  window.innerWidth > MAX_PHONE_WIDTH
+    ? createElement('iframe', { id: 'phone', title: 'Salpa', src: `${location.pathname}?framed` })
+    : createElement(App, { services: previewServices });
+
+registerRootComponent(() => rootElement);

@@ -38,21 +38,17 @@ dialog iframe {
   border: 0;
 }
 
-/* On a desktop the app is a phone-sized column. The transform also confines fixed sheets to it. */
-@media (min-width: 600px) {
-  html {
-    background: #dee4ee;
-  }
+#root:has(#phone) {
+  align-items: center;
+  justify-content: center;
+  background: #dee4ee;
+}
 
-  body {
-    width: 400px;
-    margin: auto !important;
-    transform: translateZ(0);
-  }
-
-  dialog[open] {
-    width: 400px;
-  }
+#phone {
+  width: 390px;
+  height: min(844px, 96vh);
+  border: 0;
+  border-radius: 28px;
 }
 
 /* A phone keeps the layout of the screens below the top one, and so their scroll position. */
