@@ -7,7 +7,7 @@ import {
   type DocumentFiles,
   type FileViewProps,
 } from '../../src/services/documentFiles';
-import { getFileName } from '../../src/utils/documents';
+import { getFileName } from '../../src/utils/bookings/documents';
 
 const CACHE_NAME = 'travel-documents';
 

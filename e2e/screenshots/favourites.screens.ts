@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Offer } from '../../api/generated';
-import { MAX_FAVOURITE_COUNT } from '../../src/utils/favouriteChanges';
+import { MAX_FAVOURITE_COUNT } from '../../src/utils/favourites/favouriteChanges';
 import type { Account, Backend } from '../support/backend';
 import { captureContent, captureState, scrollToHeading } from '../support/capture';
 import {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createSearch } from '../../src/utils/searches';
+import { createSearch } from '../../src/utils/search/searches';
 import { captureContent, captureState } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { waitForStoredQuery } from '../support/offlineCache';

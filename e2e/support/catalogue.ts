@@ -1,6 +1,6 @@
+import type { Backend } from './backend';
 import { getPriceCalendar, searchDepartures, type Offer } from '../../api/generated';
 import { addDays } from '../../src/utils/dates';
-import type { Backend } from './backend';
 
 const REFERENCE_PROPERTY_ID = 'baia-dei-coralli-resort';
 

@@ -5,8 +5,8 @@ import type {
 
 import type { Board, Offer, Region } from '../../api/generated';
 import type { Party } from '../utils/party';
-import type { Search } from '../utils/searches';
-import type { TravellerFieldPath } from '../utils/travellers';
+import type { Search } from '../utils/search/searches';
+import type { TravellerFieldPath } from '../utils/travellers/travellers';
 
 export type RootStackParamList = {
   Home: undefined;

@@ -5,10 +5,10 @@ import {
   createDraftFromBooking,
   type BookingDraft,
   type CheckoutOffer,
-} from '../utils/bookingDraft';
-import type { QuoteChange } from '../utils/quoteChanges';
-import { createTravellerValues, type TravellerFormValues } from '../utils/travellers';
-import { reassignTravellers } from '../utils/travellerSlots';
+} from '../utils/checkout/bookingDraft';
+import type { QuoteChange } from '../utils/checkout/quoteChanges';
+import { reassignTravellers } from '../utils/checkout/travellerSlots';
+import { createTravellerValues, type TravellerFormValues } from '../utils/travellers/travellers';
 
 /** The requests sent with `idempotencyKey` that got no answer, newest first. */
 export type Submission = { idempotencyKey: string; requests: BookingRequest[] };

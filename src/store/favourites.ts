@@ -11,14 +11,14 @@ import {
   type ChangeQueue,
   type FavouritesState,
   type NewFavourite,
-} from '../utils/favouriteChanges';
+} from '../utils/favourites/favouriteChanges';
 import {
   getSelection,
   getSelectionKey,
   pickSnapshots,
   type OfferSnapshot,
   type OfferSnapshots,
-} from '../utils/favouriteSnapshots';
+} from '../utils/favourites/favouriteSnapshots';
 import type { Party } from '../utils/party';
 
 /** A guest's sign-in keeps the store, and its queue is the list to merge. */

@@ -4,14 +4,14 @@ import { createPersistedStore } from './createPersistedStore';
 import type { DestinationSummary, SearchCriteria } from '../../api/generated';
 import type { IsoDate } from '../utils/dates';
 import { DEFAULT_PARTY, type Party } from '../utils/party';
-import { getDestinationKey, getParty } from '../utils/searchCriteria';
+import { getDestinationKey, getParty } from '../utils/search/searchCriteria';
 import {
   changeCriteria,
   changeDestination,
   createSearch,
   removePastDates,
   type Search,
-} from '../utils/searches';
+} from '../utils/search/searches';
 
 const MAX_RECENT_DESTINATION_COUNT = 3;
 

@@ -7,10 +7,10 @@ import { flushResponses, mockApi, navigationRef, renderApp } from './renderApp';
 import type { PaymentPlan, Quote, Traveller } from '../../api/generated';
 import type { Services } from '../services';
 import { saveFormValues, startDraft, updateDraft } from '../store/bookingDraft';
-import { CHECKOUT_STEPS, getStepNumber, type CheckoutStep } from '../utils/bookingDraft';
+import { CHECKOUT_STEPS, getStepNumber, type CheckoutStep } from '../utils/checkout/bookingDraft';
+import { findSchedule } from '../utils/checkout/quoteChanges';
 import { DEFAULT_PARTY, type Party } from '../utils/party';
-import { findSchedule } from '../utils/quoteChanges';
-import { createTravellerValues } from '../utils/travellers';
+import { createTravellerValues } from '../utils/travellers/travellers';
 
 export const GIULIA = { firstName: 'Giulia', lastName: 'Rossi', birthDate: '1990-03-14' };
 export const MARCO = { firstName: 'Marco', lastName: 'D’Angelo', birthDate: '1988-11-02' };

@@ -6,7 +6,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { getBookingsAgeDays, useBookings } from '../../hooks/bookings/useBookings';
 import { useIsSignedIn } from '../../store/session';
 import { spacing } from '../../theme';
-import { groupBookings } from '../../utils/bookings';
+import { groupBookings } from '../../utils/bookings/bookings';
 import { BookingCard, NextTripCard } from '../bookings/BookingCard';
 import { QueryFallback, useContentPadding, useRefreshControl } from '../common';
 import { EmptyState, Skeleton, SkeletonBlock, Text } from '../ui';

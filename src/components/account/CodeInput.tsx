@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
-import { parseSignInCode, SIGN_IN_CODE_LENGTH } from '../../utils/signIn';
+import { parseSignInCode, SIGN_IN_CODE_LENGTH } from '../../utils/account/signIn';
 import { Column, Row, Text, useAnnouncement } from '../ui';
 
 type Props = { code: string; onChange: (code: string) => void; errorMessage?: string };

@@ -7,7 +7,7 @@ import { SignInLayout } from './SignInLayout';
 import { getErrorCode } from '../../../api/errors';
 import { useVerifyCode, type CodeRequest } from '../../hooks/account/useSignIn';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
-import { SIGN_IN_CODE_LENGTH } from '../../utils/signIn';
+import { SIGN_IN_CODE_LENGTH } from '../../utils/account/signIn';
 import { Button, Column, Notice, Text, TextButton } from '../ui';
 
 type Props = {

@@ -12,7 +12,7 @@ import {
 } from '../../hooks/account/useSignIn';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useAccountStore } from '../../store/session';
-import { isEmailAddress } from '../../utils/signIn';
+import { isEmailAddress } from '../../utils/account/signIn';
 import { Button, Card, Notice, TextField } from '../ui';
 
 type Props = {

@@ -5,7 +5,7 @@ import type { TextInput } from 'react-native';
 
 import { useUpdateProfile } from '../../hooks/account/useProfile';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
-import { findNameError, normalizeName } from '../../utils/travellers';
+import { findNameError, normalizeName } from '../../utils/travellers/travellers';
 import { Button, Sheet, TextField } from '../ui';
 
 type Props = { isOpen: boolean; onClose: () => void; savedName: string };

@@ -6,8 +6,8 @@ import { Avatar } from './Avatar';
 import { CardFallback } from './CardFallback';
 import { useSavedTravellers } from '../../hooks/travellers/useSavedTravellers';
 import { useFormatters } from '../../i18n/useFormatters';
-import { MAX_SAVED_TRAVELLER_COUNT } from '../../utils/savedTravellers';
-import { formatFullName } from '../../utils/travellers';
+import { MAX_SAVED_TRAVELLER_COUNT } from '../../utils/travellers/savedTravellers';
+import { formatFullName } from '../../utils/travellers/travellers';
 import { Button, ListCard, ListRow, Notice } from '../ui';
 
 export function SavedTravellerList(): ReactNode {

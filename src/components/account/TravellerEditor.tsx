@@ -5,7 +5,7 @@ import { ExpiredSessionNotice } from './ExpiredSessionNotice';
 import type { Traveller } from '../../../api/generated';
 import { useTravellerEditor } from '../../hooks/account/useTravellerEditor';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
-import { formatFullName } from '../../utils/travellers';
+import { formatFullName } from '../../utils/travellers/travellers';
 import { Screen, ScrollContent } from '../common';
 import { TravellerFields } from '../travellers/TravellerFields';
 import { Button, Card, ConfirmationSheet, Notice, Text, TextButton } from '../ui';

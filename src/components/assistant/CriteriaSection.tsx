@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ASSUMED_ICON, CriterionChip } from './CriterionChip';
 import type { Interpretation } from '../../../api/generated';
 import { useLabelledCriteria, type EditorName } from '../../hooks/assistant/useLabelledCriteria';
-import { changeCriteria } from '../../utils/searches';
+import { changeCriteria } from '../../utils/search/searches';
 import { Chip, Icon, Row, Section, Text, useAnnouncement } from '../ui';
 
 const OPTIONAL_EDITORS = ['destination', 'dates', 'nights', 'airports', 'filters'] as const;

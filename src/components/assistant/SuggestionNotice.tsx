@@ -7,7 +7,7 @@ import { useSuggestion } from '../../hooks/assistant/useSuggestion';
 import { useCriteriaFormatters } from '../../hooks/search/useCriteriaFormatters';
 import { useSearchSummary } from '../../hooks/search/useSearchSummary';
 import { useFormatters } from '../../i18n/useFormatters';
-import { applySuggestion } from '../../utils/interpretation';
+import { applySuggestion } from '../../utils/search/interpretation';
 import { QueryFallback } from '../common';
 import { Button, Card, CardsSkeleton, Icon, Notice, Row, Text } from '../ui';
 

@@ -5,7 +5,7 @@ import type { BookingDetail, Traveller } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/lists';
 import type { Party } from '../../utils/party';
-import { formatFullName } from '../../utils/travellers';
+import { formatFullName } from '../../utils/travellers/travellers';
 import { FlightsCard } from '../flights';
 import { PriceLines } from '../price';
 import { Card, ListCard, ListRow, Section, type Action } from '../ui';

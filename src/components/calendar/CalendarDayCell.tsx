@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, radii, spacing, useTheme, type ColorName } from '../../theme';
-import type { CalendarDay } from '../../utils/calendarDays';
 import type { IsoDate } from '../../utils/dates';
+import type { CalendarDay } from '../../utils/search/calendarDays';
 import { Text, Touchable } from '../ui';
 
 type Props = { day: CalendarDay; onSelect: (date: IsoDate) => void };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
-import type { CalendarDay } from '../../utils/calendarDays';
+import type { CalendarDay } from '../../utils/search/calendarDays';
 import { Badge, Row } from '../ui';
 
 type Props = { days: CalendarDay[] };

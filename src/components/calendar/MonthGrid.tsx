@@ -5,8 +5,8 @@ import { Calendar, type DateData } from 'react-native-calendars';
 import { CalendarDayCell } from './CalendarDayCell';
 import { useFormatters } from '../../i18n/useFormatters';
 import { sizes, spacing } from '../../theme';
-import type { CalendarDay } from '../../utils/calendarDays';
 import { addDays, type IsoDate } from '../../utils/dates';
+import type { CalendarDay } from '../../utils/search/calendarDays';
 import { Row, Text } from '../ui';
 
 const MONDAY_INDEX = 1;

@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import type { IsoDate } from '../../utils/dates';
-import { getMonthStart } from '../../utils/dateWindows';
+import { getMonthStart } from '../../utils/search/dateWindows';
 import { IconButton, Row, Text } from '../ui';
 
 type Props = {

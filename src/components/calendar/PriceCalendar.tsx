@@ -5,9 +5,9 @@ import { CalendarLegend } from './CalendarLegend';
 import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
 import { useTheme } from '../../theme';
-import { listCalendarDays, type CalendarOptions } from '../../utils/calendarDays';
 import type { IsoDate } from '../../utils/dates';
-import { getMonthStart } from '../../utils/dateWindows';
+import { listCalendarDays, type CalendarOptions } from '../../utils/search/calendarDays';
+import { getMonthStart } from '../../utils/search/dateWindows';
 import { Column, Row } from '../ui';
 
 type Props = CalendarOptions & {

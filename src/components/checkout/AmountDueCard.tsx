@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PaymentPlan } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { getEntryName } from '../../utils/payments';
+import { getEntryName } from '../../utils/bookings/payments';
 import { Card, SplitRow, Text } from '../ui';
 
 type Props = { plan: PaymentPlan; amountCents: number };

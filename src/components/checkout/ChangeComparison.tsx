@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createThemedStyles, radii, spacing } from '../../theme';
-import type { Difference } from '../../utils/quoteChanges';
+import type { Difference } from '../../utils/checkout/quoteChanges';
 import { Column, Row, Text } from '../ui';
 
 type Props<Value> = {

@@ -15,7 +15,7 @@ import {
   getStepNumber,
   type BookingDraft,
   type CheckoutStep,
-} from '../../utils/bookingDraft';
+} from '../../utils/checkout/bookingDraft';
 import { Screen, ScrollContent } from '../common';
 import { TotalBar } from '../price';
 import { useIsKeyboardVisible } from '../ui';

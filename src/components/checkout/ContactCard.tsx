@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TravellerForm } from '../../hooks/travellers/useTravellerForm';
 import { useAccountStore } from '../../store/session';
-import { findPhoneError } from '../../utils/travellers';
+import { findPhoneError } from '../../utils/travellers/travellers';
 import { TravellerFormField } from '../travellers/TravellerFormField';
 import { Card, Column, Text } from '../ui';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCheckoutStack } from '../../hooks/checkout/useCheckoutStack';
 import { useBookingDraftStore } from '../../store/bookingDraft';
-import type { BookingDraft } from '../../utils/bookingDraft';
+import type { BookingDraft } from '../../utils/checkout/bookingDraft';
 import { Screen, ScrollContent } from '../common';
 import { EmptyState } from '../ui';
 

@@ -6,7 +6,7 @@ import type { PaymentPlan, ScheduleEntry } from '../../../api/generated';
 import { useAgeFormatter } from '../../hooks/checkout/useAgeFormatter';
 import type { ChangePrompt } from '../../hooks/checkout/useQuoteReview';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { AgeChange, Difference, QuoteChange } from '../../utils/quoteChanges';
+import type { AgeChange, Difference, QuoteChange } from '../../utils/checkout/quoteChanges';
 import { Badge, Button, Column, Sheet, Text } from '../ui';
 
 type Props = ChangePrompt & { plan: PaymentPlan };

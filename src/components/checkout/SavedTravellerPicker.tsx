@@ -12,7 +12,7 @@ import {
   formatFullName,
   isSameTraveller,
   type TravellerValues,
-} from '../../utils/travellers';
+} from '../../utils/travellers/travellers';
 import { Button, Column, OptionCard, Sheet, TextButton } from '../ui';
 
 type Props = { form: TravellerForm; slotIndex: number; slotTitle: string };

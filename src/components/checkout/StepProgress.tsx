@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { CHECKOUT_STEPS } from '../../utils/bookingDraft';
+import { CHECKOUT_STEPS } from '../../utils/checkout/bookingDraft';
 
 type Props = { stepNumber: number };
 

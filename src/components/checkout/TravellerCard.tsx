@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SavedTravellerPicker } from './SavedTravellerPicker';
 import { useAgeFormatter } from '../../hooks/checkout/useAgeFormatter';
 import type { TravellerForm } from '../../hooks/travellers/useTravellerForm';
-import { getSlotNumber, type TravellerSlot } from '../../utils/travellerSlots';
+import { getSlotNumber, type TravellerSlot } from '../../utils/checkout/travellerSlots';
 import { TravellerFields } from '../travellers/TravellerFields';
 import { Card, SplitRow, Text } from '../ui';
 

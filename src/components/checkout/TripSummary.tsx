@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { radii, useTheme } from '../../theme';
-import type { BookingDraft } from '../../utils/bookingDraft';
+import type { BookingDraft } from '../../utils/checkout/bookingDraft';
 import { joinDetails } from '../../utils/lists';
 import { RemotePicture } from '../common';
 import { Column, Row, Text } from '../ui';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { UnansweredRequestNotice } from './UnansweredRequestNotice';
 import type { UnbookableReason } from '../../../api/generated';
 import { useOfferAction } from '../../hooks/checkout/useOfferAction';
-import type { BookingDraft } from '../../utils/bookingDraft';
+import type { BookingDraft } from '../../utils/checkout/bookingDraft';
 import { EmptyState, Text } from '../ui';
 
 type Props = { draft: BookingDraft; reason: UnbookableReason };

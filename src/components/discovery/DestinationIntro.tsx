@@ -7,7 +7,7 @@ import { DestinationTile } from './DestinationTile';
 import type { DestinationPage } from '../../../api/generated';
 import { spacing, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/lists';
-import { getDestinationKey } from '../../utils/searchCriteria';
+import { getDestinationKey } from '../../utils/search/searchCriteria';
 import { Carousel, RemotePicture } from '../common';
 import { Column, ListCard, ListRow, PictureScrim, StatusBarScrim, Text } from '../ui';
 

@@ -7,7 +7,7 @@ import { DESTINATION_PICTURE_HEIGHT, DestinationIntro } from './DestinationIntro
 import { EmptyDestination } from './EmptyDestination';
 import type { DestinationOffers } from '../../hooks/discovery/useDestinationOffers';
 import { useFormatters } from '../../i18n/useFormatters';
-import { getParty } from '../../utils/searchCriteria';
+import { getParty } from '../../utils/search/searchCriteria';
 import { Screen, usePictureHeader } from '../common';
 import { OfferList } from '../results/OfferList';
 import { Button, Column, Section } from '../ui';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useActiveFilters } from '../../hooks/search/useActiveFilters';
 import { useFormatters } from '../../i18n/useFormatters';
-import { EMPTY_FILTERS, getParty } from '../../utils/searchCriteria';
+import { EMPTY_FILTERS, getParty } from '../../utils/search/searchCriteria';
 import type { CriteriaEditorProps } from '../search/editorProps';
 import { EmptyState } from '../ui';
 

@@ -7,7 +7,7 @@ import { useOpenDocument } from '../../hooks/documents/useDocumentActions';
 import { useDocumentFile } from '../../hooks/documents/useDocumentFile';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useTheme } from '../../theme';
-import { formatFileSize, getFileExtension } from '../../utils/documents';
+import { formatFileSize, getFileExtension } from '../../utils/bookings/documents';
 import { joinDetails } from '../../utils/lists';
 import { Icon, ListRow } from '../ui';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DocumentRow } from './DocumentRow';
 import type { BookingDetail } from '../../../api/generated';
-import { isBookingActive } from '../../utils/bookings';
+import { isBookingActive } from '../../utils/bookings/bookings';
 import { ListCard, ListRow, Section } from '../ui';
 
 type Props = { booking: BookingDetail };

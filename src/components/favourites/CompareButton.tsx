@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ComparisonSelection } from '../../hooks/favourites/useComparisonSelection';
-import { MIN_COMPARED_COUNT } from '../../utils/comparison';
+import { MIN_COMPARED_COUNT } from '../../utils/favourites/comparison';
 import { Button } from '../ui';
 
 type Props = { selection: ComparisonSelection };

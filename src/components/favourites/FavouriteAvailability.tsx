@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { PriceChangeBadge } from './PriceChangeBadge';
 import type { Favourite, Offer, UnbookableReason } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { requiresOtherDates } from '../../utils/unbookableReasons';
+import { requiresOtherDates } from '../../utils/offers/unbookableReasons';
 import { ScarcityBadge } from '../offer';
 import { Badge, Row, Text } from '../ui';
 

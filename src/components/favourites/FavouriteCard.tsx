@@ -11,7 +11,7 @@ import {
   getBookableOffer,
   getUnbookableReason,
   type FavouriteEntry,
-} from '../../utils/favouriteEntries';
+} from '../../utils/favourites/favouriteEntries';
 import { joinDetails } from '../../utils/lists';
 import { RemotePicture } from '../common';
 import { Card, Column, Icon, IconButton, SkeletonBlock, Text, Touchable } from '../ui';

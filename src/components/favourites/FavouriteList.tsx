@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FavouriteCard } from './FavouriteCard';
 import { FavouriteListFooter } from './FavouriteListFooter';
 import type { ComparisonSelection } from '../../hooks/favourites/useComparisonSelection';
-import type { FavouriteEntry } from '../../utils/favouriteEntries';
+import type { FavouriteEntry } from '../../utils/favourites/favouriteEntries';
 import { useContentPadding, useRefreshControl } from '../common';
 
 type Props = {

@@ -8,8 +8,8 @@ import { StalePricesNotice } from './StalePricesNotice';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useFavouriteCount } from '../../store/favourites';
 import { spacing, useTheme } from '../../theme';
-import { MAX_FAVOURITE_COUNT } from '../../utils/favouriteChanges';
-import type { FavouriteEntry } from '../../utils/favouriteEntries';
+import { MAX_FAVOURITE_COUNT } from '../../utils/favourites/favouriteChanges';
+import type { FavouriteEntry } from '../../utils/favourites/favouriteEntries';
 import { ExpiredSessionNotice } from '../account';
 import { Column, Notice, Row, Text } from '../ui';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDisclosure } from '../../hooks/common/useDisclosure';
-import { FAVOURITE_SORTS, type FavouriteSort } from '../../utils/favouriteEntries';
+import { FAVOURITE_SORTS, type FavouriteSort } from '../../utils/favourites/favouriteEntries';
 import { Chip, OptionSheet } from '../ui';
 
 export type SortProps = { sort: FavouriteSort; onChangeSort: (sort: FavouriteSort) => void };

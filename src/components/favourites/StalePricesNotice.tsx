@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useFormatters } from '../../i18n/useFormatters';
-import { findOldestCheckTime, type FavouriteEntry } from '../../utils/favouriteEntries';
+import { findOldestCheckTime, type FavouriteEntry } from '../../utils/favourites/favouriteEntries';
 import { Notice } from '../ui';
 
 type Props = { entries: FavouriteEntry[]; pricesQuery: UseQueryResult };

@@ -7,8 +7,8 @@ import { useFlightFormatters } from '../../hooks/property/useFlightFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing, useTheme } from '../../theme';
 import { formatDuration } from '../../utils/dates';
-import { formatDayOffset, formatFlightTime, getFlightDate } from '../../utils/flights';
 import { joinDetails } from '../../utils/lists';
+import { formatDayOffset, formatFlightTime, getFlightDate } from '../../utils/offers/flights';
 import { Column, Divider, Icon, Row, Text } from '../ui';
 
 type Props = { leg: FlightLeg };

@@ -6,7 +6,7 @@ import { CompactOfferSummary } from './CompactOfferSummary';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme';
 import { addDays } from '../../utils/dates';
-import { findHoliday } from '../../utils/holidays';
+import { findHoliday } from '../../utils/home/holidays';
 import { RemotePicture } from '../common';
 import { OfferLink, type OfferProps } from '../offer';
 import { Badge } from '../ui';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HomeSections } from './HomeSections';
 import { HomeSkeleton } from './HomeSkeleton';
-import type { PricedHomePage } from '../../utils/homePage';
+import type { PricedHomePage } from '../../utils/home/homePage';
 import { QueryFallback } from '../common';
 import { EmptyState } from '../ui';
 

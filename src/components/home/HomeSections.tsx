@@ -7,7 +7,7 @@ import { OfferSection } from './OfferSection';
 import { RegionSection } from './RegionSection';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
-import type { PricedHomePage } from '../../utils/homePage';
+import type { PricedHomePage } from '../../utils/home/homePage';
 import { Column, Icon, Notice, Row, Text } from '../ui';
 
 type Props = {

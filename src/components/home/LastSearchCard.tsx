@@ -5,7 +5,7 @@ import { useActiveFilters } from '../../hooks/search/useActiveFilters';
 import { useOpenResults } from '../../hooks/search/useOpenResults';
 import { useSearchSummary } from '../../hooks/search/useSearchSummary';
 import { joinDetails } from '../../utils/lists';
-import type { Search } from '../../utils/searches';
+import type { Search } from '../../utils/search/searches';
 import { ListCard, ListRow } from '../ui';
 
 type Props = { search: Search };

@@ -3,7 +3,7 @@ import { memo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createSearch } from '../../utils/searches';
+import { createSearch } from '../../utils/search/searches';
 import { Carousel } from '../common';
 import { DEAL_CARD_SIZE, DealCard } from './DealCard';
 import { FestiveCard } from './FestiveCard';

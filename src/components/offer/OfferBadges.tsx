@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Offer, Tag } from '../../../api/generated';
-import { isRoomCountScarce } from '../../utils/offers';
+import { isRoomCountScarce } from '../../utils/offers/offers';
 import { Badge, type Tone } from '../ui';
 
 /** Highest priority first. */

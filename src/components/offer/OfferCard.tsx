@@ -8,7 +8,7 @@ import { OfferPrice } from './OfferPrice';
 import { RatingSummary } from './RatingSummary';
 import { StarRating } from './StarRating';
 import { spacing } from '../../theme';
-import { formatLocation } from '../../utils/offers';
+import { formatLocation } from '../../utils/offers/offers';
 import { RemotePicture } from '../common';
 import { Card, Column, Divider, Row, SkeletonBlock, SplitRow, Text } from '../ui';
 

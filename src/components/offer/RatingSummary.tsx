@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, radii } from '../../theme';
-import { findRatingLevel } from '../../utils/offers';
+import { findRatingLevel } from '../../utils/offers/offers';
 import { Row, Text } from '../ui';
 
 type ScoreProps = { rating: number };

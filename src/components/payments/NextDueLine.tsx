@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { BookingDetail } from '../../../api/generated';
 import { useNextDueDate } from '../../hooks/payments/useNextDueDate';
 import { useFormatters } from '../../i18n/useFormatters';
-import { getNextEntryName } from '../../utils/payments';
+import { getNextEntryName } from '../../utils/bookings/payments';
 import { Icon, Row, Text } from '../ui';
 
 type Props = { booking: BookingDetail };

@@ -6,7 +6,7 @@ import type { BookingDetail } from '../../../api/generated';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useIsSignedIn } from '../../store/session';
-import { hasShortfall } from '../../utils/payments';
+import { hasShortfall } from '../../utils/bookings/payments';
 import { Button } from '../ui';
 
 type Props = { booking: BookingDetail; onPress: () => void };

@@ -6,7 +6,7 @@ import type { BookingDetail } from '../../../api/generated';
 import { useCardStatus } from '../../hooks/payments/useCardStatus';
 import { useNextDueDate } from '../../hooks/payments/useNextDueDate';
 import { useFormatters } from '../../i18n/useFormatters';
-import { hasShortfall } from '../../utils/payments';
+import { hasShortfall } from '../../utils/bookings/payments';
 import { Notice } from '../ui';
 
 const PROBLEM_TONES = {

@@ -5,8 +5,8 @@ import { PaymentTimeline } from './PaymentTimeline';
 import type { PlanOffer } from '../../../api/generated';
 import type { TimelineEntry } from '../../hooks/payments/useTimelineEntries';
 import { useFormatters } from '../../i18n/useFormatters';
+import { getEntryName } from '../../utils/bookings/payments';
 import type { IsoDate } from '../../utils/dates';
-import { getEntryName } from '../../utils/payments';
 
 type Props = PlanOffer & { today: IsoDate };
 

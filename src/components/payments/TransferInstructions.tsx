@@ -5,7 +5,7 @@ import { CopyRow } from './CopyRow';
 import type { BankTransferInstructions } from '../../../api/generated';
 import { useDeadlineFormatter } from '../../hooks/payments/useDeadlineFormatter';
 import { useFormatters } from '../../i18n/useFormatters';
-import { formatBankCode } from '../../utils/payments';
+import { formatBankCode } from '../../utils/bookings/payments';
 import { ListCard, Notice } from '../ui';
 
 const GROUP_SEPARATORS = /\D(?=\d{3})/g;

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { DepartureDetail, UnbookableReason } from '../../../api/generated';
 import type { PropertyScreenState } from '../../hooks/property/usePropertyScreen';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { PriceChange } from '../../utils/departureOffers';
-import type { PricedSelection } from '../../utils/selection';
+import type { PriceChange } from '../../utils/offers/departureOffers';
+import type { PricedSelection } from '../../utils/offers/selection';
 import { Notice } from '../ui';
 
 type Props = { state: PropertyScreenState };

@@ -7,8 +7,8 @@ import { useStayLabel } from '../../hooks/property/useStayLabel';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useTheme } from '../../theme';
 import { joinDetails } from '../../utils/lists';
+import type { PreferredSelection } from '../../utils/offers/selection';
 import type { Party } from '../../utils/party';
-import type { PreferredSelection } from '../../utils/selection';
 import { Button, Column, Text } from '../ui';
 
 type Props = {

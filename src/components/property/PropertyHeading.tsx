@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { PropertySummary } from '../../../api/generated';
 import { spacing } from '../../theme';
-import { formatLocation } from '../../utils/offers';
+import { formatLocation } from '../../utils/offers/offers';
 import { ItalianResortBadge, RatingSummary, StarRating } from '../offer';
 import { Column, Row, Text, Touchable } from '../ui';
 

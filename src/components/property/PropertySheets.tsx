@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { DepartureSheet } from './DepartureSheet';
 import type { PropertyScreenState } from '../../hooks/property/usePropertyScreen';
-import type { Trip } from '../../utils/departureOffers';
+import type { Trip } from '../../utils/offers/departureOffers';
 import { PartySheet } from '../search/PartySheet';
 
 type Props = { state: PropertyScreenState; trip: Trip };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PropertySummary } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { findRatingLevel } from '../../utils/offers';
+import { findRatingLevel } from '../../utils/offers/offers';
 import { Column, Row, Text } from '../ui';
 
 type Props = Pick<PropertySummary, 'rating' | 'reviewCount'>;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RoomOption } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { isRoomCountScarce } from '../../utils/offers';
+import { isRoomCountScarce } from '../../utils/offers/offers';
 import { ScarcityBadge } from '../offer';
 import { OptionDetails } from '../price/OptionDetails';
 import { Badge, Column, OptionCard, Section } from '../ui';

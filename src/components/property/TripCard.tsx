@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStayLabel } from '../../hooks/property/useStayLabel';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { Trip } from '../../utils/departureOffers';
+import type { Trip } from '../../utils/offers/departureOffers';
 import type { Party } from '../../utils/party';
 import { ListCard, ListRow } from '../ui';
 

@@ -5,7 +5,7 @@ import { OfferListSkeleton } from './OfferList';
 import { useActiveFilters } from '../../hooks/search/useActiveFilters';
 import { useEmptySearch, type DescribedEmptySearch } from '../../hooks/search/useEmptySearch';
 import { usePriceCalendar } from '../../hooks/search/usePriceCalendar';
-import { EMPTY_FILTERS } from '../../utils/searchCriteria';
+import { EMPTY_FILTERS } from '../../utils/search/searchCriteria';
 import type { CriteriaEditorProps } from '../search/editorProps';
 import { useNoMatchAction } from '../search/NoMatchNotice';
 import { EmptyState, TextButton } from '../ui';

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { usePriceCalendar } from '../../hooks/search/usePriceCalendar';
 import { spacing, typography, useTheme } from '../../theme';
-import { findCenterIndex, findLowestPriceCents } from '../../utils/datePrices';
 import type { IsoDate } from '../../utils/dates';
+import { findCenterIndex, findLowestPriceCents } from '../../utils/search/datePrices';
 import {
   createFlexibleWindow,
   getDateWindow,
   isInWindow,
   OPEN_DATES,
   type DateCriteria,
-} from '../../utils/dateWindows';
+} from '../../utils/search/dateWindows';
 import { CenteredDateList } from '../search/CenteredDateList';
 import { DatePriceTile } from '../search/DatePriceTile';
 import type { CriteriaEditorProps } from '../search/editorProps';

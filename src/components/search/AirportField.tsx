@@ -5,7 +5,7 @@ import { AirportSheet } from './AirportSheet';
 import type { CriteriaEditorProps } from './editorProps';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { useAirports } from '../../hooks/search/useSearchOptions';
-import { formatAirports } from '../../utils/searchCriteria';
+import { formatAirports } from '../../utils/search/searchCriteria';
 import { ListRow } from '../ui';
 
 export function AirportField({ criteria, onChange }: CriteriaEditorProps): ReactNode {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCriteriaFormatters } from '../../hooks/search/useCriteriaFormatters';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { MAX_CHILD_AGE } from '../../utils/partyDraft';
+import { MAX_CHILD_AGE } from '../../utils/search/partyDraft';
 import { Column, Icon, Row, Text, Touchable } from '../ui';
 
 const AGES = Array.from({ length: MAX_CHILD_AGE + 1 }, (_, age) => age);

@@ -9,7 +9,7 @@ import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { useCriteriaFormatters } from '../../hooks/search/useCriteriaFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
-import { createFlexibleWindow, getFlexibleDate } from '../../utils/dateWindows';
+import { createFlexibleWindow, getFlexibleDate } from '../../utils/search/dateWindows';
 import { ListRow } from '../ui';
 
 export function DateField({ criteria, onChange }: CriteriaEditorProps): ReactNode {

@@ -8,9 +8,9 @@ import type { PriceCalendar as PriceCalendarData, SearchCriteria } from '../../.
 import { useSheetDraft } from '../../hooks/common/useSheetDraft';
 import { useCriteriaFormatters } from '../../hooks/search/useCriteriaFormatters';
 import { usePriceCalendar } from '../../hooks/search/usePriceCalendar';
-import type { CalendarOptions } from '../../utils/calendarDays';
-import { listDayPrices } from '../../utils/datePrices';
 import { addDays } from '../../utils/dates';
+import type { CalendarOptions } from '../../utils/search/calendarDays';
+import { listDayPrices } from '../../utils/search/datePrices';
 import {
   createFlexibleWindow,
   createMonthWindow,
@@ -19,7 +19,7 @@ import {
   OPEN_DATES,
   type DateCriteria,
   type Flexibility,
-} from '../../utils/dateWindows';
+} from '../../utils/search/dateWindows';
 import { CalendarSkeleton } from '../calendar/CalendarSkeleton';
 import { PriceCalendar } from '../calendar/PriceCalendar';
 import { QueryFallback } from '../common';

@@ -7,7 +7,7 @@ import type { DestinationSummary } from '../../../api/generated';
 import { useDestinationSuggestions } from '../../hooks/search/useDestinationSuggestions';
 import { createThemedStyles, radii } from '../../theme';
 import { joinDetails } from '../../utils/lists';
-import { getDestinationKey } from '../../utils/searchCriteria';
+import { getDestinationKey } from '../../utils/search/searchCriteria';
 import { QueryFallback, RemotePicture } from '../common';
 import { Column, Icon, ListRow, Notice, Text } from '../ui';
 

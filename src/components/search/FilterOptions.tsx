@@ -5,7 +5,7 @@ import type { Amenity, Board, Tag } from '../../../api/generated';
 import { catalogue } from '../../i18n/it/catalogue';
 import { useFormatters } from '../../i18n/useFormatters';
 import { toggleItem } from '../../utils/lists';
-import type { Filters } from '../../utils/searchCriteria';
+import type { Filters } from '../../utils/search/searchCriteria';
 import { Chip, Column, Divider, OptionRow, Row, Text } from '../ui';
 
 // The type check keeps the keys of these translations equal to the API's enums.

@@ -9,7 +9,7 @@ import type { SearchCriteria } from '../../../api/generated';
 import { useSheetDraft } from '../../hooks/common/useSheetDraft';
 import { useFilterDraft } from '../../hooks/search/useFilterDraft';
 import { spacing } from '../../theme';
-import type { Filters } from '../../utils/searchCriteria';
+import type { Filters } from '../../utils/search/searchCriteria';
 import { Button, Row, Sheet, TextButton, useAnnouncement } from '../ui';
 
 type Props = EditorSheetProps<Filters> & { criteria: SearchCriteria; areas?: string[] };

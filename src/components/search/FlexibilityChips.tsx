@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import { FLEXIBILITIES, type Flexibility } from '../../utils/dateWindows';
+import { FLEXIBILITIES, type Flexibility } from '../../utils/search/dateWindows';
 import { Chip, Row } from '../ui';
 
 type Props = { flexibility: Flexibility | undefined; onChange: (flexibility: Flexibility) => void };

@@ -4,9 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { CenteredDateList } from './CenteredDateList';
 import { DatePriceTile } from './DatePriceTile';
 import type { DatePrice } from '../../../api/generated';
-import { findCenterIndex, findLowestPriceCents, listMonthPrices } from '../../utils/datePrices';
 import type { IsoDate } from '../../utils/dates';
-import { createFlexibleWindow } from '../../utils/dateWindows';
+import {
+  findCenterIndex,
+  findLowestPriceCents,
+  listMonthPrices,
+} from '../../utils/search/datePrices';
+import { createFlexibleWindow } from '../../utils/search/dateWindows';
 
 type Props = { dayPrices: DatePrice[]; month: IsoDate; onChange: (month: IsoDate) => void };
 

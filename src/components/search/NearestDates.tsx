@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { DatePriceTile } from './DatePriceTile';
 import type { DatePrice } from '../../../api/generated';
-import { createFlexibleWindow, type DateWindow } from '../../utils/dateWindows';
+import { createFlexibleWindow, type DateWindow } from '../../utils/search/dateWindows';
 import { Row } from '../ui';
 
 type Props = { items: DatePrice[]; onSelect: (dateWindow: DateWindow) => void };

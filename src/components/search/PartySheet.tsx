@@ -12,7 +12,7 @@ import {
   resizeChildAges,
   setChildAge,
   type PartyDraft,
-} from '../../utils/partyDraft';
+} from '../../utils/search/partyDraft';
 import { Button, Divider, Notice, Sheet, Stepper, Text } from '../ui';
 
 type Props = EditorSheetProps<Party> & { party: Party };

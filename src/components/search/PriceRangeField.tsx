@@ -10,7 +10,7 @@ import {
   parsePriceCents,
   type PriceRangeErrors,
   type PriceRangeText,
-} from '../../utils/priceRange';
+} from '../../utils/search/priceRange';
 import { Column, Text, TextField, type TextFieldProps } from '../ui';
 
 const SLIDER_MAX_CENTS = 400_000;

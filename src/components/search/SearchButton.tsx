@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { SearchCriteria } from '../../../api/generated';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useOfferCount } from '../../hooks/search/useOffers';
-import type { Relaxation } from '../../utils/emptySearch';
 import { joinDetails } from '../../utils/lists';
+import type { Relaxation } from '../../utils/search/emptySearch';
 import { Button } from '../ui';
 
 type Props = {

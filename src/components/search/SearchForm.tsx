@@ -14,7 +14,7 @@ import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { useCriteriaFormatters } from '../../hooks/search/useCriteriaFormatters';
 import type { DescribedEmptySearch } from '../../hooks/search/useEmptySearch';
 import { useFormatters } from '../../i18n/useFormatters';
-import { getParty } from '../../utils/searchCriteria';
+import { getParty } from '../../utils/search/searchCriteria';
 import { Card, Icon, ListCard, ListRow, Row, Text } from '../ui';
 
 type Props = CriteriaEditorProps & {

@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 
 import { useSupportContacts } from '../../hooks/support/useSupportContacts';
 import { showToast } from '../../store/toast';
-import { normalizePhoneNumber } from '../../utils/travellers';
+import { normalizePhoneNumber } from '../../utils/travellers/travellers';
 import { CardFallback } from '../account/CardFallback';
 import { EmailRow } from '../account/EmailRow';
 import { ListCard, ListRow } from '../ui';

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { TravellerFormField, type TravellerFormFieldProps } from './TravellerFormField';
 import type { TravellerForm } from '../../hooks/travellers/useTravellerForm';
 import { useFormatters } from '../../i18n/useFormatters';
-import { maskBirthDate, padBirthDate } from '../../utils/birthDates';
+import { maskBirthDate, padBirthDate } from '../../utils/travellers/birthDates';
 import {
   findTravellerError,
   type TravellerFieldPath,
   type TravellerValues,
-} from '../../utils/travellers';
+} from '../../utils/travellers/travellers';
 import { Column } from '../ui';
 
 type Props = {

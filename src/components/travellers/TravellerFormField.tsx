@@ -7,7 +7,7 @@ import type {
   FieldErrorKey,
   TravellerFieldPath,
   TravellerFormValues,
-} from '../../utils/travellers';
+} from '../../utils/travellers/travellers';
 import { TextField, type TextFieldProps } from '../ui';
 
 export type TravellerFormFieldProps = TextFieldProps & {

@@ -5,13 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardConfirmation, type DiscardConfirmation } from './useDiscardConfirmation';
 import type { Traveller } from '../../../api/generated';
 import { showToast } from '../../store/toast';
-import { findTravellerIndex, removeTraveller, upsertTraveller } from '../../utils/savedTravellers';
+import {
+  findTravellerIndex,
+  removeTraveller,
+  upsertTraveller,
+} from '../../utils/travellers/savedTravellers';
 import {
   createTravellerValues,
   EMPTY_TRAVELLER_VALUES,
   parseTravellerValues,
   type FieldErrorKey,
-} from '../../utils/travellers';
+} from '../../utils/travellers/travellers';
 import { useErrorMessage } from '../common/useErrorMessage';
 import { useReplaceSavedTravellers } from '../travellers/useSavedTravellers';
 import { useTravellerForm, type TravellerForm } from '../travellers/useTravellerForm';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Interpretation, SearchCriteria } from '../../../api/generated';
-import { OPEN_DATES } from '../../utils/dateWindows';
+import { OPEN_DATES } from '../../utils/search/dateWindows';
 import {
   formatAirports,
   getDestinationCriteria,
   getParty,
   type FilterField,
-} from '../../utils/searchCriteria';
+} from '../../utils/search/searchCriteria';
 import { useActiveFilters } from '../search/useActiveFilters';
 import { useCriteriaFormatters } from '../search/useCriteriaFormatters';
 import { useAirports } from '../search/useSearchOptions';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getBookingsAgeDays } from './useBookings';
 import type { BookingDetail } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { getTripPhase } from '../../utils/bookings';
+import { getTripPhase } from '../../utils/bookings/bookings';
 
 type BookingDates = { dateRange: string; countdown: string | undefined };
 

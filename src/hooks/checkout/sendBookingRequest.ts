@@ -9,7 +9,7 @@ import {
   useBookingDraftStore,
   type Submission,
 } from '../../store/bookingDraft';
-import { isConfirmedBookingOf } from '../../utils/bookingDraft';
+import { isConfirmedBookingOf } from '../../utils/checkout/bookingDraft';
 
 type BookingResult = {
   booking: BookingDetail;

@@ -11,9 +11,13 @@ import type { StackNavigation } from '../../navigation/routes';
 import { confirmQuoteChange, useBookingDraftStore } from '../../store/bookingDraft';
 import { queryClient } from '../../store/queryCache';
 import { showToast } from '../../store/toast';
-import { buildBookingRequest, type Acceptance, type BookingDraft } from '../../utils/bookingDraft';
-import { findQuoteChange, findRefusedTotal } from '../../utils/quoteChanges';
-import { isTravellerFieldPath } from '../../utils/travellers';
+import {
+  buildBookingRequest,
+  type Acceptance,
+  type BookingDraft,
+} from '../../utils/checkout/bookingDraft';
+import { findQuoteChange, findRefusedTotal } from '../../utils/checkout/quoteChanges';
+import { isTravellerFieldPath } from '../../utils/travellers/travellers';
 import { invalidateBookings, storeBooking } from '../bookings/useBookings';
 import { usePayment } from '../payments/usePayment';
 import { invalidateSavedTravellers } from '../travellers/useSavedTravellers';

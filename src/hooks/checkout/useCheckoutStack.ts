@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { RootStackParamList, StackNavigation } from '../../navigation/routes';
-import { CHECKOUT_STEPS } from '../../utils/bookingDraft';
+import { CHECKOUT_STEPS } from '../../utils/checkout/bookingDraft';
 
 type StackRoute = { key?: string; name: keyof RootStackParamList; params?: object };
 type StackBuilder = (otherRoutes: StackRoute[]) => StackRoute[];

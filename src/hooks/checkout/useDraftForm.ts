@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import type { StackNavigation } from '../../navigation/routes';
 import { saveFormValues, useBookingDraftStore } from '../../store/bookingDraft';
-import type { FieldErrorKey, TravellerFieldPath } from '../../utils/travellers';
+import type { FieldErrorKey, TravellerFieldPath } from '../../utils/travellers/travellers';
 import { useTravellerForm, type TravellerForm } from '../travellers/useTravellerForm';
 
 /** The traveller form, saved on each edit. It shows an error on each of `invalidFields`. */

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useCheckoutStack } from './useCheckoutStack';
 import type { UnbookableReason } from '../../../api/generated';
 import type { RootStackParamList } from '../../navigation/routes';
-import type { BookingDraft } from '../../utils/bookingDraft';
-import { requiresOtherDates } from '../../utils/unbookableReasons';
+import type { BookingDraft } from '../../utils/checkout/bookingDraft';
+import { requiresOtherDates } from '../../utils/offers/unbookableReasons';
 
 /** The next step for an unbookable draft: its Property page, on other dates if those can help. */
 export function useOfferAction(

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
 import { updateDraft } from '../../store/bookingDraft';
-import type { BookingDraft } from '../../utils/bookingDraft';
-import { prefillTravellers } from '../../utils/travellerSlots';
+import type { BookingDraft } from '../../utils/checkout/bookingDraft';
+import { prefillTravellers } from '../../utils/checkout/travellerSlots';
 import { useSavedTravellers } from '../travellers/useSavedTravellers';
 import type { TravellerForm } from '../travellers/useTravellerForm';
 

@@ -4,10 +4,10 @@ import { useQuery, type Query, type UseQueryResult } from '@tanstack/react-query
 import { getResponseData } from '../../../api/client';
 import { createQuote, type Quote, type QuoteRequest } from '../../../api/generated';
 import { queryClient } from '../../store/queryCache';
-import { buildSelectionFields, type BookingDraft } from '../../utils/bookingDraft';
+import { buildSelectionFields, type BookingDraft } from '../../utils/checkout/bookingDraft';
+import { findQuoteChange } from '../../utils/checkout/quoteChanges';
 import type { IsoDate } from '../../utils/dates';
 import type { Party } from '../../utils/party';
-import { findQuoteChange } from '../../utils/quoteChanges';
 
 const QUOTE_QUERY_KEY = 'quote';
 

@@ -4,9 +4,9 @@ import { useEffect, useState } from 'react';
 import { useQuote } from './useQuote';
 import type { Quote, UnbookableReason } from '../../../api/generated';
 import { confirmQuoteChange } from '../../store/bookingDraft';
-import type { BookingDraft } from '../../utils/bookingDraft';
-import { findQuoteChange, type QuoteChange } from '../../utils/quoteChanges';
-import { findUnbookableReason } from '../../utils/unbookableReasons';
+import type { BookingDraft } from '../../utils/checkout/bookingDraft';
+import { findQuoteChange, type QuoteChange } from '../../utils/checkout/quoteChanges';
+import { findUnbookableReason } from '../../utils/offers/unbookableReasons';
 import { invalidateDeparture } from '../property/useDeparture';
 
 export type ChangePrompt = { change: QuoteChange; onConfirm: () => void; onClose: () => void };

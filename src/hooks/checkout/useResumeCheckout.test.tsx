@@ -17,7 +17,7 @@ import {
   renderApp,
   stopApp,
 } from '../../testing/renderApp';
-import { CHECKOUT_STEPS } from '../../utils/bookingDraft';
+import { CHECKOUT_STEPS } from '../../utils/checkout/bookingDraft';
 import { invalidateBookings } from '../bookings/useBookings';
 
 let catalogue: ReturnType<typeof mockCheckoutApi>;

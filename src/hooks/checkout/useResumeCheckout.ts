@@ -1,6 +1,10 @@
 import { useCheckoutStack } from './useCheckoutStack';
 import { useIsSignedIn } from '../../store/session';
-import { CHECKOUT_STEPS, getStepNumber, type CheckoutStep } from '../../utils/bookingDraft';
+import {
+  CHECKOUT_STEPS,
+  getStepNumber,
+  type CheckoutStep,
+} from '../../utils/checkout/bookingDraft';
 
 const SIGN_IN_ROUTE = { name: 'SignIn', params: { nextRoute: 'CheckoutTravellers' } } as const;
 

@@ -7,10 +7,10 @@ import { quoteBirthDates } from './useQuote';
 import type { ChangePrompt } from './useQuoteReview';
 import type { Quote, Traveller } from '../../../api/generated';
 import { confirmQuoteChange, updateDraft } from '../../store/bookingDraft';
-import type { BookingDraft } from '../../utils/bookingDraft';
-import { findQuoteChange, listAgeChanges } from '../../utils/quoteChanges';
-import { parseTravellerValues, type TravellerFormValues } from '../../utils/travellers';
-import { getTravellerSlot } from '../../utils/travellerSlots';
+import type { BookingDraft } from '../../utils/checkout/bookingDraft';
+import { findQuoteChange, listAgeChanges } from '../../utils/checkout/quoteChanges';
+import { getTravellerSlot } from '../../utils/checkout/travellerSlots';
+import { parseTravellerValues, type TravellerFormValues } from '../../utils/travellers/travellers';
 import { invalidateDeparture } from '../property/useDeparture';
 
 type TravellersSubmission = {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { DestinationPage, SearchCriteria } from '../../../api/generated';
 import { useLastParty } from '../../store/search';
-import { getDestinationCriteria } from '../../utils/searchCriteria';
+import { getDestinationCriteria } from '../../utils/search/searchCriteria';
 import { useOffers, type OffersQuery } from '../search/useOffers';
 
 export type DestinationOffers = {

@@ -4,8 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import { useFavouriteEntries } from './useFavouriteEntries';
 import { useFavouritePrices } from './useFavouritePrices';
 import { spacing, useTheme } from '../../theme';
-import { MIN_COMPARED_COUNT } from '../../utils/comparison';
-import { isPricedEntry, type PricedEntry } from '../../utils/favouriteEntries';
+import { MIN_COMPARED_COUNT } from '../../utils/favourites/comparison';
+import { isPricedEntry, type PricedEntry } from '../../utils/favourites/favouriteEntries';
 
 /** Fits a five-figure total or "pernottamento" at the default text size, with the column gap. */
 const MIN_COLUMN_WIDTH = 106;

@@ -3,8 +3,8 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../store/toast';
-import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '../../utils/comparison';
-import { isBookableEntry, type FavouriteEntry } from '../../utils/favouriteEntries';
+import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '../../utils/favourites/comparison';
+import { isBookableEntry, type FavouriteEntry } from '../../utils/favourites/favouriteEntries';
 import { toggleItem } from '../../utils/lists';
 
 const NO_IDS: number[] = [];

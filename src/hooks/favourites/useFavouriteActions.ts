@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import type { Offer } from '../../../api/generated';
 import { addFavourite, getFavourites, removeFavourite } from '../../store/favourites';
 import { hideToast, showToast } from '../../store/toast';
-import { findByDeparture, MAX_FAVOURITE_COUNT } from '../../utils/favouriteChanges';
+import { findByDeparture, MAX_FAVOURITE_COUNT } from '../../utils/favourites/favouriteChanges';
 import type { Party } from '../../utils/party';
 
 type FavouriteActions = {

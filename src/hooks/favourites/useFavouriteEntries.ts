@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useFavouritesStore, useSnapshotsStore } from '../../store/favourites';
-import { buildEntries, type FavouriteEntry } from '../../utils/favouriteEntries';
+import { buildEntries, type FavouriteEntry } from '../../utils/favourites/favouriteEntries';
 
 /** The favourites with their last known offers, read from the phone. */
 export function useFavouriteEntries(): FavouriteEntry[] {

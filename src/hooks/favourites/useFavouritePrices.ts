@@ -11,7 +11,7 @@ import {
   storeSnapshots,
 } from '../../store/favourites';
 import { ACCOUNT_QUERY_KEY, queryClient } from '../../store/queryCache';
-import { createSnapshots, getSelection } from '../../utils/favouriteSnapshots';
+import { createSnapshots, getSelection } from '../../utils/favourites/favouriteSnapshots';
 
 /** Prices every favourite in one request, and stores the result as their snapshots. */
 async function refreshSnapshots(signal: AbortSignal): Promise<null> {

@@ -7,7 +7,11 @@ import { useFavouritePrices } from './useFavouritePrices';
 import { invalidateFavourites, useFavouritesQuery } from './useFavouritesSync';
 import { useFavouriteCount, useHasQueuedChanges } from '../../store/favourites';
 import { useIsSignedIn } from '../../store/session';
-import { sortEntries, type FavouriteEntry, type FavouriteSort } from '../../utils/favouriteEntries';
+import {
+  sortEntries,
+  type FavouriteEntry,
+  type FavouriteSort,
+} from '../../utils/favourites/favouriteEntries';
 
 type FavouritesScreenState = {
   entries: FavouriteEntry[];

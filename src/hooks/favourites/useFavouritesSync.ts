@@ -20,7 +20,7 @@ import {
   hasQueuedChanges,
   MAX_FAVOURITE_COUNT,
   type ChangeQueue,
-} from '../../utils/favouriteChanges';
+} from '../../utils/favourites/favouriteChanges';
 
 const FAVOURITES_QUERY_KEY = [ACCOUNT_QUERY_KEY, 'favourites'];
 

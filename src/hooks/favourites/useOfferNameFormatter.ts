@@ -1,6 +1,6 @@
 import type { PricedFavourite } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { PricedEntry } from '../../utils/favouriteEntries';
+import type { PricedEntry } from '../../utils/favourites/favouriteEntries';
 import { joinDetails } from '../../utils/lists';
 
 /** Names an offer by its property, with its date and airport if `entries` has the property twice. */

@@ -4,9 +4,9 @@ import {
   getBookableOffer,
   getUnbookableReason,
   type FavouriteEntry,
-} from '../../utils/favouriteEntries';
-import { getParty } from '../../utils/searchCriteria';
-import { requiresOtherDates } from '../../utils/unbookableReasons';
+} from '../../utils/favourites/favouriteEntries';
+import { requiresOtherDates } from '../../utils/offers/unbookableReasons';
+import { getParty } from '../../utils/search/searchCriteria';
 import { invalidateDeparture } from '../property/useDeparture';
 
 /** Returns the function that opens Property with a favourite's party, room and board. */

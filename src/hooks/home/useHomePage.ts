@@ -10,7 +10,7 @@ import {
   advanceHomePage,
   demoteRepeatedProperties,
   type PricedHomePage,
-} from '../../utils/homePage';
+} from '../../utils/home/homePage';
 import { isSameParty, type Party } from '../../utils/party';
 
 // The party is in the data and not in the key: storage holds one page, which stays readable

@@ -4,7 +4,7 @@ import { useCardStatus } from './useCardStatus';
 import { usePayment } from './usePayment';
 import { usePaymentMethods } from './usePaymentMethods';
 import type { BookingDetail, PaymentMethod } from '../../../api/generated';
-import { hasShortfall } from '../../utils/payments';
+import { hasShortfall } from '../../utils/bookings/payments';
 
 export type UnpaidState = 'notStarted' | 'shortfall' | 'gatewayDown' | 'incomplete' | 'unknown';
 

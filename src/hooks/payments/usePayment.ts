@@ -11,7 +11,7 @@ import {
 } from '../../../api/generated';
 import { getServices } from '../../services';
 import { queryClient } from '../../store/queryCache';
-import { derivePaymentKey } from '../../utils/payments';
+import { derivePaymentKey } from '../../utils/bookings/payments';
 import { invalidateBookings, storeBooking } from '../bookings/useBookings';
 
 const PAYMENT_MUTATION = { mutationKey: ['payment'] };

@@ -8,8 +8,8 @@ import type {
   ScheduleEntryState,
 } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
+import { getEntryName } from '../../utils/bookings/payments';
 import { joinDetails } from '../../utils/lists';
-import { getEntryName } from '../../utils/payments';
 
 export type TimelineEntry = {
   title: string;

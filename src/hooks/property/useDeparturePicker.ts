@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { usePropertyOffers } from './useProperty';
 import type { Offer, OfferList, PriceCalendar } from '../../../api/generated';
 import type { IsoDate } from '../../utils/dates';
-import { sortClosestOfferFirst, type Trip } from '../../utils/departureOffers';
+import { sortClosestOfferFirst, type Trip } from '../../utils/offers/departureOffers';
 import type { Party } from '../../utils/party';
 import { useSheetDraft } from '../common/useSheetDraft';
 import { usePriceCalendar } from '../search/usePriceCalendar';

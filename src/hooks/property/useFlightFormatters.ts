@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { FlightLeg } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { formatDuration } from '../../utils/dates';
-import { formatFlightTime, getFlightDate } from '../../utils/flights';
+import { formatFlightTime, getFlightDate } from '../../utils/offers/flights';
 
 type FlightFormatters = {
   formatStops: (stopCount: number) => string;

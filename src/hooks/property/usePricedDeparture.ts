@@ -2,12 +2,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useDeparture } from './useDeparture';
 import type { DepartureDetail } from '../../../api/generated';
-import type { Party } from '../../utils/party';
 import {
   resolveSelection,
   type PreferredSelection,
   type PricedSelection,
-} from '../../utils/selection';
+} from '../../utils/offers/selection';
+import type { Party } from '../../utils/party';
 
 export type PricedDeparture = {
   departureQuery: UseQueryResult<DepartureDetail>;

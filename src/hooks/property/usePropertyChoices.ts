@@ -3,9 +3,9 @@ import { useCallback, useEffect, useState } from 'react';
 import type { Offer } from '../../../api/generated';
 import type { RootStackParamList } from '../../navigation/routes';
 import { useLastParty } from '../../store/search';
-import type { Trip } from '../../utils/departureOffers';
+import type { Trip } from '../../utils/offers/departureOffers';
+import type { PreferredSelection } from '../../utils/offers/selection';
 import type { Party } from '../../utils/party';
-import type { PreferredSelection } from '../../utils/selection';
 
 /** iOS can fail to present a sheet while its screen is still sliding in. */
 const SCREEN_TRANSITION_MS = 500;

@@ -16,9 +16,9 @@ import {
   isOfferOutdated,
   type PriceChange,
   type Trip,
-} from '../../utils/departureOffers';
+} from '../../utils/offers/departureOffers';
+import type { Selection } from '../../utils/offers/selectionPrice';
 import type { Party } from '../../utils/party';
-import type { Selection } from '../../utils/selectionPrice';
 import { invalidateHomePage } from '../home/useHomePage';
 import { invalidateOffers } from '../search/useOffers';
 import { invalidatePriceCalendars } from '../search/usePriceCalendar';

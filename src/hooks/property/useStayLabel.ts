@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { addDays } from '../../utils/dates';
-import type { Trip } from '../../utils/departureOffers';
 import { joinDetails } from '../../utils/lists';
+import type { Trip } from '../../utils/offers/departureOffers';
 
 /** "12 – 19 giugno · 7 notti". */
 export function useStayLabel({ date, nights }: Trip): string {

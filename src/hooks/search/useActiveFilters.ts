@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SearchCriteria } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { EMPTY_FILTERS, type FilterField, type Filters } from '../../utils/searchCriteria';
+import { EMPTY_FILTERS, type FilterField, type Filters } from '../../utils/search/searchCriteria';
 
 export type ActiveFilter = {
   key: string;

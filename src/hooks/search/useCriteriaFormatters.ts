@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../i18n/useFormatters';
-import { getDateWindow, isMonthWindow, type DateCriteria } from '../../utils/dateWindows';
 import { joinDetails } from '../../utils/lists';
+import { getDateWindow, isMonthWindow, type DateCriteria } from '../../utils/search/dateWindows';
 
 type CriteriaFormatters = {
   formatDates: (criteria: DateCriteria) => string;

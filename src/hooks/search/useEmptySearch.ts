@@ -4,7 +4,7 @@ import { useActiveFilters } from './useActiveFilters';
 import { usePriceCalendar } from './usePriceCalendar';
 import type { EmptyReason, SearchCriteria } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { diagnoseEmptySearch, type EmptySearch } from '../../utils/emptySearch';
+import { diagnoseEmptySearch, type EmptySearch } from '../../utils/search/emptySearch';
 
 export type DescribedEmptySearch = EmptySearch & { title: string; message: string };
 

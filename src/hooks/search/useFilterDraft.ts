@@ -6,8 +6,8 @@ import {
   parsePriceRange,
   type PriceRangeErrors,
   type PriceRangeText,
-} from '../../utils/priceRange';
-import { EMPTY_FILTERS, type Filters } from '../../utils/searchCriteria';
+} from '../../utils/search/priceRange';
+import { EMPTY_FILTERS, type Filters } from '../../utils/search/searchCriteria';
 import { useSheetDraft } from '../common/useSheetDraft';
 
 type FilterDraft = {

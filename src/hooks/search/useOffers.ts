@@ -16,7 +16,7 @@ import {
 } from '../../../api/generated';
 import { queryClient } from '../../store/queryCache';
 import type { Party } from '../../utils/party';
-import { getParty } from '../../utils/searchCriteria';
+import { getParty } from '../../utils/search/searchCriteria';
 import { OFFSET_PAGING_OPTIONS, PAGE_SIZE } from '../common/paging';
 
 const OFFERS_QUERY_KEY = 'offers';

@@ -4,8 +4,8 @@ import { useCriteriaFormatters } from './useCriteriaFormatters';
 import { useTranslatedDestination } from './useDestinationPage';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/lists';
-import { getParty } from '../../utils/searchCriteria';
-import type { Search } from '../../utils/searches';
+import { getParty } from '../../utils/search/searchCriteria';
+import type { Search } from '../../utils/search/searches';
 
 export function useSearchSummary({
   criteria,

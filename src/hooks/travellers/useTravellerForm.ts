@@ -1,6 +1,6 @@
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import type { TravellerFormValues, TravellerValues } from '../../utils/travellers';
+import type { TravellerFormValues, TravellerValues } from '../../utils/travellers/travellers';
 
 export type TravellerForm = UseFormReturn<TravellerFormValues>;
 

@@ -1,5 +1,5 @@
 import type { HomeSectionKind } from '../../../api/generated';
-import type { Holiday } from '../../utils/holidays';
+import type { Holiday } from '../../utils/home/holidays';
 
 export const home = {
   wordmark: 'salpa',

@@ -1,4 +1,4 @@
-import type { FieldErrorKey } from '../../utils/travellers';
+import type { FieldErrorKey } from '../../utils/travellers/travellers';
 
 export const travellers = {
   firstName: 'Nome',

@@ -23,7 +23,7 @@ import { useBooking, useBookings } from '../../hooks/bookings/useBookings';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
 import type { ScreenProps } from '../../navigation/routes';
 import { radii } from '../../theme';
-import { canBookAgain } from '../../utils/bookings';
+import { canBookAgain } from '../../utils/bookings/bookings';
 
 export function BookingDetailScreen({
   navigation,

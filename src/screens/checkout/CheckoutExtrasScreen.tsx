@@ -9,8 +9,8 @@ import { ExtraOptions } from '../../components/price';
 import { CardsSkeleton, Notice } from '../../components/ui';
 import { useDeparture } from '../../hooks/property/useDeparture';
 import { updateDraft } from '../../store/bookingDraft';
-import { computeTotalWithExtras, type BookingDraft } from '../../utils/bookingDraft';
-import { computeSelectionPrice } from '../../utils/selectionPrice';
+import { computeTotalWithExtras, type BookingDraft } from '../../utils/checkout/bookingDraft';
+import { computeSelectionPrice } from '../../utils/offers/selectionPrice';
 
 type StepProps = { draft: BookingDraft };
 

@@ -19,8 +19,8 @@ import { usePaymentMethods } from '../../hooks/payments/usePaymentMethods';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { StackNavigation } from '../../navigation/routes';
 import { updateDraft } from '../../store/bookingDraft';
-import type { BookingDraft } from '../../utils/bookingDraft';
-import { findSchedule } from '../../utils/quoteChanges';
+import type { BookingDraft } from '../../utils/checkout/bookingDraft';
+import { findSchedule } from '../../utils/checkout/quoteChanges';
 
 type StepProps = { draft: BookingDraft };
 

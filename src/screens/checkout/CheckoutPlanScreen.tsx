@@ -13,8 +13,8 @@ import { CardsSkeleton, Notice } from '../../components/ui';
 import { useQuoteReview } from '../../hooks/checkout/useQuoteReview';
 import { updateDraft } from '../../store/bookingDraft';
 import { useReducedMotion } from '../../theme';
-import type { BookingDraft } from '../../utils/bookingDraft';
-import { findSchedule } from '../../utils/quoteChanges';
+import type { BookingDraft } from '../../utils/checkout/bookingDraft';
+import { findSchedule } from '../../utils/checkout/quoteChanges';
 
 type StepProps = { draft: BookingDraft };
 

@@ -14,9 +14,9 @@ import { useQuoteReview } from '../../hooks/checkout/useQuoteReview';
 import { useTravellersSubmission } from '../../hooks/checkout/useTravellersSubmission';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import type { ScreenProps } from '../../navigation/routes';
-import type { BookingDraft } from '../../utils/bookingDraft';
-import type { TravellerFieldPath } from '../../utils/travellers';
-import { findUnbookableReason } from '../../utils/unbookableReasons';
+import type { BookingDraft } from '../../utils/checkout/bookingDraft';
+import { findUnbookableReason } from '../../utils/offers/unbookableReasons';
+import type { TravellerFieldPath } from '../../utils/travellers/travellers';
 
 type StepProps = { draft: BookingDraft; invalidFields?: TravellerFieldPath[] };
 

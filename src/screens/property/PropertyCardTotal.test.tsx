@@ -6,7 +6,7 @@ import { mockSearchApi } from '../../testing/fixtures/search';
 import { pressButton } from '../../testing/pressControl';
 import { getLiveTotal, mockDeparture, mockPropertyApi } from '../../testing/propertyScreen';
 import { advanceTime, renderApp } from '../../testing/renderApp';
-import { createSearch } from '../../utils/searches';
+import { createSearch } from '../../utils/search/searches';
 
 const getOffers = jest.fn();
 

@@ -28,7 +28,7 @@ import {
 } from '../../hooks/property/usePropertyScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { radii } from '../../theme';
-import type { Trip } from '../../utils/departureOffers';
+import type { Trip } from '../../utils/offers/departureOffers';
 
 type PageProps = { state: PropertyScreenState; trip: Trip };
 

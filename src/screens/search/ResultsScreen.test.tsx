@@ -13,7 +13,7 @@ import {
 import { pressButton, pressControl } from '../../testing/pressControl';
 import { advanceTime, mockApi, navigationRef, renderApp } from '../../testing/renderApp';
 import { createTestServices } from '../../testing/services';
-import { createSearch } from '../../utils/searches';
+import { createSearch } from '../../utils/search/searches';
 
 const CARD_HEIGHT = 200;
 const SLOW_RESPONSE_MS = 10_000;

@@ -18,8 +18,8 @@ import { useSearchSummary } from '../../hooks/search/useSearchSummary';
 import type { ScreenProps } from '../../navigation/routes';
 import { fillSearchForm, saveSearch } from '../../store/search';
 import { spacing, useTheme } from '../../theme';
-import { getParty } from '../../utils/searchCriteria';
-import { changeCriteria } from '../../utils/searches';
+import { getParty } from '../../utils/search/searchCriteria';
+import { changeCriteria } from '../../utils/search/searches';
 
 /** Below this window height, at the normal text size, the date bar scrolls with the list. */
 const MIN_HEIGHT_FOR_FIXED_DATE_BAR = 700;

@@ -13,7 +13,7 @@ import { usePriceCalendar } from '../../hooks/search/usePriceCalendar';
 import { useSearchDateExpiry } from '../../hooks/search/useSearchDateExpiry';
 import { updateCriteria, useSearchStore } from '../../store/search';
 import { spacing, useReducedMotion } from '../../theme';
-import { changeCriteria } from '../../utils/searches';
+import { changeCriteria } from '../../utils/search/searches';
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();

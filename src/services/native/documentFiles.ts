@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { BookingDocument } from '../../../api/generated';
-import { getFileName } from '../../utils/documents';
+import { getFileName } from '../../utils/bookings/documents';
 import {
   createDocumentFile,
   type DocumentFile,

@@ -12,7 +12,7 @@ import {
   type CancellationText,
 } from '../../../hooks/bookings/useCancellationText';
 import { useAccountStore } from '../../../store/session';
-import { canBookAgain } from '../../../utils/bookings';
+import { canBookAgain } from '../../../utils/bookings/bookings';
 import { BalanceSummary } from '../../payments/BalanceSummary';
 import { NextDueLine } from '../../payments/NextDueLine';
 import { RefundNotice } from '../../payments/RefundNotice';

@@ -12,8 +12,8 @@ import {
   getBookableOffer,
   isBookableEntry,
   type PricedEntry,
-} from '../../../utils/favouriteEntries';
-import { getParty } from '../../../utils/searchCriteria';
+} from '../../../utils/favourites/favouriteEntries';
+import { getParty } from '../../../utils/search/searchCriteria';
 import { Button } from '../../ui';
 
 type Props = ColumnsProps & { onNavigate?: () => void };

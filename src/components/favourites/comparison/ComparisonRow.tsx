@@ -11,7 +11,7 @@ import {
   isRankedCriterion,
   listSharedAmenities,
   type Criterion,
-} from '../../../utils/comparison';
+} from '../../../utils/favourites/comparison';
 import { RemotePicture } from '../../common';
 import { Column, Icon, Row, Text } from '../../ui';
 

@@ -7,7 +7,7 @@ import { ColumnTitles, EntryLinks } from './ComparisonHeader';
 import { ComparisonRow } from './ComparisonRow';
 import type { ColumnsProps } from './EntryColumns';
 import { spacing } from '../../../theme';
-import { CRITERIA, hasDifferentParties } from '../../../utils/comparison';
+import { CRITERIA, hasDifferentParties } from '../../../utils/favourites/comparison';
 import { ScrollContent, useRefreshControl } from '../../common';
 import { Column, Notice } from '../../ui';
 import { StalePricesNotice } from '../StalePricesNotice';

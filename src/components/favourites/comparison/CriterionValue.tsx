@@ -6,11 +6,11 @@ import { ValueLines } from './ValueLines';
 import type { Amenity, FlightLeg, PricedFavourite } from '../../../../api/generated';
 import { useFlightFormatters } from '../../../hooks/property/useFlightFormatters';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { findFlight, type Criterion } from '../../../utils/comparison';
 import { formatDuration } from '../../../utils/dates';
-import type { PricedEntry } from '../../../utils/favouriteEntries';
-import { formatDayOffset, formatFlightTime } from '../../../utils/flights';
+import { findFlight, type Criterion } from '../../../utils/favourites/comparison';
+import type { PricedEntry } from '../../../utils/favourites/favouriteEntries';
 import { joinDetails } from '../../../utils/lists';
+import { formatDayOffset, formatFlightTime } from '../../../utils/offers/flights';
 import { RatingSummary, StarRating } from '../../offer';
 
 type Props = {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { PricedEntry } from '../../../utils/favouriteEntries';
+import type { PricedEntry } from '../../../utils/favourites/favouriteEntries';
 import { Column, Row } from '../../ui';
 
 export type ColumnsProps = { entries: PricedEntry[]; isStacked: boolean };

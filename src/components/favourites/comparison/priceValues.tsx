@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ValueLines } from './ValueLines';
 import { useCriteriaFormatters } from '../../../hooks/search/useCriteriaFormatters';
 import { useFormatters } from '../../../i18n/useFormatters';
-import type { PricedEntry } from '../../../utils/favouriteEntries';
+import type { PricedEntry } from '../../../utils/favourites/favouriteEntries';
 
 type Props = { entry: PricedEntry };
 type AmountProps = Props & { cents: number | null; details?: string[] };
