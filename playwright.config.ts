@@ -9,6 +9,9 @@ export default defineConfig({
   workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
+  // The demo offers follow the date in Rome. After midnight there, a retry gets a new worker, whose
+  // server adds them for the new date.
+  retries: process.env.CI ? 1 : 0,
   forbidOnly: Boolean(process.env.CI),
   use: {
     viewport: { width: 390, height: 844 },

@@ -42,7 +42,7 @@ export async function startApiServer(
   const port = await getPort({ host: '127.0.0.1' });
   const url = `http://127.0.0.1:${port}`;
   const logFile = openSync(logPath, 'w');
-  const serverProcess = spawn('uv', [...DEV_SERVER_ARGS, '--no-seed', '--port', `${port}`], {
+  const serverProcess = spawn('uv', [...DEV_SERVER_ARGS, '--port', `${port}`], {
     ...getDevServerOptions(databaseName),
     stdio: ['ignore', logFile, logFile],
   });
