@@ -2,6 +2,7 @@
 
 import logging
 from http import HTTPStatus
+from json import JSONDecodeError
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -30,6 +31,8 @@ def create_error_response(error: ApiError) -> JSONResponse:
 
 
 def get_field_errors(exception: RequestValidationError) -> list[FieldError]:
+    if isinstance(exception.__cause__, JSONDecodeError):
+        return [FieldError(field="body", message=f"Invalid JSON: {exception.__cause__}")]
     # The first element of `loc` is the request part: "body", "query", "path" or "header".
     return [
         FieldError(field=".".join(map(str, error["loc"][1:] or error["loc"])), message=error["msg"])
