@@ -64,6 +64,7 @@ def serve_dev_api(
         check_port_is_free(host, port)
     settings = create_dev_settings(get_database_url(), storage_directory)
     ensure_database_exists()
+    typer.echo("Preparing the database. The first start also resizes the demo pictures.")
     upgrade_database(settings.database_url)
     asyncio.run(insert_dev_data(settings, with_catalogue=seed))
     if prepare_only:
