@@ -123,13 +123,20 @@ def list_localities(directory: Directory) -> list[DirectoryEntry]:
     return sort_by_property_count(entry for entry in directory.values() if entry.parent)
 
 
+def select_region_picture_id(localities: list[DirectoryEntry]) -> str | None:
+    """Prefer the picture of a sole country, because the region's page then lists `localities`."""
+    countries = {entry.parent.destination_id: entry.parent for entry in localities if entry.parent}
+    candidates = [*countries.values(), *localities] if len(countries) == 1 else localities
+    return next((entry.picture_id for entry in candidates if entry.picture_id), None)
+
+
 def build_region_entry(region: Region, localities: list[DirectoryEntry]) -> DirectoryEntry:
     return DirectoryEntry(
         destination_id=None,
         region=region,
         level=SearchLevel.REGION,
         name=TEXT_BY_REGION[region].name,
-        picture_id=next((entry.picture_id for entry in localities if entry.picture_id), None),
+        picture_id=select_region_picture_id(localities),
         property_count=sum(entry.property_count for entry in localities),
     )
 
