@@ -26,13 +26,12 @@ PROPERTY_SUMMARY_COLUMNS: tuple[Any, ...] = (
     Property.longitude,
     Property.italian_resort,
     Property.photo_ids[1:1].label("photo_ids"),
-    Bundle(
-        "locality",
-        Destination.id,
-        Destination.name,
-        Destination.region,
-        Bundle("parent", Country.id, Country.name, Country.country_code),
-    ),
+    Property.locality_id,
+    Destination.name.label("locality_name"),
+    Destination.region,
+    Country.id.label("country_id"),
+    Country.name.label("country_name"),
+    Country.country_code,
 )
 
 

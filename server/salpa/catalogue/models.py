@@ -107,6 +107,28 @@ class Property(Base):
         lazy="raise", order_by="(RoomType.max_occupancy, RoomType.code)"
     )
 
+    # The names of PROPERTY_SUMMARY_COLUMNS, so that one serializer reads an object or a flat row.
+
+    @property
+    def locality_name(self) -> Translations:
+        return self.locality.name
+
+    @property
+    def region(self) -> Region:
+        return self.locality.region
+
+    @property
+    def country_id(self) -> str:
+        return self.locality.parent.id
+
+    @property
+    def country_name(self) -> Translations:
+        return self.locality.parent.name
+
+    @property
+    def country_code(self) -> str:
+        return self.locality.parent.country_code
+
 
 class RoomType(Base):
     __tablename__ = "room_types"

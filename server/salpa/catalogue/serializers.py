@@ -22,8 +22,7 @@ def build_optional_picture(picture_id: str | None) -> Picture | None:
 
 
 def build_property_summary(property: Property, language: Language) -> PropertySummary:
-    """`property.locality` and its `parent` must be loaded."""
-    locality = property.locality
+    """`property` has its locality and country loaded, or is a row of PROPERTY_SUMMARY_COLUMNS."""
     return PropertySummary(
         id=property.id,
         name=property.name,
@@ -35,12 +34,12 @@ def build_property_summary(property: Property, language: Language) -> PropertySu
         latitude=property.latitude,
         longitude=property.longitude,
         italian_resort=property.italian_resort,
-        locality_id=locality.id,
-        locality_name=locality.name[language],
-        country_id=locality.parent.id,
-        country_name=locality.parent.name[language],
-        country_code=locality.parent.country_code,
-        region=locality.region,
+        locality_id=property.locality_id,
+        locality_name=property.locality_name[language],
+        country_id=property.country_id,
+        country_name=property.country_name[language],
+        country_code=property.country_code,
+        region=property.region,
         picture=build_optional_picture(next(iter(property.photo_ids), None)),
     )
 

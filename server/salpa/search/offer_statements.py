@@ -8,7 +8,6 @@ from sqlalchemy import (
     and_,
     select,
 )
-from sqlalchemy.orm import Bundle
 
 from salpa.catalogue.itineraries import PROPERTY_SUMMARY_COLUMNS, join_property_summary
 from salpa.catalogue.models import (
@@ -39,7 +38,7 @@ def select_offer_details(matches: Subquery) -> AnySelect:
     return join_property_summary(
         select(
             matches,
-            Bundle("property", *PROPERTY_SUMMARY_COLUMNS),
+            *PROPERTY_SUMMARY_COLUMNS,
             Departure.date,
             Departure.nights,
             Departure.airport_iata,
@@ -52,10 +51,11 @@ def select_offer_details(matches: Subquery) -> AnySelect:
         )
         .join_from(matches, Departure, Departure.id == matches.c.departure_id)
         .join(Departure.airport)
-        .join(Departure.rooms)
         .join(
-            RoomType, and_(RoomType.key == DepartureRoom.room_type_key, RoomType.code == room_code)
+            RoomType,
+            and_(RoomType.property_key == Departure.property_key, RoomType.code == room_code),
         )
+        .join(Departure.rooms.and_(DepartureRoom.room_type_key == RoomType.key))
     )
 
 

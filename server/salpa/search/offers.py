@@ -1,12 +1,14 @@
 """Finds the bookable offers that match search criteria."""
 
+from collections.abc import Mapping, Sequence
 from datetime import date
-from typing import Any
+from typing import Any, cast
 
-from sqlalchemy import Row
+from sqlalchemy import Executable, Row
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.catalogue.enums import Board
+from salpa.catalogue.models import Property
 from salpa.catalogue.serializers import build_property_summary
 from salpa.core.language import Language
 from salpa.pricing.totals import compute_price_per_person_cents
@@ -18,6 +20,8 @@ from salpa.search.offer_statements import (
     build_page_statement,
 )
 from salpa.search.schemas import Offer, OfferPage
+
+OfferRow = Row[*tuple[Any, ...]]
 
 
 def find_cheapest_board(
@@ -31,12 +35,10 @@ def find_cheapest_board(
     return min(supplements, key=lambda board: supplements[board])
 
 
-def build_offer(
-    row: Row[*tuple[Any, ...]], search_filter: SearchFilter, language: Language
-) -> Offer:
+def build_offer(row: OfferRow, search_filter: SearchFilter, language: Language) -> Offer:
     return Offer(
         departure_id=row.departure_id,
-        property=build_property_summary(row.property, language),
+        property=build_property_summary(cast(Property, row), language),
         date=row.date,
         nights=row.nights,
         airport_iata=row.airport_iata,
@@ -53,6 +55,14 @@ def build_offer(
     )
 
 
+async def fetch_rows(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
+) -> Sequence[OfferRow]:
+    """Execute on the connection, which skips the ORM's per-column set-up of each result."""
+    connection = await session.connection()
+    return (await connection.execute(statement, parameters)).all()
+
+
 async def search_offers(
     session: AsyncSession,
     criteria: SearchCriteria,
@@ -65,7 +75,7 @@ async def search_offers(
     search_filter = create_search_filter(criteria, today)
     statement = build_page_statement(search_filter.key, criteria.sort)
     parameters = {**search_filter.parameters, "limit": limit, "offset": offset}
-    rows = (await session.execute(statement, parameters)).all()
+    rows = await fetch_rows(session, statement, parameters)
     if offset and not rows:
         # A page past the end has no row to carry the count.
         first_page = await search_offers(session, criteria, today, language, limit=1)
@@ -83,7 +93,7 @@ async def list_first_offers(
     search_filter = create_search_filter(criteria, today)
     statement = build_first_page_statement(search_filter.key, criteria.sort)
     parameters = {**search_filter.parameters, "limit": limit, "offset": 0}
-    rows = await session.execute(statement, parameters)
+    rows = await fetch_rows(session, statement, parameters)
     return [build_offer(row, search_filter, language) for row in rows]
 
 
@@ -103,5 +113,5 @@ async def list_property_offers(
     )
     search_filter = create_search_filter(criteria, today)
     statement = build_all_offers_statement(search_filter.key)
-    rows = await session.execute(statement, search_filter.parameters)
+    rows = await fetch_rows(session, statement, search_filter.parameters)
     return [build_offer(row, search_filter, language) for row in rows]
