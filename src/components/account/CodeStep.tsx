@@ -8,6 +8,7 @@ import { getErrorCode } from '../../../api/errors';
 import { useVerifyCode, type CodeRequest } from '../../hooks/account/useSignIn';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { SIGN_IN_CODE_LENGTH } from '../../utils/account/signIn';
+import { formatEmail } from '../../utils/emails';
 import { Button, Column, Notice, Text, TextButton } from '../ui';
 
 type Props = {
@@ -55,7 +56,10 @@ export function CodeStep({ request, onCodeSent, onChangeEmail, onSignedIn }: Pro
   return (
     <SignInLayout
       heading={t('signIn.codeHeading')}
-      message={t('signIn.codeMessage', { email: request.email, minutes: request.lifetimeMinutes })}
+      message={t('signIn.codeMessage', {
+        email: formatEmail(request.email),
+        minutes: request.lifetimeMinutes,
+      })}
       footer={
         <Button
           label={t(canRetry ? 'common.retry' : 'common.continue')}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { formatEmail } from '../../utils/emails';
 import { ListRow } from '../ui';
 
 type Props = { label: string; email: string; onPress?: () => void };
 
 export function EmailRow({ email, ...rowProps }: Props): ReactNode {
-  // A zero-width space lets the address wrap before "@" instead of inside a word.
-  const title = email.replace('@', '\u200B@');
+  const title = formatEmail(email);
   return <ListRow {...rowProps} icon="mail-outline" title={title} />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TravellerForm } from '../../hooks/travellers/useTravellerForm';
 import { useAccountStore } from '../../store/session';
+import { formatEmail } from '../../utils/emails';
 import { findPhoneError } from '../../utils/travellers/travellers';
 import { TravellerFormField } from '../travellers/TravellerFormField';
 import { Card, Column, Text } from '../ui';
@@ -11,7 +12,7 @@ type Props = { form: TravellerForm };
 
 export function ContactCard({ form }: Props): ReactNode {
   const { t } = useTranslation();
-  const email = useAccountStore((state) => state.user?.email);
+  const email = useAccountStore((state) => state.user?.email ?? '');
   return (
     <Card>
       <Column>
@@ -19,7 +20,7 @@ export function ContactCard({ form }: Props): ReactNode {
           {t('checkout.travellers.contacts')}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {t('checkout.travellers.emailNote', { email })}
+          {t('checkout.travellers.emailNote', { email: formatEmail(email) })}
         </Text>
       </Column>
       <TravellerFormField

@@ -185,7 +185,7 @@ describe('the code step', () => {
     await user.press(screen.getByRole('button', { name: 'Cambia indirizzo' }));
     await submitEmail('marco@example.com');
 
-    expect(screen.getByText(/a marco@example.com/)).toBeOnTheScreen();
+    expect(screen.getByText(/a marco\u200B@example.com/)).toBeOnTheScreen();
   });
 
   test('reopens without a request for an unchanged address within the resend delay', async () => {

@@ -13,6 +13,7 @@ import {
 } from '../../../hooks/bookings/useCancellationText';
 import { useAccountStore } from '../../../store/session';
 import { canBookAgain } from '../../../utils/bookings/bookings';
+import { formatEmail } from '../../../utils/emails';
 import { BalanceSummary } from '../../payments/BalanceSummary';
 import { NextDueLine } from '../../payments/NextDueLine';
 import { RefundNotice } from '../../payments/RefundNotice';
@@ -42,12 +43,12 @@ export function BookingOutcome({ booking }: Props): ReactNode {
 
 function ConfirmedOutcome({ booking }: Props): ReactNode {
   const { t } = useTranslation();
-  const email = useAccountStore((state) => state.user?.email);
+  const email = useAccountStore((state) => state.user?.email ?? '');
   return (
     <ConfirmationLayout
       illustration={<Celebration />}
       title={t('bookings.confirmation.title')}
-      message={t('bookings.confirmation.message', { email })}
+      message={t('bookings.confirmation.message', { email: formatEmail(email) })}
       footer={<OpenBookingButton bookingId={booking.id} />}
     >
       <BookingSummary booking={booking} />
