@@ -206,6 +206,12 @@ def create_search_index(name: str, *key_columns: str, predicate: str = "is_booka
     )
 
 
+def decode_board_supplements(supplement_cents_by_board: list[int | None]) -> dict[Board, int]:
+    """Return the supplement per person, in cents, of each board that is offered."""
+    supplements = zip(Board, supplement_cents_by_board, strict=True)
+    return {board: cents for board, cents in supplements if cents is not None}
+
+
 class Departure(Base):
     __tablename__ = "departures"
     __table_args__ = (
@@ -264,9 +270,7 @@ class Departure(Base):
 
     @property
     def board_supplements(self) -> dict[Board, int]:
-        """The supplement per person, in cents, of each board that is offered."""
-        supplements = zip(Board, self.supplement_cents_by_board, strict=True)
-        return {board: cents for board, cents in supplements if cents is not None}
+        return decode_board_supplements(self.supplement_cents_by_board)
 
     @property
     def rooms_by_code(self) -> dict[str, "DepartureRoom"]:

@@ -8,7 +8,7 @@ from sqlalchemy import Executable, Row
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.catalogue.enums import Board
-from salpa.catalogue.models import Property
+from salpa.catalogue.models import Property, decode_board_supplements
 from salpa.catalogue.serializers import build_property_summary
 from salpa.core.language import Language
 from salpa.pricing.totals import compute_price_per_person_cents
@@ -27,12 +27,9 @@ OfferRow = Row[*tuple[Any, ...]]
 def find_cheapest_board(
     supplement_cents_by_board: list[int | None], requested_boards: list[Board]
 ) -> Board:
-    supplements = {
-        board: cents
-        for board, cents in zip(Board, supplement_cents_by_board, strict=True)
-        if cents is not None and (board in requested_boards or not requested_boards)
-    }
-    return min(supplements, key=lambda board: supplements[board])
+    supplements = decode_board_supplements(supplement_cents_by_board)
+    boards = [board for board in supplements if board in requested_boards or not requested_boards]
+    return min(boards, key=lambda board: supplements[board])
 
 
 def build_offer(row: OfferRow, search_filter: SearchFilter, language: Language) -> Offer:
