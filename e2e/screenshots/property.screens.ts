@@ -7,6 +7,7 @@ import { findReferenceOffer } from '../support/catalogue';
 import { expect, test } from '../support/fixtures';
 import { failRequests, setOffline, stallRequests } from '../support/phone';
 import { findDeparture, isFlightSoldOut, openProperty } from '../support/property';
+import { pressButton } from '../support/search';
 
 const SECTION_HEADINGS = {
   rooms: 'Camera',
@@ -19,10 +20,6 @@ const SECTION_HEADINGS = {
 
 async function openReferenceProperty(page: Page, backend: Backend): Promise<void> {
   await openProperty(page, (await findReferenceOffer(backend, 90)).departureId);
-}
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).click();
 }
 
 async function addAdults(page: Page, adultCount: number): Promise<void> {
