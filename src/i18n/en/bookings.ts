@@ -71,7 +71,7 @@ export const bookings: Translations['bookings'] = {
   bookAgain: 'Book again',
   confirmation: {
     title: 'Booking confirmed!',
-    message: 'Time to set sail! We’re sending the summary to {{email}}.',
+    message: 'Time to set sail! We’re sending the summary to\n{{email}}.',
     openBooking: 'See your booking',
     close: 'Back to Home',
   },

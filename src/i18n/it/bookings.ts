@@ -69,7 +69,7 @@ export const bookings = {
   bookAgain: 'Prenota di nuovo',
   confirmation: {
     title: 'Prenotazione confermata!',
-    message: 'Si salpa! Ti inviamo il riepilogo a {{email}}.',
+    message: 'Si salpa! Ti inviamo il riepilogo a\n{{email}}.',
     openBooking: 'Vedi la prenotazione',
     close: 'Torna alla Home',
   },
