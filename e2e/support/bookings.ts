@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { FrameLocator, Page } from '@playwright/test';
 
 import type { Account, Backend } from './backend';
+import { captureState } from './capture';
 import { findReferenceOffer } from './catalogue';
 import { openSignedIn } from './phone';
 import {
@@ -93,4 +94,9 @@ export async function submitCardPage(
   action: 'approve' | 'decline' | 'return',
 ): Promise<void> {
   await getCardPage(page).getByTestId(`card-${action}`).click();
+}
+
+export async function captureWhenShown(page: Page, text: string, stateName: string): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await captureState(page, stateName);
 }
