@@ -1,39 +1,31 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { setFontScale, setSystemLanguage } from './phone';
+import { findAxeViolations, findClippedText, findSmallTargets } from './screenChecks';
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
 const RENDER_DELAY_MS = 250;
 const REFETCH_DELAY_MS = 900;
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
+/** Saves what `page` shows, and checks it for clipped text. */
 async function saveScreenshot(page: Page, fileName: string): Promise<void> {
   await page.waitForTimeout(RENDER_DELAY_MS);
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png`, animations: 'disabled' });
+  expect.soft(await findClippedText(page), `text in ${fileName}`).toEqual([]);
 }
 
-async function checkAccessibility(page: Page, stateName: string): Promise<void> {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    // A phone scrolls by touch or by screen reader gesture, not by keyboard focus.
-    .disableRules(['scrollable-region-focusable'])
-    .analyze();
-  const findings = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')}`),
-    );
-  expect.soft(findings, `axe findings in ${stateName}`).toEqual([]);
-}
-
-/** Saves what `page` shows in light and dark, and checks it with axe. */
+/** Saves what `page` shows in light and dark, and checks its accessibility. */
 export async function captureState(page: Page, stateName: string): Promise<void> {
-  await checkAccessibility(page, stateName);
   await saveScreenshot(page, `${stateName}.1-light`);
+  expect.soft(await findSmallTargets(page), `touch targets in ${stateName}`).toEqual([]);
+  expect.soft(await findAxeViolations(page), `axe in ${stateName}`).toEqual([]);
+
   await page.emulateMedia({ colorScheme: 'dark' });
   await saveScreenshot(page, `${stateName}.2-dark`);
+  const contrastViolations = await findAxeViolations(page, ['color-contrast']);
+  expect.soft(contrastViolations, `dark contrast in ${stateName}`).toEqual([]);
+
   await page.emulateMedia({ colorScheme: 'light' });
   await page.waitForTimeout(RENDER_DELAY_MS);
 }
