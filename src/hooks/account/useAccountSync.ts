@@ -1,5 +1,6 @@
 import { useLiveUpdates } from './useLiveUpdates';
 import { useProfileSync } from './useProfile';
+import { useTokenRevocation } from './useTokenRevocation';
 import { useMessageDelivery } from '../support/useMessageDelivery';
 import { useSupportContacts } from '../support/useSupportContacts';
 
@@ -7,6 +8,7 @@ export function useAccountSync(): void {
   useLiveUpdates();
   useMessageDelivery();
   useProfileSync();
+  useTokenRevocation();
   // Loaded in advance: the phone number matters most when there is no data connection.
   useSupportContacts();
 }
