@@ -17,7 +17,7 @@ import {
   type FieldErrorKey,
 } from '../../utils/travellers/travellers';
 import { useErrorMessage } from '../common/useErrorMessage';
-import { useReplaceSavedTravellers } from '../travellers/useSavedTravellers';
+import { useUpdateSavedTravellers } from '../travellers/useSavedTravellers';
 import { useTravellerForm, type TravellerForm } from '../travellers/useTravellerForm';
 
 type Operation = { onConfirm: () => void; isPending: boolean; errorMessage?: string };
@@ -44,8 +44,8 @@ export function useTravellerEditor(
   const form = useTravellerForm([
     originalTraveller ? createTravellerValues(originalTraveller) : EMPTY_TRAVELLER_VALUES,
   ]);
-  const saving = useReplaceSavedTravellers();
-  const removal = useReplaceSavedTravellers();
+  const saving = useUpdateSavedTravellers();
+  const removal = useUpdateSavedTravellers();
   const isDone = saving.isSuccess || removal.isSuccess;
   const discardConfirmation = useDiscardConfirmation(form.formState.isDirty && !isDone);
 
@@ -63,13 +63,13 @@ export function useTravellerEditor(
       form.setError('travellers.0.birthDate', { message });
       return;
     }
-    saving.mutate(upsertTraveller(travellers, originalTraveller, traveller), {
+    saving.mutate((current) => upsertTraveller(current, originalTraveller, traveller), {
       onSuccess: () => showToast({ message: t('account.travellers.saved') }),
     });
   }
 
   function deleteTraveller(): void {
-    removal.mutate(removeTraveller(travellers, originalTraveller), {
+    removal.mutate((current) => removeTraveller(current, originalTraveller), {
       onSuccess: () => showToast({ message: t('account.travellers.removed') }),
     });
   }

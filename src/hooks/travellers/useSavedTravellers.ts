@@ -16,12 +16,18 @@ import { useIsSignedIn } from '../../store/session';
 
 const SAVED_TRAVELLERS_QUERY_KEY = [ACCOUNT_QUERY_KEY, 'travellers'];
 
+type ListChange = (travellers: Traveller[]) => Traveller[];
+
+async function fetchSavedTravellers(signal?: AbortSignal): Promise<Traveller[]> {
+  return (await getResponseData(listSavedTravellers({ signal }))).items;
+}
+
 /** The account's saved travellers, those of the latest booking first. */
 export function useSavedTravellers(): UseQueryResult<Traveller[]> {
   return useQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: SAVED_TRAVELLERS_QUERY_KEY,
-    queryFn: async ({ signal }) => (await getResponseData(listSavedTravellers({ signal }))).items,
+    queryFn: ({ signal }) => fetchSavedTravellers(signal),
     enabled: useIsSignedIn(),
   });
 }
@@ -30,11 +36,13 @@ export function invalidateSavedTravellers(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: SAVED_TRAVELLERS_QUERY_KEY });
 }
 
-/** Replaces the whole list of saved travellers. */
-export function useReplaceSavedTravellers(): UseMutationResult<Traveller[], Error, Traveller[]> {
+/** Applies a change to the server's list: the cached one may lack what another phone saved. */
+export function useUpdateSavedTravellers(): UseMutationResult<Traveller[], Error, ListChange> {
   return useMutation({
-    mutationFn: async (items) =>
-      (await getResponseData(replaceSavedTravellers({ body: { items } }))).items,
+    mutationFn: async (applyChange) => {
+      const items = applyChange(await fetchSavedTravellers());
+      return (await getResponseData(replaceSavedTravellers({ body: { items } }))).items;
+    },
     onSuccess: (travellers) => queryClient.setQueryData(SAVED_TRAVELLERS_QUERY_KEY, travellers),
   });
 }

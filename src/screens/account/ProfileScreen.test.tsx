@@ -12,6 +12,8 @@ import { createTestServices } from '../../testing/services';
 
 const ANNA = { firstName: 'Anna', lastName: 'Rossi', birthDate: '1990-03-14', documentNo: null };
 const MARCO = { ...ANNA, firstName: 'Marco', birthDate: '1988-11-02' };
+const LUCA = { ...ANNA, firstName: 'Luca', birthDate: '2019-06-05' };
+const SOFIA = { ...LUCA, firstName: 'Sofia' };
 
 function openProfile(options: Parameters<typeof renderApp>[0] = {}) {
   return renderApp({ routes: [{ name: 'Profile' }], isSignedIn: true, ...options });
@@ -76,8 +78,7 @@ describe('saved travellers', () => {
     await fillNewTraveller('Luca', '05/06/2019');
     await pressButton('Salva');
 
-    const luca = { ...ANNA, firstName: 'Luca', birthDate: '2019-06-05' };
-    expect(getSubmittedTravellers()).toEqual([ANNA, MARCO, luca]);
+    expect(getSubmittedTravellers()).toEqual([ANNA, MARCO, LUCA]);
   });
 
   test('an edit shows in the list', async () => {
@@ -99,6 +100,19 @@ describe('saved travellers', () => {
     await pressButton('Rimuovi');
 
     expect(getSubmittedTravellers()).toEqual([MARCO]);
+  });
+
+  test.each([
+    ['is kept', SOFIA, [ANNA, SOFIA, LUCA]],
+    ['is not added twice', LUCA, [ANNA, LUCA]],
+  ])('a traveller saved on another phone %s', async (_description, other, expectedTravellers) => {
+    await openProfile();
+    await fillNewTraveller('Luca', '05/06/2019');
+    mockApi.onGet('/me/travellers').reply(200, { items: [ANNA, other] });
+
+    await pressButton('Salva');
+
+    expect(getSubmittedTravellers()).toEqual(expectedTravellers);
   });
 
   test('the same person is not saved twice', async () => {

@@ -13,7 +13,7 @@ export function SavedTravellerScreen({ route }: ScreenProps<'SavedTraveller'>): 
   const { travellerIndex } = route.params;
   const title = t(`account.travellers.${travellerIndex === undefined ? 'newTitle' : 'editTitle'}`);
 
-  // Saving replaces the whole list, so the form needs it first.
+  // The form takes its initial values from the list, and checks it for duplicates.
   if (query.data) {
     return (
       <TravellerEditor title={title} travellers={query.data} travellerIndex={travellerIndex} />

@@ -16,13 +16,13 @@ export function removeTraveller(travellers: Traveller[], traveller?: Traveller):
   return travellers.filter((_, travellerIndex) => travellerIndex !== removedIndex);
 }
 
-/** Replaces `oldTraveller` with `newTraveller`, or appends it when there is none to replace. */
+/** Replaces `oldTraveller`, by default the same person, with `newTraveller`, or appends it. */
 export function upsertTraveller(
   travellers: Traveller[],
   oldTraveller: Traveller | undefined,
   newTraveller: Traveller,
 ): Traveller[] {
-  const oldIndex = findTravellerIndex(travellers, oldTraveller);
+  const oldIndex = findTravellerIndex(travellers, oldTraveller ?? newTraveller);
   return oldIndex === -1
     ? [...travellers, newTraveller]
     : travellers.map((other, otherIndex) => (otherIndex === oldIndex ? newTraveller : other));
