@@ -8,7 +8,7 @@ import {
   useSupportDraftStore,
 } from './supportDraft';
 import type { ApiErrorCode } from '../../api/errors';
-import type { UnsentMessage } from '../utils/account/supportMessages';
+import type { UnsentMessage } from '../utils/support/messages';
 
 /** The messages that the server has not stored, oldest first. */
 export const useSupportQueueStore = createPersistedStore<{ messages: UnsentMessage[] }>({

@@ -27,7 +27,7 @@ export function AccountLinks({ isGuest = false }: Props): ReactNode {
   const links: Link[] = [
     {
       icon: 'heart-outline',
-      title: t('account.favourites'),
+      title: t('favourites.title'),
       onPress: () => navigation.navigate('Favourites'),
     },
     {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MessageStatus } from './MessageStatus';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import type { ChatMessage } from '../../utils/account/supportMessages';
+import type { ChatMessage } from '../../utils/support/messages';
 import { Column, Icon, Row, Text } from '../ui';
 
 type Props = { message: ChatMessage; bookingLabel?: string };

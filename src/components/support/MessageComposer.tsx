@@ -8,7 +8,7 @@ import { useIsSignedIn } from '../../store/session';
 import { setDraftText, useSupportDraftStore } from '../../store/supportDraft';
 import { enqueueDraft } from '../../store/supportQueue';
 import { spacing } from '../../theme';
-import { countExcessCharacters } from '../../utils/account/supportMessages';
+import { countExcessCharacters } from '../../utils/support/messages';
 import { Button, IconButton, TextField } from '../ui';
 
 export function MessageComposer(): ReactNode {

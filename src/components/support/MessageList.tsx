@@ -5,7 +5,7 @@ import { DaySeparator } from './DaySeparator';
 import { MessageBubble } from './MessageBubble';
 import { useBookings } from '../../hooks/bookings/useBookings';
 import { spacing, useReducedMotion } from '../../theme';
-import type { ChatRow } from '../../utils/account/supportMessages';
+import type { ChatRow } from '../../utils/support/messages';
 
 type Props = { rows: ChatRow[]; header: ReactElement | null };
 type RowProps = ChatRow & { bookingLabel?: string };

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useFormatters } from '../../i18n/useFormatters';
 import { moveMessageToDraft, removeUnsentMessage } from '../../store/supportQueue';
-import type { ChatMessage } from '../../utils/account/supportMessages';
 import { joinDetails } from '../../utils/lists';
+import type { ChatMessage } from '../../utils/support/messages';
 import { Column, Icon, Row, Text, TextButton, useAnnouncement, type IconName } from '../ui';
 
 type Props = { message: ChatMessage };

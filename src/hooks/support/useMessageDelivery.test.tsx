@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useMessageDelivery } from './useMessageDelivery';
 import { startSession } from '../../store/session';
 import { advanceTime, mockApi, renderApp, stopApp, TEST_USER } from '../../testing/renderApp';
+import { listRequestBodies } from '../../testing/requests';
 import { createTestServices } from '../../testing/services';
 
 const MESSAGES_PATH = '/support/messages';
@@ -33,17 +34,13 @@ async function sendMessage(text: string) {
   await advanceTime(10);
 }
 
-function listRequestBodies() {
-  return mockApi.history.post.map(({ data }) => JSON.parse(data));
-}
-
 test('a message written offline shows as queued', async () => {
   await openSupport({ services: createTestServices({ isOnline: false }) });
 
   await sendMessage('Primo');
 
   expect(screen.getByTestId('support-message')).toHaveTextContent(/Primo.*In coda/);
-  expect(listRequestBodies()).toEqual([]);
+  expect(listRequestBodies(MESSAGES_PATH)).toEqual([]);
 });
 
 test('queued messages survive a restart and are sent once, in order', async () => {
@@ -58,7 +55,7 @@ test('queued messages survive a restart and are sent once, in order', async () =
   await services.connectivity.setIsOnline(true);
   await advanceTime(60_000);
 
-  expect(listRequestBodies()).toMatchObject([{ text: 'Primo' }, { text: 'Secondo' }]);
+  expect(listRequestBodies(MESSAGES_PATH)).toMatchObject([{ text: 'Primo' }, { text: 'Secondo' }]);
   expect(screen.getAllByText(/^Inviato/)).toHaveLength(2);
 });
 
@@ -72,8 +69,12 @@ test('a message that timed out is repeated with its id before the next is sent',
   await advanceTime(1000);
   await advanceTime(10);
 
-  const [firstBody] = listRequestBodies();
-  expect(listRequestBodies()).toMatchObject([{ text: 'Primo' }, firstBody, { text: 'Secondo' }]);
+  const [firstBody] = listRequestBodies(MESSAGES_PATH);
+  expect(listRequestBodies(MESSAGES_PATH)).toMatchObject([
+    { text: 'Primo' },
+    firstBody,
+    { text: 'Secondo' },
+  ]);
 });
 
 describe('after the session expires', () => {
@@ -89,14 +90,14 @@ describe('after the session expires', () => {
     await act(() => startSession('new-token', TEST_USER));
     await advanceTime(60_000);
 
-    expect(listRequestBodies()).toMatchObject([{ text: 'Primo' }]);
+    expect(listRequestBodies(MESSAGES_PATH)).toMatchObject([{ text: 'Primo' }]);
   });
 
   test('another account does not send the message', async () => {
     await act(() => startSession('other-token', { ...TEST_USER, id: 'user-2' }));
     await advanceTime(60_000);
 
-    expect(listRequestBodies()).toEqual([]);
+    expect(listRequestBodies(MESSAGES_PATH)).toEqual([]);
   });
 });
 
@@ -115,7 +116,10 @@ describe('a refused message', () => {
   test('does not block the next message', async () => {
     await sendMessage('Secondo');
 
-    expect(listRequestBodies()).toMatchObject([{ text: 'Primo' }, { text: 'Secondo' }]);
+    expect(listRequestBodies(MESSAGES_PATH)).toMatchObject([
+      { text: 'Primo' },
+      { text: 'Secondo' },
+    ]);
   });
 
   test('can be edited and sent without the unknown booking', async () => {
@@ -124,7 +128,10 @@ describe('a refused message', () => {
 
     await sendMessage('Primo, corretto');
 
-    expect(listRequestBodies()[1]).toMatchObject({ text: 'Primo, corretto', bookingId: null });
+    expect(listRequestBodies(MESSAGES_PATH)[1]).toMatchObject({
+      text: 'Primo, corretto',
+      bookingId: null,
+    });
   });
 
   test('can be removed', async () => {

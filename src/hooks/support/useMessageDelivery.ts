@@ -10,8 +10,8 @@ import {
   removeUnsentMessage,
   useSupportQueueStore,
 } from '../../store/supportQueue';
-import type { UnsentMessage } from '../../utils/account/supportMessages';
 import { computeBackoffDelay } from '../../utils/backoff';
+import type { UnsentMessage } from '../../utils/support/messages';
 import { useIsOnline } from '../common/useIsOnline';
 
 /** Refusals that do not depend on the message, which therefore stays queued. */

@@ -5,7 +5,7 @@ import { useReadMarking, useSupportThread } from './useSupportThread';
 import type { SupportThread } from '../../../api/generated';
 import { prepareDraft } from '../../store/supportDraft';
 import { useSupportQueueStore } from '../../store/supportQueue';
-import { buildChatRows, type ChatRow } from '../../utils/account/supportMessages';
+import { buildChatRows, type ChatRow } from '../../utils/support/messages';
 
 type SupportChat = { threadQuery: UseQueryResult<SupportThread>; rows: ChatRow[] };
 

@@ -4,7 +4,6 @@ export const account: Translations['account'] = {
   title: 'Personal area',
   greeting: 'Hello, {{name}}',
   greetingWithoutName: 'Hello!',
-  favourites: 'Favourites',
   guestHeading: 'Your trips, in your pocket',
   guestAction: 'Sign in or register',
   bookings: {

@@ -33,7 +33,6 @@ export const bookings: Translations['bookings'] = {
   price: 'Price',
   help: 'Need a hand?',
   support: 'Write to support',
-  supportShortcut: 'Support',
   supportSubtitle: 'Before, during and after your trip',
   terms: 'Travel terms',
   termsAccepted: 'Accepted on {{date}}',

@@ -2,7 +2,6 @@ export const account = {
   title: 'Area personale',
   greeting: 'Ciao, {{name}}',
   greetingWithoutName: 'Ciao!',
-  favourites: 'Preferiti',
   guestHeading: 'I tuoi viaggi, in tasca',
   guestAction: 'Accedi o registrati',
   bookings: {

@@ -31,7 +31,6 @@ export const bookings = {
   price: 'Prezzo',
   help: 'Serve una mano?',
   support: 'Scrivi all’assistenza',
-  supportShortcut: 'Assistenza',
   supportSubtitle: 'Prima, durante e dopo il viaggio',
   terms: 'Condizioni di viaggio',
   termsAccepted: 'Accettate {{date}}',

@@ -48,7 +48,7 @@ export function BookingDetailScreen({
   const supportButton = (
     <IconButton
       icon="chatbubble-ellipses-outline"
-      label={t('bookings.supportShortcut')}
+      label={t('support.title')}
       onPress={() => navigation.navigate('Support', { bookingId })}
     />
   );
