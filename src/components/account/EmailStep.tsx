@@ -12,7 +12,7 @@ import {
 } from '../../hooks/account/useSignIn';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useAccountStore } from '../../store/session';
-import { isEmailAddress } from '../../utils/account/signIn';
+import { isEmailAddress, normalizeEmail } from '../../utils/account/signIn';
 import { Button, Card, Notice, TextField } from '../ui';
 
 type Props = {
@@ -38,7 +38,7 @@ export function EmailStep({ purpose, previousRequest, onCodeSent }: Props): Reac
   });
 
   const submitEmail = handleSubmit((values) => {
-    const email = values.email.trim();
+    const email = normalizeEmail(values.email);
     if (previousRequest?.email === email && isWithinResendDelay(previousRequest)) {
       onCodeSent(previousRequest);
     } else if (!codeRequest.isPending) {

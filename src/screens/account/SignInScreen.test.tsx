@@ -62,10 +62,14 @@ describe('the email step', () => {
     expect(screen.getByHintText(INVALID_EMAIL_MESSAGE)).toBeOnTheScreen();
   });
 
-  test('ignores the space that a keyboard suggestion adds', async () => {
+  test.each([
+    ['the space after a keyboard suggestion', 'giulia@example.com '],
+    ['capital letters', 'Giulia@Example.com'],
+    ['the invisible characters of a pasted address', '\u202Agiulia\u200B@example.com\u202C'],
+  ])('ignores %s', async (_description, text) => {
     await openSignIn();
 
-    await submitEmail('giulia@example.com ');
+    await submitEmail(text);
 
     expect(listRequestBodies('/auth/request')).toEqual([{ email: 'giulia@example.com' }]);
   });
@@ -93,13 +97,18 @@ describe('the email step', () => {
 });
 
 describe('the code step', () => {
-  test('submits a pasted code that has a space', async () => {
-    await openCodeStep();
+  test.each(['123 456', '123-456', 'Inseriscilo entro 10 minuti. 123456'])(
+    'submits the code in the pasted text "%s"',
+    async (text) => {
+      await openCodeStep();
 
-    await enterCode('123 456');
+      await enterCode(text);
 
-    expect(listRequestBodies('/auth/verify')).toEqual([{ email: TEST_USER.email, code: '123456' }]);
-  });
+      expect(listRequestBodies('/auth/verify')).toEqual([
+        { email: TEST_USER.email, code: '123456' },
+      ]);
+    },
+  );
 
   test('replaces typed digits with a pasted code', async () => {
     await openCodeStep();
