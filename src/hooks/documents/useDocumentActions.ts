@@ -7,7 +7,15 @@ import type { BookingDocument } from '../../../api/generated';
 import { getServices } from '../../services';
 import type { DocumentFile } from '../../services/documentFiles';
 import { queryClient } from '../../store/queryCache';
+import { getToken } from '../../store/session';
 import { showToast } from '../../store/toast';
+
+function getDownloadErrorKey(): 'downloadSignedOut' | 'downloadFailed' | 'downloadOffline' {
+  if (!getToken()) {
+    return 'downloadSignedOut';
+  }
+  return onlineManager.isOnline() ? 'downloadFailed' : 'downloadOffline';
+}
 
 /** Returns the function that opens `bookingDocument`, after downloading it if necessary. */
 export function useOpenDocument(bookingId: string, bookingDocument: BookingDocument): () => void {
@@ -37,10 +45,7 @@ export function useOpenDocument(bookingId: string, bookingDocument: BookingDocum
   const { mutate } = useMutation({
     mutationKey,
     mutationFn: openDocument,
-    onError: () => {
-      const cause = onlineManager.isOnline() ? 'downloadFailed' : 'downloadOffline';
-      showToast({ message: t(`documents.${cause}`) });
-    },
+    onError: () => showToast({ message: t(`documents.${getDownloadErrorKey()}`) }),
   });
 
   return () => {

@@ -7,6 +7,7 @@ export const documents: Translations['documents'] = {
   notDownloaded: 'Not downloaded',
   downloadFailed: 'The download failed. Try again in a moment.',
   downloadOffline: 'You’re offline. We’ll download it as soon as you’re connected.',
+  downloadSignedOut: 'Your session has expired. Sign in again to download it.',
   awaitedTitle: 'Tickets and vouchers',
   afterBalance: 'Issued once you’ve paid in full',
   inPreparation: 'Being prepared: we’ll email you',

@@ -5,6 +5,7 @@ export const documents = {
   notDownloaded: 'Da scaricare',
   downloadFailed: 'Download non riuscito. Riprova tra un momento.',
   downloadOffline: 'Sei offline. Lo scarichiamo appena torna la connessione.',
+  downloadSignedOut: 'La sessione è scaduta. Accedi di nuovo per scaricarlo.',
   awaitedTitle: 'Biglietti e voucher',
   afterBalance: 'Li trovi qui dopo il saldo, anche offline',
   inPreparation: 'In preparazione: ti avvisiamo per email',

@@ -109,6 +109,17 @@ describe('opening', () => {
     expect(await screen.findByText(/appena torna la connessione/)).toBeOnTheScreen();
   });
 
+  test('a missing file asks for sign-in after the token expires', async () => {
+    services.documentFiles.downloadFile.mockRejectedValue(new Error('Status 401'));
+    const user = await renderWithSync();
+    const documentRow = await screen.findByText(/Da scaricare/);
+    await act(expireSession);
+
+    await user.press(documentRow);
+
+    expect(await screen.findByText(/Accedi di nuovo per scaricarlo/)).toBeOnTheScreen();
+  });
+
   test('an open document can be shared', async () => {
     const user = await openDownloadedDocument();
 
