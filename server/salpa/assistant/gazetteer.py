@@ -1,14 +1,11 @@
 """An index from the names of regions, destinations, resorts and airports to what they denote."""
 
 import re
-from collections import defaultdict
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, field
 
-from rapidfuzz import process
-from rapidfuzz.distance import OSA
-
 from salpa.assistant.normalization import normalize_description
+from salpa.assistant.spelling import SpellingIndex
 from salpa.assistant.vocabulary import places as terms
 from salpa.catalogue.enums import Region
 from salpa.search.criteria import DestinationCriteria
@@ -16,7 +13,6 @@ from salpa.search.criteria import DestinationCriteria
 MIN_CORRECTED_NAME_LENGTH = 5
 
 HOMONYMS = re.compile(terms.HOMONYMS)
-NEAR_HOMONYMS = re.compile(terms.NEAR_HOMONYMS)
 PROPERTY_TYPE = re.compile(rf"\b(?:{terms.PROPERTY_TYPE})\b")
 
 
@@ -62,7 +58,7 @@ class Gazetteer:
         self.destinations: list[Place] = []
         self.airport_codes: list[str] = []
         self.entry_by_key: dict[str, Entry] = {}
-        self.correctable_keys_by_initial: dict[str, list[str]] = defaultdict(list)
+        self.spelling_index = SpellingIndex(terms.NEAR_HOMONYMS)
 
     def add_entries(self, normalized_name: str, *, requires_cue: bool = False) -> list[Entry]:
         names = (
@@ -77,7 +73,7 @@ class Gazetteer:
                     len(key) >= MIN_CORRECTED_NAME_LENGTH
                     and not self.entry_by_key[key].requires_cue
                 ):
-                    self.correctable_keys_by_initial[key[0]].append(key)
+                    self.spelling_index.add_word(key)
         return [self.entry_by_key[key] for key in keys]
 
     def add_fallback_place(
@@ -114,10 +110,8 @@ class Gazetteer:
                     entry.airport_codes.append(iata)
 
     def find_misspelled_entry(self, key: str) -> Entry | None:
-        """Return the entry whose key has the same initial as `key` and is one edit away."""
-        keys = self.correctable_keys_by_initial.get(key[0], [])
-        result = process.extractOne(key, keys, scorer=OSA.distance, score_cutoff=1)
-        return self.entry_by_key[result[0]] if result and not NEAR_HOMONYMS.fullmatch(key) else None
+        corrected_key = self.spelling_index.find_correction(key)
+        return self.entry_by_key[corrected_key] if corrected_key else None
 
     def list_destination_ids(self, place: Place) -> list[str]:
         """Return the fewest destination ids that cover `place`, which may be a whole region."""

@@ -19,6 +19,12 @@ ORDINAL_WORDS = ("first", "second", "third", "fourth")
 PERIOD_ORDINAL = re.compile(
     r"\b([1-4])(?:st|nd|rd|th|a|°|\^) ?(?=week|wk|half|settimana|meta|decade|quindicina)"
 )
+# A time of day, a phone number or a booking number would be read as a date or an amount.
+UNRELATED_NUMBER = re.compile(
+    r"\b(?:(?:d?al)?le|ore|at) \d\d?[.:]\d\d\b"
+    r"|(?:\+\d\d ?)?\b[03]\d\d?[ /-]?\d{6,8}\b"
+    r"|\b(?:numero|pratica|codice|tel|cell|number|reference)[ .:#n°]*\+?\d[\d ]{2,}\d"
+)
 # Every numeric date gets slashes, so that its dots and hyphens are not read as anything else.
 DATE_REWRITES = {
     r"(?<=\d)(?:st|nd|rd|th)\b": "",
@@ -82,7 +88,7 @@ def normalize_description(text: str) -> str:
     text = ALL_INCLUSIVE_ABBREVIATION.sub(" all inclusive ", text)
     decomposed = unicodedata.normalize("NFKD", text.translate(SYMBOL_TRANSLATION)).casefold()
     text = "".join(character for character in decomposed if unicodedata.category(character) != "Mn")
-    text = " ".join(text.split())
+    text = UNRELATED_NUMBER.sub(",", " ".join(text.split()))
     text = PERIOD_ORDINAL.sub(lambda match: f"{ORDINAL_WORDS[int(match[1]) - 1]} ", text)
     for pattern, replacement in (DATE_REWRITES | AMOUNT_REWRITES | QUANTITY_REWRITES).items():
         text = re.sub(pattern, replacement, text)

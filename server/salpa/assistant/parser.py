@@ -15,6 +15,7 @@ from salpa.assistant.gazetteer import Gazetteer
 from salpa.assistant.normalization import normalize_description
 from salpa.assistant.scanner import Scanner
 from salpa.assistant.schemas import AssumedField
+from salpa.assistant.spelling import correct_keywords
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.pricing.party import create_party
 from salpa.search.criteria import DEFAULT_ADULT_COUNT, OfferSort, SearchCriteria
@@ -39,8 +40,10 @@ def run_extractors(text: str, gazetteer: Gazetteer, today: date) -> Extraction:
     scanner = Scanner(normalize_description(text))
     # Each extractor consumes tokens that a later one would misread: "Mar Rosso" is not March,
     # "kids club" is not a child, and "bimbi di 3 e 9" is not a date.
+    places = extract_places(scanner, gazetteer)
+    scanner.text = correct_keywords(scanner.text)
     return Extraction(
-        places=extract_places(scanner, gazetteer),
+        places=places,
         filters=extract_filters(scanner),
         budget=extract_budget(scanner),
         party=extract_party(scanner),

@@ -48,7 +48,16 @@ def test_preference_for_price_or_reviews_sets_the_sort(gazetteer, text, expected
 
 @pytest.mark.parametrize(
     "text",
-    ["", "ciao, come stai?", "asdf qwerty", "🙂", "tu chi sei?", "I may need help"],
+    [
+        "",
+        "ciao, come stai?",
+        "asdf qwerty",
+        "🙂",
+        "tu chi sei?",
+        "I may need help",
+        "chiamatemi al 347 1234567",
+        "ho perso la valigia, pratica n. 48213",
+    ],
 )
 def test_text_without_criteria_is_not_understood(gazetteer, text):
     with pytest.raises(ApiError) as error:

@@ -5,28 +5,28 @@ from dataclasses import dataclass
 from salpa.assistant.vocabulary.numbers import UNIT, WEEK, WEEKEND
 
 ITALIAN_MONTHS = (
-    "genn?aio|genn?",
-    "febb?raio|febb?",
+    "gennaio|genn?",
+    "febbraio|febb?",
     "marzo",
     "aprile",
-    "magg?io|magg?",
-    "giugno|giungo|giu",
-    "luglio|lulgio|lugio|lugl?",
-    "agosto|agsto|agoto|ago",
-    "sett?embre|sett?",
-    "ott?obre|ott",
+    "maggio|magg?",
+    "giugno|giu",
+    "luglio|lugl?",
+    "agosto|ago",
+    "settembre|sett?",
+    "ottobre|ott",
     "novembre",
     "dicembre|dic",
 )
 ENGLISH_MONTHS = (
     "january|jan",
-    "febr?uary|feb",
+    "february|feb",
     "march|mar",
     "april|apr",
     "may",
     "june|jun",
     "july|jul",
-    "august|agust|aug",
+    "august|aug",
     "september|sept?",
     "october|oct",
     "november|nov",
@@ -111,7 +111,7 @@ HOLIDAY_BY_TERM = {
     "(?:vacanze|feste|ferie) (?:di natale|natalizie)|periodo natalizio"
     "|christmas (?:holidays|break)": Holiday((12, 31), days_before=12),
     "natale|christmas|xmas|santo stefano": Holiday((12, 25), days_before=6),
-    "capodann?o|capo d anno|(?:fine|ultimo) (?:dell |d )?anno|ultimo dellanno|san silvestro"
+    "capodanno|capo d anno|(?:fine|ultimo) (?:dell |d )?anno|ultimo dellanno|san silvestro"
     "|new years?(?: s)?(?: eve)?|nye": Holiday((12, 31), days_before=5),
     "l?epifania|befana|epiphany": Holiday((1, 6)),
     "san valentino|valentines?(?: s)?(?: day)?": Holiday((2, 14)),
@@ -121,7 +121,7 @@ HOLIDAY_BY_TERM = {
     "liberazione|liberation day": Holiday((4, 25)),
     "festa de(?:l lavoro|i lavoratori)|labou?r day|may day": Holiday((5, 1)),
     "della repubblica|republic day": Holiday((6, 2)),
-    "ferr?agosto": Holiday((8, 15), days_before=7),
+    "ferragosto": Holiday((8, 15), days_before=7),
     "ognissanti|(?:tutti i|dei) santi|dei morti|all saints|halloween": Holiday((11, 1)),
     "(?:dell|l)?immacolata|sant ambrogio|immaculate conception": Holiday((12, 8)),
 }

@@ -1,11 +1,19 @@
 """Terms for board types, amenities and the other properties of an offer."""
 
+from salpa.assistant.vocabulary.dates import MONTH
+from salpa.assistant.vocabulary.numbers import NIGHT, WEEK
+from salpa.assistant.vocabulary.party import ADULT, PERSON
 from salpa.catalogue.enums import Amenity, Board, Tag
 from salpa.search.criteria import OfferSort
 
+# "ai" where the Italian preposition, which precedes a masculine plural, cannot stand.
+ALL_INCLUSIVE_INITIALS = (
+    r"(?:formula|trattamento|in) ai|ai(?= $| (?:,|/|[aeox]|ad|in|dal?|per|con|max|or|for|from|with"
+    rf"|{MONTH}) )|(?<!\d )ai(?= \d\d? (?:{NIGHT}|{WEEK}|{ADULT}|{PERSON}) )"
+)
 BOARD_BY_TERM = {
     r"all? (?:- )?in(?:[ck]l\w*|c)|allinclusive|tutto (?:incluso|compreso)"
-    r"|(?:formula|trattamento) ai|everything included": Board.AI,
+    rf"|everything included|{ALL_INCLUSIVE_INITIALS}": Board.AI,
     "pens(?:ione)? completa|(?<=pensione o )completa"
     "|full (?:- )?board|fb|tutti i pasti|all meals": Board.FB,
     "mezza pens(?:ione)?|mezzapensione|1 / 2 pensione|half (?:- )?board|halfboard|hb"
@@ -52,7 +60,7 @@ SORT_BY_TERM = {
 }
 
 ITALIAN_RESORT = (
-    r"(?:villagg?io?|resort|club|hotel|struttura|gestione|cucina|cuoco|staff|assistenza|formula"
+    r"(?:villaggio?|resort|club|hotel|struttura|gestione|cucina|cuoco|staff|assistenza|formula"
     r"|chef) (?:all |in )?italian[oaie]|(?<=animazione )(?:in )?italian[oa]|gestit[oai] da italiani"
     r"|italian (?:- )?(?:run|managed|owned|style|speaking|management|resorts?|villages?|clubs?"
     r"|staff|holiday village)"

@@ -8,7 +8,7 @@ DEFAULT_AGE_BY_CHILD_TERM = {
     "neonat[oaie]|bebe|lattant[ei]|newborns?|bab(?:y|ies)(?: boy| girl)?|infants?": 0,
     "toddlers?": 2,
     "adolescent[ei]|teen(?:ager)?s?|teenage (?:sons?|daughters?|kids|children|boys?|girls?)": 15,
-    "bambin[oaie]|banbin[oi]|bimb[oaie]|bimbett[oaie]|bamb|bimb|figli[oae]?|figliolett[oai]"
+    "bambin[oaie]|bimb[oaie]|bimbett[oaie]|bamb|bimb|figli[oae]?|figliolett[oai]"
     "|nipotin[oaie]|nipot[ei]|ragazzin[oaie]|gemell(?:in)?[ie]|minorenn[ei]|minori|pargol[oi]"
     "|kids?|kiddos?|child(?:ren|s)?|chd|sons?|daughters?|twins|little (?:1|ones|boys?|girls?)"
     "|grand(?:kids?|child(?:ren)?|sons?|daughters?)": DEFAULT_CHILD_AGE,
