@@ -4,13 +4,9 @@ from datetime import date
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from salpa.assistant.gazetteer_cache import get_gazetteer, load_country_latitudes
 from salpa.assistant.parser import parse_description
-from salpa.assistant.place_catalogue import (
-    get_gazetteer,
-    label_criteria,
-    load_country_latitudes,
-    load_place_catalogue,
-)
+from salpa.assistant.place_catalogue import label_criteria, load_place_catalogue
 from salpa.assistant.schemas import Interpretation
 from salpa.core.language import Language
 from salpa.search.directory import load_resort_listing
