@@ -1,9 +1,8 @@
 """What staff publish."""
 
-import datetime
 from typing import Annotated, Literal
 
-from pydantic import Field, NaiveDatetime
+from pydantic import Field
 
 from salpa.catalogue.enums import Amenity, Board, DestinationLevel, FlightDirection, Region, Tag
 from salpa.catalogue.field_types import (
@@ -13,12 +12,14 @@ from salpa.catalogue.field_types import (
     CountryCode,
     IataCode,
     Latitude,
+    LocalDateTime,
     LocalizedName,
     LocalizedText,
     Longitude,
     NightCount,
     PictureId,
     RequiredShortList,
+    ReviewCount,
     RoomCode,
     Score,
     ShortList,
@@ -73,7 +74,7 @@ class PropertyInput(StaffInput):
     name: ShortText
     stars: Annotated[int, Field(ge=1, le=5)]
     rating: Score
-    review_count: Annotated[int, Field(ge=0, le=1_000_000)]
+    review_count: ReviewCount
     area: ShortText
     address: ShortText
     latitude: Latitude
@@ -116,15 +117,6 @@ class TermsInput(StaffInput):
     cancellation_fees: LocalizedText
     package_travel_rights: LocalizedText
     organiser_contacts: LocalizedText
-
-
-LocalDateTime = Annotated[
-    NaiveDatetime,
-    Field(
-        ge=datetime.datetime.fromisoformat("2000-01-01"),
-        le=datetime.datetime.fromisoformat("2101-01-01"),
-    ),
-]
 
 
 class FlightInput(StaffInput):

@@ -8,8 +8,6 @@ from salpa.pricing.totals import divide_rounding_up
 
 CENTS_PER_EURO = 100
 DEPOSIT_PERCENT = 25
-# The deposit is at least one euro, so a lower total would leave no balance.
-MIN_TOTAL_CENTS = CENTS_PER_EURO + 1
 BALANCE_DAYS_BEFORE_DEPARTURE = 30
 INSTALMENT_COUNT = 3
 INSTALMENTS_MIN_TOTAL_CENTS = 100_000

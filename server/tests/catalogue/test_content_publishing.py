@@ -133,3 +133,12 @@ async def test_batch_of_more_than_a_thousand_items_is_refused(publish_items):
     response = await publish_items("extras", *[build_extra_input()] * 1_001)
 
     assert get_error_fields(response) == ["items"]
+
+
+async def test_review_count_with_a_thousands_separator_is_refused(staff_client):
+    body = build_batch(build_property_input())
+    body["items"][0]["reviewCount"] = "1.000"
+
+    response = await staff_client.put("/staff/properties", json=body)
+
+    assert get_error_fields(response) == ["items.0.reviewCount"]

@@ -4,17 +4,13 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from salpa.catalogue.field_types import MIN_ADULT_RATE_CENTS
 from salpa.core.schemas import MAX_CENTS
-from salpa.pricing.plans import (
-    MIN_TOTAL_CENTS,
-    PaymentPlan,
-    list_plan_offers,
-    list_unavailable_plans,
-)
+from salpa.pricing.plans import PaymentPlan, list_plan_offers, list_unavailable_plans
 
 TODAY = date(2027, 3, 1)
 
-totals = st.integers(min_value=MIN_TOTAL_CENTS, max_value=MAX_CENTS)
+totals = st.integers(min_value=MIN_ADULT_RATE_CENTS, max_value=MAX_CENTS)
 day_counts = st.integers(min_value=1, max_value=730)
 seeded = settings(derandomize=True, max_examples=300, deadline=None)
 

@@ -48,6 +48,6 @@ async def delete_record(
     session: AsyncSession, id_column: InstrumentedAttribute[str], record_id: str
 ) -> None:
     """Delete the row whose `id_column` is `record_id`, or raise `not_found`."""
-    statement = delete(id_column.class_).where(id_column == record_id).returning(id_column)
-    if not await session.scalar(statement):
-        raise ApiError(ErrorCode.NOT_FOUND, f"Record {record_id!r} does not exist")
+    model = id_column.class_
+    if not await session.scalar(delete(model).where(id_column == record_id).returning(id_column)):
+        raise ApiError(ErrorCode.NOT_FOUND, f"{model.__name__} {record_id!r} does not exist")
