@@ -61,7 +61,7 @@ async def cancel_as_staff(transaction: BookingTransaction, fee_cents: int) -> No
 
 
 async def revert_cancellation(transaction: BookingTransaction) -> None:
-    """Reinstate the booking at its own price, or raise the reason why inventory is lacking."""
+    """Reinstate the booking at its own price, or raise the departure's unbookable reason."""
     booking = transaction.booking
     if booking.cancelled_at is None:
         return
@@ -69,6 +69,10 @@ async def revert_cancellation(transaction: BookingTransaction) -> None:
     if booking.departure_date <= transaction.context.get_today():
         message = f"Sales are closed for the departure on {booking.departure_date}"
         raise ApiError(ErrorCode.SALES_CLOSED, message)
+    # Locks the departure first, so that the email below has its current flights.
+    await reserve_inventory(
+        transaction.session, booking.departure_id, booking.room_code, booking.seat_count
+    )
     booking.cancelled_at = None
     booking.cancellation_reason = None
     booking.cancellation_fee_cents = 0
@@ -78,6 +82,3 @@ async def revert_cancellation(transaction: BookingTransaction) -> None:
         await send_booking_email(transaction, messages.build_reinstatement_notice)
     else:
         await send_booking_email(transaction, messages.build_confirmation)
-    await reserve_inventory(
-        transaction.session, booking.departure_id, booking.room_code, booking.seat_count
-    )

@@ -1,5 +1,6 @@
 """Creates a booking from a fresh quote."""
 
+from dataclasses import replace
 from datetime import date, datetime
 from uuid import UUID, uuid4
 
@@ -9,10 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from salpa.accounts.schemas import Traveller
 from salpa.accounts.travellers import check_birth_dates, merge_saved_travellers
 from salpa.accounts.users import lock_user
-from salpa.bookings.actors import Actor
+from salpa.bookings.actors import SYSTEM_ACTOR, Actor
 from salpa.bookings.codes import generate_booking_code
 from salpa.bookings.deadlines import CARD_TIMEOUT, compute_deadline
 from salpa.bookings.enums import ActorRole, BookingAction, BookingStatus
+from salpa.bookings.flight_changes import has_outdated_flights, record_flight_change
 from salpa.bookings.idempotency import create_fingerprint, find_resource_id, save_resource_id
 from salpa.bookings.models import Booking
 from salpa.bookings.schemas import BookedTraveller, BookingRequest
@@ -142,7 +144,11 @@ async def book_departure(
     transaction = BookingTransaction(context, session, booking, actor)
     await record_change(transaction, BookingAction.CREATED, f"totalCents={booking.total_cents}")
     await session.flush()
-    # Last, and committed at once: every other booking of the departure waits for this lock.
+    # After the inserts, since every other booking of the departure waits for this lock.
     await reserve_inventory(session, booking.departure_id, booking.room_code, booking.seat_count)
+    departure = quote.departure
+    if await has_outdated_flights(session, departure):
+        departure = await load_departure(session, departure.id)
+        await record_flight_change(replace(transaction, actor=SYSTEM_ACTOR))
     await session.commit()
-    return booking, quote.departure
+    return booking, departure

@@ -6,9 +6,10 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from salpa.bookings.actors import StaffActor
-from salpa.bookings.amendments import notify_flight_changes, rename_traveller
 from salpa.bookings.cancellation import revert_cancellation
+from salpa.bookings.flight_changes import notify_flight_changes
 from salpa.bookings.models import Booking
+from salpa.bookings.name_corrections import rename_traveller
 from salpa.bookings.staff_queries import (
     load_staff_booking_page,
     load_staff_bookings,

@@ -8,7 +8,7 @@ from httpx import TransportError
 
 from salpa.catalogue.inventory import lock_departures
 from salpa.catalogue.models import Departure
-from tests.bookings.locks import terminate_blocked_backend, wait_for_blocked_backend
+from tests.fixtures.locks import terminate_blocked_backend, wait_for_blocked_backend
 from tests.fixtures.payments import build_key_header, get_body, get_error, post_booking
 
 pytestmark = pytest.mark.usefixtures("system_time")

@@ -8,8 +8,8 @@ from salpa.bookings.actors import SYSTEM_ACTOR
 from salpa.bookings.payment_records import settle_transfer
 from salpa.bookings.transactions import lock_booking
 from salpa.payments.jobs import settle_payments
-from tests.bookings.locks import wait_for_blocked_backend
 from tests.fixtures.application import TODAY
+from tests.fixtures.locks import wait_for_blocked_backend
 from tests.fixtures.payments import assert_fields, get_error
 
 

@@ -1,8 +1,12 @@
-"""Changes by staff that leave a booking's price as it is."""
+"""Notifies bookings of a change to their departure's flights.
+
+Publishing and booking both lock the departure's row. Whichever gets the lock second sees what
+the first committed, and sends the notice.
+"""
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.bookings.actors import Actor
@@ -10,26 +14,27 @@ from salpa.bookings.emails import messages
 from salpa.bookings.emails.delivery import send_booking_email
 from salpa.bookings.enums import BookingAction
 from salpa.bookings.models import Booking
-from salpa.bookings.serializers import list_travellers
-from salpa.bookings.staff_schemas import NameCorrectionInput
-from salpa.bookings.transactions import BookingTransaction, record_change, record_event
+from salpa.bookings.transactions import BookingTransaction, record_event
 from salpa.catalogue.flights import has_trip_ended
 from salpa.catalogue.itineraries import load_itineraries
+from salpa.catalogue.models import Departure
 from salpa.context import ServerContext
-from salpa.core.errors import ApiError, ErrorCode
+
+SELECT_FLIGHTS = select(Departure.arrival_airport_iata, Departure.flights).where(
+    Departure.id == bindparam("departure_id")
+)
 
 
-async def rename_traveller(
-    transaction: BookingTransaction, index: int, correction: NameCorrectionInput
-) -> None:
-    booking = transaction.booking
-    travellers = list_travellers(booking)
-    if not 0 <= index < len(travellers):
-        message = f"Booking {booking.code} has no traveller at index {index}"
-        raise ApiError(ErrorCode.NOT_FOUND, message)
-    travellers[index] = travellers[index].model_copy(update=dict(correction))
-    booking.travellers = [traveller.model_dump(mode="json") for traveller in travellers]
-    await record_change(transaction, BookingAction.NAME_CORRECTED, f"travellerIndex={index}")
+async def has_outdated_flights(session: AsyncSession, departure: Departure) -> bool:
+    """Whether other flights were committed after `departure` was loaded."""
+    result = await session.execute(SELECT_FLIGHTS, {"departure_id": departure.id})
+    return result.one() != (departure.arrival_airport_iata, departure.flights)
+
+
+async def record_flight_change(transaction: BookingTransaction) -> None:
+    details = f"departureId={transaction.booking.departure_id}"
+    await record_event(transaction, BookingAction.FLIGHTS_CHANGED, details)
+    await send_booking_email(transaction, messages.build_flight_change_notice)
 
 
 async def notify_flight_changes(
@@ -45,8 +50,5 @@ async def notify_flight_changes(
     )
     bookings = (await session.scalars(statement)).all()
     for booking in bookings:
-        transaction = BookingTransaction(context, session, booking, actor)
-        details = f"departureId={booking.departure_id}"
-        await record_event(transaction, BookingAction.FLIGHTS_CHANGED, details)
-        await send_booking_email(transaction, messages.build_flight_change_notice)
+        await record_flight_change(BookingTransaction(context, session, booking, actor))
     return len(bookings)
