@@ -1,4 +1,4 @@
-"""Starts a payment, or returns the one that already answers the request."""
+"""Starts a payment, or returns the one that already matches the request."""
 
 from uuid import UUID
 
@@ -19,6 +19,7 @@ from salpa.bookings.ledger import (
     find_next_due_entry,
     find_pending_payment,
     get_payment,
+    has_open_card_session,
 )
 from salpa.bookings.models import Booking, Payment
 from salpa.bookings.payment_records import add_payment, fail_pending_payment
@@ -29,13 +30,13 @@ from salpa.bookings.transfer_instructions import build_transfer_instructions
 from salpa.context import ServerContext
 from salpa.core.errors import ApiError, ErrorCode, FieldError, create_validation_error
 from salpa.core.language import Language
+from salpa.payments.card_outcomes import sync_card_sessions
 from salpa.payments.card_sessions import (
     build_session_request,
     open_card_session,
     requires_card_session,
-    sync_card_sessions,
 )
-from salpa.payments.jobs import reconcile_booking
+from salpa.payments.reconciliation import reconcile_booking
 from salpa.payments.schemas import PaymentRequest
 
 DEFAULT_RETURN_URL = "salpa://payment-return"
@@ -81,14 +82,33 @@ async def reuse_payment(
     return None
 
 
+async def void_replaced_session(
+    context: ServerContext,
+    booking_id: UUID,
+    actor: Actor,
+    fingerprint: RequestFingerprint,
+    request: PaymentRequest,
+) -> None:
+    """Void the open card session unless `request` reuses it. The gateway may report it as paid."""
+    async with lock_booking(context, booking_id, actor) as transaction:
+        if await reuse_payment(transaction, fingerprint, request):
+            return
+        await fail_pending_payment(transaction, PaymentFailureReason.REPLACED)
+    await sync_card_sessions(context, transaction.booking)
+
+
+def check_paid_amount_unchanged(booking: Booking, snapshot: Booking) -> None:
+    # Instalments can be equal, so check_amount does not detect that the requested one is now paid.
+    old_cents, new_cents = compute_balance(snapshot).paid_cents, compute_balance(booking).paid_cents
+    if new_cents != old_cents:
+        message = f"paidCents of booking {booking.code} changed from {old_cents} to {new_cents}"
+        raise ApiError(ErrorCode.INVALID_PAYMENT_AMOUNT, message)
+
+
 async def add_requested_payment(
-    transaction: BookingTransaction, request: PaymentRequest, expected_paid_cents: int
+    transaction: BookingTransaction, request: PaymentRequest
 ) -> Payment:
     context, booking = transaction.context, transaction.booking
-    # Instalments can be equal, so the amount alone does not show that this one was just paid.
-    if compute_balance(booking).paid_cents != expected_paid_cents:
-        message = f"An earlier payment of booking {booking.code} has just succeeded"
-        raise ApiError(ErrorCode.INVALID_PAYMENT_AMOUNT, message)
     payment = await add_payment(transaction, request.method, request.amount_cents)
     if request.method is PaymentMethod.TRANSFER:
         await apply_transfer_deadline(transaction)
@@ -98,20 +118,17 @@ async def add_requested_payment(
 
 
 async def get_or_create_payment(
-    context: ServerContext, booking: Booking, actor: Actor, key: str, request: PaymentRequest
+    context: ServerContext, snapshot: Booking, actor: Actor, key: str, request: PaymentRequest
 ) -> tuple[Booking, Payment]:
-    fingerprint = create_fingerprint(booking.user_id, "payment", key, booking.id, request)
-    async with lock_booking(context, booking.id, actor) as transaction:
-        if payment := await reuse_payment(transaction, fingerprint, request):
-            return transaction.booking, payment
-        await fail_pending_payment(transaction, PaymentFailureReason.REPLACED)
-    paid_cents = compute_balance(transaction.booking).paid_cents
-    # Voids the replaced card session between the two locks. It may turn out to be paid.
-    await sync_card_sessions(context, transaction.booking)
-    async with lock_booking(context, booking.id, actor) as transaction:
+    """Return the current booking and the payment. `snapshot` was read as the request arrived."""
+    fingerprint = create_fingerprint(snapshot.user_id, "payment", key, snapshot.id, request)
+    if has_open_card_session(snapshot):
+        await void_replaced_session(context, snapshot.id, actor, fingerprint, request)
+    async with lock_booking(context, snapshot.id, actor) as transaction:
         payment = await reuse_payment(transaction, fingerprint, request)
         if payment is None:
-            payment = await add_requested_payment(transaction, request, paid_cents)
+            check_paid_amount_unchanged(transaction.booking, snapshot)
+            payment = await add_requested_payment(transaction, request)
             await save_resource_id(transaction.session, fingerprint, payment.id)
     return transaction.booking, payment
 
@@ -124,12 +141,12 @@ async def start_payment(
     request: PaymentRequest,
     language: Language,
 ) -> PaymentDetail:
-    booking = await read_booking(context, booking_id, actor)
+    snapshot = await read_booking(context, booking_id, actor)
     check_request(context, request)
     # The job may be late, and the result must not depend on when it last ran.
-    if requires_expiry(booking, context.get_now()):
-        await reconcile_booking(context, booking)
-    booking, payment = await get_or_create_payment(context, booking, actor, key, request)
+    if requires_expiry(snapshot, context.get_now()):
+        await reconcile_booking(context, snapshot)
+    booking, payment = await get_or_create_payment(context, snapshot, actor, key, request)
     if requires_card_session(payment):
         return_url = request.return_url or DEFAULT_RETURN_URL
         session_request = await build_session_request(

@@ -2,58 +2,20 @@
 
 import asyncio
 import logging
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
 
 from salpa.bookings.actors import SYSTEM_ACTOR
-from salpa.bookings.cancellation import record_cancellation
-from salpa.bookings.deadlines import (
-    apply_transfer_deadline,
-    is_past_deadline,
-    is_session_expired,
-    requires_expiry,
-)
-from salpa.bookings.enums import (
-    BookingStatus,
-    CancellationReason,
-    PaymentFailureReason,
-    PaymentMethod,
-    PaymentStatus,
-)
-from salpa.bookings.ledger import find_pending_payment
+from salpa.bookings.enums import BookingStatus, PaymentMethod, PaymentStatus
 from salpa.bookings.models import Booking, Payment
-from salpa.bookings.payment_records import fail_payment
-from salpa.bookings.transactions import BookingTransaction, lock_booking, read_booking
+from salpa.bookings.transactions import read_booking
 from salpa.context import ServerContext
-from salpa.payments.card_sessions import requires_card_session, sync_card_sessions
+from salpa.payments.reconciliation import reconcile_booking
 
 logger = logging.getLogger(__name__)
 
 MAX_CONCURRENT_BOOKING_COUNT = 20
-
-
-async def expire_unopened_card_payment(transaction: BookingTransaction, now: datetime) -> None:
-    """End a card payment that never got its page, and so has no session to report on it."""
-    payment = find_pending_payment(transaction.booking)
-    if payment and requires_card_session(payment) and is_session_expired(payment, now):
-        await fail_payment(transaction, payment, PaymentFailureReason.EXPIRED)
-
-
-async def reconcile_booking(context: ServerContext, booking: Booking) -> bool:
-    """Sync the card sessions, then expire the booking if due. Return whether the sync succeeded."""
-    # Read first, so that the sync has voided the session of any booking that expires below.
-    now = context.get_now()
-    is_synced = await sync_card_sessions(context, booking)
-    if requires_expiry(booking, now):
-        async with lock_booking(context, booking.id, SYSTEM_ACTOR) as transaction:
-            await expire_unopened_card_payment(transaction, now)
-            if not is_synced:
-                await apply_transfer_deadline(transaction)
-            if is_past_deadline(transaction.booking, now):
-                await record_cancellation(transaction, CancellationReason.EXPIRED)
-    return is_synced
 
 
 async def read_unsettled_booking_ids(context: ServerContext) -> list[UUID]:

@@ -14,14 +14,10 @@ from salpa.bookings.transactions import read_booking
 from salpa.context import Context
 from salpa.core.language import RequestLanguage
 from salpa.integrations.payment_gateway import CARD_CALLBACK_PATH
-from salpa.payments.card_sessions import (
-    apply_callback,
-    create_unavailable_error,
-    lock_booking_then_sync,
-    sync_card_sessions,
-)
+from salpa.payments.card_outcomes import apply_callback, lock_booking_then_sync, sync_card_sessions
+from salpa.payments.card_sessions import create_unavailable_error
 from salpa.payments.initiation import list_available_methods, start_payment
-from salpa.payments.jobs import reconcile_booking
+from salpa.payments.reconciliation import reconcile_booking
 from salpa.payments.schemas import PaymentMethodList, PaymentRequest
 
 router = APIRouter(tags=["payments"])
@@ -50,7 +46,7 @@ async def refresh_booking_payments(
 ) -> BookingDetail:
     """Query the gateway for the outcome of the booking's card payment."""
     if not await reconcile_booking(context, await read_booking(context, id, actor)):
-        raise create_unavailable_error()
+        raise create_unavailable_error(id)
     return await read_booking_detail(context, id, actor, language)
 
 
@@ -59,7 +55,7 @@ async def cancel_booking(
     id: UUID, actor: TravellerActor, context: Context, language: RequestLanguage
 ) -> BookingDetail:
     """Cancel an unpaid booking."""
-    # A card payment whose callback was lost must count before the booking is judged unpaid.
+    # A card payment whose callback was lost must be recorded before the is_unpaid check.
     await sync_card_sessions(context, await read_booking(context, id, actor))
     async with lock_booking_then_sync(context, id, actor) as transaction:
         await cancel_as_traveller(transaction)

@@ -13,7 +13,7 @@ from salpa.bookings.staff_schemas import StaffBookingDetail
 from salpa.bookings.transactions import lock_booking
 from salpa.context import Context, ReadSession
 from salpa.core.language import RequestLanguage
-from salpa.payments.card_sessions import lock_booking_then_sync
+from salpa.payments.card_outcomes import lock_booking_then_sync
 from salpa.payments.staff_schemas import (
     CancellationInput,
     RefundInput,

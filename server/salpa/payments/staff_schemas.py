@@ -1,4 +1,4 @@
-"""What staff send and receive about money."""
+"""Requests and responses of the staff payment endpoints."""
 
 from typing import Annotated
 

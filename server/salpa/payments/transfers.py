@@ -16,7 +16,7 @@ from salpa.bookings.queries import read_payment
 from salpa.bookings.schemas import PaymentSummary
 from salpa.context import ServerContext
 from salpa.core.errors import ApiError, ErrorCode
-from salpa.payments.card_sessions import lock_booking_then_sync
+from salpa.payments.card_outcomes import lock_booking_then_sync
 from salpa.payments.staff_schemas import (
     StaffTransfer,
     StaffTransferPage,

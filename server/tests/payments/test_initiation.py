@@ -1,4 +1,5 @@
 import asyncio
+from datetime import timedelta
 
 import pytest
 from stdnum import iso11649
@@ -104,10 +105,14 @@ async def test_another_method_or_amount_voids_the_card_session(booking, method, 
     assert booking.get_card_state(replaced).status == "closed"
 
 
-async def test_replacing_a_session_that_was_paid_starts_no_payment(create_booking):
+@pytest.mark.parametrize("minute_count", [0, 31])
+async def test_replacing_a_session_that_was_paid_starts_no_payment(
+    create_booking, clock, minute_count
+):
     booking = await create_booking(plan="instalments")
     await booking.pay_by_card(53_334)
     booking.finish_card_session(await booking.start_payment("card", 53_333))
+    clock.advance_time(timedelta(minutes=minute_count))
 
     response = await booking.post_payment("transfer", 53_333)
 
