@@ -7,6 +7,8 @@
   --primary: #2158e8;
   --on-primary: #ffffff;
   --accent: #cf3a27;
+  --success: #0b7a4b;
+  --success-surface: #e3f6ec;
   --warning: #8f5400;
   --warning-surface: #fff3dc;
 }
@@ -20,6 +22,8 @@
     --primary: #86a9ff;
     --on-primary: #0c1220;
     --accent: #ff8b78;
+    --success: #5fd6a0;
+    --success-surface: #12322a;
     --warning: #f5c169;
     --warning-surface: #382a10;
   }
@@ -31,9 +35,9 @@
 body {
   background: var(--background);
   color: var(--text);
-  font:
-    500 1rem/1.4 system-ui,
-    sans-serif;
+  font-family: -apple-system, Roboto, Helvetica, Arial, sans-serif;
+  font-weight: 500;
+  line-height: 1.4;
   overflow-wrap: anywhere;
 }
 main {
@@ -45,13 +49,16 @@ main {
   margin: auto;
   padding: 20px 20px max(12px, env(safe-area-inset-bottom));
 }
-header,
-.card-footer {
+.row {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 8px;
+  gap: 4px 8px;
+  margin-top: 4px;
+}
+strong {
+  color: var(--text);
 }
 h1 {
   font-size: 1.25rem;
@@ -69,6 +76,17 @@ hr {
   color: var(--warning);
   font-size: 0.75rem;
   font-weight: 700;
+}
+.status {
+  padding: 16px 20px;
+  border-radius: 20px;
+  background: var(--warning-surface);
+  color: var(--warning);
+  font-weight: 700;
+}
+.status.succeeded {
+  background: var(--success-surface);
+  color: var(--success);
 }
 .panel {
   padding: 16px 20px;

@@ -12,24 +12,28 @@
   </head>
   <body>
     <main>
-      <header>
+      <header class="row">
         <h1>{{ texts.title }}</h1>
         <span class="badge">{{ texts.environment }}</span>
       </header>
+      {% if status != "open" %}
+      <p class="status {{ status }}" role="status">{{ texts[status] }}</p>
+      {% endif %}
       {% if creation %}
       <section class="panel">
-        <p class="caption">{{ texts.amount }}</p>
+        <p class="caption">{{ texts.amount_due if status == "open" else texts.amount }}</p>
         <p class="amount" data-testid="card-amount">{{ format_money(creation.amount_cents, language) }}</p>
         <hr />
         <p class="description">{{ creation.description }}</p>
-        <p class="caption">{{ texts.booking }} {{ creation.booking_code }}</p>
-      <p class="caption">{{ texts.total }} <span data-testid="card-total">{{ format_money(creation.booking_total_cents, language) }}</span></p>
+        <p class="caption row">{{ texts.booking }} <strong>{{ creation.booking_code }}</strong></p>
+        <p class="caption row">{{ texts.total }} <strong data-testid="card-total">{{ format_money(creation.booking_total_cents, language) }}</strong></p>
       </section>
-      {% endif %} {% if status == "open" %}
+      {% endif %}
+      {% if status == "open" %}
       <section class="card" aria-label="{{ texts.card }}">
         <span class="chip"></span>
         <p class="card-number">•••• •••• •••• 4242</p>
-        <p class="card-footer"><span>{{ texts.card }}</span><span>{{ texts.expiry }} 12/39</span></p>
+        <p class="row"><span>{{ texts.card }}</span><span>{{ texts.expiry }} 12/39</span></p>
       </section>
       <p class="caption note">{{ texts.note }}</p>
       <form method="post" class="actions">
@@ -37,13 +41,13 @@
         <button class="button destructive" name="outcome" value="declined" data-testid="card-decline">{{ texts.decline }}</button>
         <a class="button" href="{{ creation.return_url }}" data-testid="card-return">{{ texts.return }}</a>
       </form>
-      {% else %}
-      <p class="panel description" role="status">{{ texts[status] }}</p>
-      {% if creation %}
+      {% elif creation %}
       <div class="actions">
         <a class="button primary" href="{{ creation.return_url }}">{{ texts.return }}</a>
       </div>
-      {% endif %} {% endif %}
+      {% else %}
+      <p class="caption note">{{ texts.close_page }}</p>
+      {% endif %}
     </main>
   </body>
 </html>
