@@ -6,7 +6,7 @@ from salpa.core.language import Language
 from salpa.notifications.content import EmailContent, Highlight, Paragraph
 
 
-def create_sign_in_content(code: str, lifetime: timedelta, language: Language) -> EmailContent:
+def build_sign_in_content(code: str, lifetime: timedelta, language: Language) -> EmailContent:
     minute_count = lifetime // timedelta(minutes=1)
     if language is Language.IT:
         return EmailContent(

@@ -9,7 +9,7 @@ from datetime import timedelta
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from salpa.accounts.emails import create_sign_in_content
+from salpa.accounts.emails import build_sign_in_content
 from salpa.accounts.models import SignInRequest
 from salpa.accounts.rate_limits import check_rate_limits, get_client_key
 from salpa.accounts.schemas import SignInResult, UserProfile
@@ -60,7 +60,7 @@ async def send_sign_in_code(
 ) -> None:
     code = generate_code()
     sign_in_request = await store_sign_in_request(context, email, client_address, code)
-    content = create_sign_in_content(code, CODE_LIFETIME, language)
+    content = build_sign_in_content(code, CODE_LIFETIME, language)
     try:
         await context.services.mailer.send_email(render_email(email, language, content))
     except MailDeliveryError as exception:

@@ -2,7 +2,7 @@
 
 from salpa.bookings.deadlines import restart_deadline
 from salpa.bookings.emails import messages
-from salpa.bookings.emails.delivery import send_booking_email
+from salpa.bookings.emails.delivery import send_booking_email, send_confirmation_email
 from salpa.bookings.enums import (
     BookingAction,
     BookingStatus,
@@ -20,20 +20,28 @@ from salpa.core.errors import ApiError, ErrorCode, FieldError, create_validation
 async def record_cancellation(
     transaction: BookingTransaction, reason: CancellationReason, fee_cents: int = 0
 ) -> None:
-    """Cancel the booking. For a cancelled one, only `reason` and `fee_cents` change."""
+    """Cancel the booking and release its inventory. It must not be cancelled already."""
     booking = transaction.booking
-    holds_inventory = booking.cancelled_at is None
     await fail_pending_payment(transaction, PaymentFailureReason.BOOKING_CANCELLED)
-    booking.cancelled_at = booking.cancelled_at or transaction.context.get_now()
+    booking.cancelled_at = transaction.context.get_now()
     booking.cancellation_reason = reason
     booking.cancellation_fee_cents = fee_cents
     details = f"reason={reason} feeCents={fee_cents}"
     await record_change(transaction, BookingAction.CANCELLED, details)
     await send_booking_email(transaction, messages.build_cancellation_notice, reason)
-    if holds_inventory:
-        await release_inventory(
-            transaction.session, booking.departure_id, booking.room_code, booking.seat_count
-        )
+    await release_inventory(
+        transaction.session, booking.departure_id, booking.room_code, booking.seat_count
+    )
+
+
+async def correct_cancellation_fee(transaction: BookingTransaction, fee_cents: int) -> None:
+    booking = transaction.booking
+    if booking.cancellation_reason is not CancellationReason.BY_STAFF:
+        message = f"Booking {booking.code} is already cancelled: {booking.cancellation_reason}"
+        raise ApiError(ErrorCode.BOOKING_CANCELLED, message)
+    booking.cancellation_fee_cents = fee_cents
+    await record_change(transaction, BookingAction.FEE_CORRECTED, f"feeCents={fee_cents}")
+    await send_booking_email(transaction, messages.build_fee_correction_notice)
 
 
 async def cancel_as_traveller(transaction: BookingTransaction) -> None:
@@ -52,12 +60,10 @@ async def cancel_as_staff(transaction: BookingTransaction, fee_cents: int) -> No
     if fee_cents > booking.total_cents:
         message = f"must not exceed the total of {booking.total_cents}"
         raise create_validation_error([FieldError(field="feeCents", message=message)])
-    if booking.cancelled_at and booking.cancellation_fee_cents == fee_cents:
-        return
-    if booking.cancellation_reason not in (None, CancellationReason.BY_STAFF):
-        message = f"Booking {booking.code} is already cancelled: {booking.cancellation_reason}"
-        raise ApiError(ErrorCode.BOOKING_CANCELLED, message)
-    await record_cancellation(transaction, CancellationReason.BY_STAFF, fee_cents)
+    if booking.cancelled_at is None:
+        await record_cancellation(transaction, CancellationReason.BY_STAFF, fee_cents)
+    elif fee_cents != booking.cancellation_fee_cents:
+        await correct_cancellation_fee(transaction, fee_cents)
 
 
 async def revert_cancellation(transaction: BookingTransaction) -> None:
@@ -81,4 +87,4 @@ async def revert_cancellation(transaction: BookingTransaction) -> None:
     if booking.status is BookingStatus.PENDING_PAYMENT:
         await send_booking_email(transaction, messages.build_reinstatement_notice)
     else:
-        await send_booking_email(transaction, messages.build_confirmation)
+        await send_confirmation_email(transaction)

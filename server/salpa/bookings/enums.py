@@ -66,6 +66,7 @@ class ActorRole(StrEnum):
 class BookingAction(StrEnum):
     CREATED = auto()
     CANCELLED = auto()
+    FEE_CORRECTED = auto()
     REINSTATED = auto()
     DEADLINE_CHANGED = auto()
     PAYMENT_STARTED = auto()

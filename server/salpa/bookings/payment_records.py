@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from salpa.bookings.deadlines import restart_deadline, set_deadline
 from salpa.bookings.emails import messages
-from salpa.bookings.emails.delivery import send_booking_email
+from salpa.bookings.emails.delivery import send_booking_email, send_confirmation_email
 from salpa.bookings.enums import (
     BookingAction,
     BookingStatus,
@@ -86,9 +86,11 @@ async def settle_payment(
     # Another pending payment asks for an amount that was computed without this money.
     await fail_pending_payment(transaction, PaymentFailureReason.REPLACED)
     if was_unconfirmed and booking.status is not BookingStatus.PENDING_PAYMENT:
-        await send_booking_email(transaction, messages.build_confirmation)
+        await send_confirmation_email(transaction)
     else:
-        await send_booking_email(transaction, messages.build_receipt, payment)
+        await send_booking_email(
+            transaction, messages.build_receipt, received_cents, payment.method, payment.paid_at
+        )
 
 
 async def settle_transfer(

@@ -35,10 +35,9 @@ async def send_notices(transaction: BookingTransaction, today: date) -> None:
     for entry in list_entries_to_notify(booking, today):
         if entry.state is ScheduleEntryState.OVERDUE:
             booking.overdue_notified_due_date = entry.due_date
-            await send_booking_email(transaction, messages.build_due_notice, "overdue", entry)
         else:
             booking.reminded_due_date = entry.due_date
-            await send_booking_email(transaction, messages.build_due_notice, "reminder", entry)
+        await send_booking_email(transaction, messages.build_due_notice, entry)
 
 
 async def send_payment_reminders(context: ServerContext) -> None:

@@ -2,16 +2,17 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import ClassVar
+from typing import ClassVar, Literal
 
 
 @dataclass(frozen=True)
 class Paragraph:
-    """Running text. Its line breaks are kept."""
+    """Text whose line breaks are kept."""
 
     kind: ClassVar[str] = "paragraph"
     text: str
     title: str | None = None
+    variant: Literal["body", "warning", "quote", "legal"] = "body"
 
 
 @dataclass(frozen=True)
@@ -21,23 +22,36 @@ class Highlight:
     kind: ClassVar[str] = "highlight"
     text: str
     title: str | None = None
+    caption: str | None = None
 
 
 @dataclass(frozen=True)
 class Row:
     label: str
     value: str
+    caption: str | None = None
     is_total: bool = False
 
 
 @dataclass(frozen=True)
 class Table:
+    """Short values, such as amounts, each beside its label."""
+
     kind: ClassVar[str] = "table"
     rows: Sequence[Row]
     title: str | None = None
 
 
-Block = Paragraph | Highlight | Table
+@dataclass(frozen=True)
+class FieldList:
+    """Long or multiline values, each below its label."""
+
+    kind: ClassVar[str] = "field_list"
+    rows: Sequence[Row]
+    title: str | None = None
+
+
+Block = Paragraph | Highlight | Table | FieldList
 
 
 @dataclass(frozen=True)
@@ -45,3 +59,5 @@ class EmailContent:
     subject: str
     heading: str
     blocks: Sequence[Block]
+    header: Paragraph | None = None
+    """Shown below the wordmark, such as the booking that the email concerns."""

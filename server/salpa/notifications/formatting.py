@@ -10,7 +10,11 @@ from salpa.core.language import Language
 
 # Explicit patterns keep the output independent of Babel's CLDR version.
 MONEY_PATTERNS = {Language.IT: "#,##0.00\u00a0¤", Language.EN: "¤#,##0.00"}
-BUSINESS_TIME_LABELS = {Language.IT: "ora italiana", Language.EN: "Italian time"}
+DEADLINE_TEMPLATES = {
+    Language.IT: "{date} alle {time:%H:%M} (ora\u00a0italiana)",
+    Language.EN: "{date} at {time:%H:%M} (Italian\u00a0time)",
+}
+DAYS_WITH_ELIDED_ARTICLE = {1, 8, 11}
 
 
 def format_money(amount_cents: int, language: Language) -> str:
@@ -20,16 +24,26 @@ def format_money(amount_cents: int, language: Language) -> str:
     )
 
 
-def format_date(value: date, language: Language) -> str:
-    return dates.format_date(value, "d MMMM y", locale=language.value)
+def format_date(value: date, language: Language, pattern: str = "d MMMM y") -> str:
+    return dates.format_date(value, pattern, locale=language.value)
 
 
-def format_local_time(value: datetime, language: Language) -> str:
-    """Format a wall-clock time, such as a flight's, without converting its zone."""
-    return f"{format_date(value.date(), language)}, {value:%H:%M}"
+def format_date_with_article(value: date, language: Language) -> str:
+    """Return `il 13 maggio 2027`, `l’8 gennaio 2027` or `8 January 2027`."""
+    text = format_date(value, language)
+    if language is not Language.IT:
+        return text
+    return f"l’{text}" if value.day in DAYS_WITH_ELIDED_ARTICLE else f"il {text}"
 
 
-def format_instant(instant: datetime, language: Language) -> str:
-    """Format an aware `instant`, such as a deadline, in Europe/Rome."""
-    local_time = format_local_time(instant.astimezone(BUSINESS_TIME_ZONE), language)
-    return f"{local_time} ({BUSINESS_TIME_LABELS[language]})"
+def format_date_range(start_date: date, end_date: date, language: Language) -> str:
+    """Return `12 – 19 giugno 2027`, or `28 giugno – 5 luglio 2027` across months."""
+    start_pattern = "d" if start_date.month == end_date.month else "d MMMM"
+    return f"{format_date(start_date, language, start_pattern)} – {format_date(end_date, language)}"
+
+
+def format_deadline(deadline: datetime, language: Language) -> str:
+    """Format the aware `deadline` in Europe/Rome, to follow "entro" or "by"."""
+    local_time = deadline.astimezone(BUSINESS_TIME_ZONE)
+    local_date = format_date_with_article(local_time.date(), language)
+    return DEADLINE_TEMPLATES[language].format(date=local_date, time=local_time)

@@ -11,7 +11,7 @@ from salpa.bookings.models import Booking
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.notifications.events import SupportMessageEvent, publish_event
 from salpa.notifications.outbox import enqueue_email
-from salpa.support.emails import create_reply_content
+from salpa.support.emails import build_reply_content
 from salpa.support.models import SupportMessage, SupportSender
 from salpa.support.schemas import SupportMessageInput
 from salpa.support.threads import close_messages
@@ -55,6 +55,6 @@ async def add_message(
     session.add(message)
     if is_reply:
         await close_messages(session, user_id, message.id)
-        enqueue_email(session, user, create_reply_content(message.text, user.language))
+        enqueue_email(session, user, build_reply_content(message.text, user.language))
     await publish_event(session, user_id, SupportMessageEvent())
     return message

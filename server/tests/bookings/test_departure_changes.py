@@ -62,7 +62,7 @@ async def test_flight_change_is_emailed_once(booking, staff_client, deliver_emai
         await publish_departure(staff_client, flights=LATER_FLIGHTS)
 
     [email] = await deliver_emails()
-    assert "21:45 – 02:55 +1" in email.text
+    assert "21:45 Milano Malpensa, 02:55 (+1) Sharm el-Sheikh" in email.text
 
 
 async def test_changed_arrival_airport_is_a_flight_change(booking, staff_client, catalogue):

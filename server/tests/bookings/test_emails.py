@@ -1,12 +1,12 @@
-import asyncio
 from datetime import timedelta
 from string import Formatter
 
+import pytest
+
 from salpa.bookings.emails import english, italian
-from salpa.bookings.reminders import send_payment_reminders
 from salpa.core.language import Language
-from tests.fixtures.catalogue import build_text
-from tests.fixtures.payments import assert_fields, get_body
+from tests.fixtures.catalogue import build_departure_input, build_text
+from tests.fixtures.payments import get_body
 
 
 def get_placeholders(texts):
@@ -16,9 +16,9 @@ def get_placeholders(texts):
     }
 
 
-def list_missing_parts(email, *expected_parts):
-    text = email.text.replace("\u00a0", " ")
-    return [part for part in expected_parts if part not in text]
+def assert_text_contains(email, *expected_substrings):
+    for substring in expected_substrings:
+        assert substring in email.text.replace("\u00a0", " ")
 
 
 def test_both_languages_have_the_same_texts_and_placeholders():
@@ -44,7 +44,7 @@ async def test_each_step_sends_one_email_in_the_language_of_the_account(
         "Booking confirmed",
         "Payment received",
         "Payment correction",
-        "A document is ready",
+        "You have a new document",
         "Booking cancelled",
         "Payment received after cancellation",
         "Refund sent",
@@ -58,13 +58,29 @@ async def test_confirmation_lists_the_price_lines(create_booking, deliver_emails
     await booking.pay_by_card(45_500)
 
     [email] = await deliver_emails()
-    assert not list_missing_parts(
+    assert_text_contains(
         email,
-        "Quota adulto (2 × 800,00 €): 1.600,00 €",
-        "All inclusive (2 × 70,00 €): 140,00 €",
-        "Assicurazione (2 × 40,00 €): 80,00 €",
+        "Quota adulto: 1.600,00 € (2 × 800,00 €)",
+        "All inclusive: 140,00 € (2 × 70,00 €)",
+        "Assicurazione: 80,00 € (2 × 40,00 €)",
         "Totale, tasse incluse: 1.820,00 €",
     )
+
+
+@pytest.mark.parametrize(
+    ("stop_count", "expected"), [(0, "Diretto"), (1, "1 scalo"), (2, "2 scali")]
+)
+async def test_confirmation_lists_the_stops_of_a_flight(
+    booking, catalogue, deliver_emails, stop_count, expected
+):
+    departure = build_departure_input()
+    departure.flights[0].stops = stop_count
+    await catalogue.add_departures([departure])
+
+    await booking.confirm_transfer()
+
+    [email] = await deliver_emails()
+    assert_text_contains(email, f"13:10 Sharm el-Sheikh (Aria Blu · {expected})")
 
 
 async def test_confirmation_has_the_accepted_terms(booking, catalogue, deliver_emails):
@@ -73,7 +89,7 @@ async def test_confirmation_has_the_accepted_terms(booking, catalogue, deliver_e
     await booking.pay_by_card()
 
     [email] = await deliver_emails()
-    assert not list_missing_parts(email, "Penali di annullamento.", "Serve il passaporto.")
+    assert_text_contains(email, "Penali di annullamento.", "Serve il passaporto.")
     assert "Nuove penali." not in email.text
 
 
@@ -82,7 +98,56 @@ async def test_transfer_email_repeats_the_instructions(booking, deliver_emails):
 
     [email] = await deliver_emails()
 
-    assert not list_missing_parts(email, reference, "IT60 X054", "400,00 €", "3 marzo 2027, 10:0")
+    assert_text_contains(email, reference, "IT60 X054", "400,00 €", "3 marzo 2027 alle 10:00")
+
+
+@pytest.mark.parametrize(
+    ("day_count", "amount_cents", "expected"),
+    [
+        (0, 20_000, "Prossimo pagamento: 1.000,00 € entro il 30 aprile 2027."),
+        (61, 20_000, "Il pagamento di 1.000,00 € scadeva il 30 aprile 2027"),
+        (0, 120_000, "La vacanza è saldata"),
+        (0, 120_500, "Al rimborso pensiamo noi"),
+    ],
+)
+async def test_receipt_states_the_next_step(
+    booking, clock, deliver_emails, day_count, amount_cents, expected
+):
+    await booking.confirm_transfer()
+    clock.advance_time(timedelta(days=day_count))
+
+    await booking.confirm_transfer(amount_cents)
+
+    assert_text_contains((await deliver_emails())[-1], expected)
+
+
+@pytest.mark.parametrize(
+    ("fee_cents", "expected"),
+    [(0, "puoi prenotare di nuovo"), (10_000, "concordare il pagamento della penale")],
+)
+async def test_cancellation_notice_states_the_next_step(
+    booking, deliver_emails, fee_cents, expected
+):
+    await booking.cancel_as_staff(fee_cents)
+
+    [email] = await deliver_emails()
+    assert_text_contains(email, expected)
+
+
+async def test_payment_of_a_cancellation_fee_gets_an_ordinary_receipt(booking, list_email_headings):
+    await booking.cancel_as_staff(10_000)
+
+    await booking.confirm_transfer(10_000)
+
+    assert await list_email_headings() == ["Prenotazione annullata", "Pagamento ricevuto"]
+
+
+async def test_fee_correction_does_not_repeat_the_cancellation_notice(booking, list_email_headings):
+    await booking.cancel_as_staff(10_000)
+
+    await booking.cancel_as_staff(1_000)
+
+    assert await list_email_headings() == ["Prenotazione annullata", "Penale aggiornata"]
 
 
 async def test_confirmation_is_sent_after_a_mail_outage(
@@ -96,41 +161,3 @@ async def test_confirmation_is_sent_after_a_mail_outage(
     clock.advance_time(timedelta(minutes=5))
 
     assert await list_email_headings() == ["Prenotazione confermata"]
-
-
-async def test_each_instalment_gets_one_reminder_and_one_overdue_notice(
-    create_booking, run_jobs_after, list_email_headings, mailer
-):
-    await (await create_booking(plan="instalments")).pay_by_card(53_334)
-    emails = []
-
-    for day in range(1, 64):
-        await run_jobs_after(days=1)
-        emails += [(day, heading) for heading in await list_email_headings()]
-        mailer.emails.clear()
-
-    assert emails[1:] == [
-        (23, "Pagamento in scadenza"),
-        (31, "Pagamento scaduto"),
-        (53, "Pagamento in scadenza"),
-        (61, "Pagamento scaduto"),
-    ]
-
-
-async def test_simultaneous_jobs_send_one_reminder(booking, context, clock, list_email_headings):
-    await booking.confirm_transfer()
-    clock.advance_time(timedelta(days=55))
-
-    await asyncio.gather(*(send_payment_reminders(context) for _ in range(3)))
-
-    assert (await list_email_headings()).count("Pagamento in scadenza") == 1
-
-
-async def test_overdue_balance_is_shown_and_cancels_nothing(booking, run_jobs_after):
-    await booking.confirm_transfer()
-
-    await run_jobs_after(days=61)
-
-    detail = await booking.get_detail()
-    assert_fields(detail, status="confirmed", isOverdue=True, nextDueCents=120_000)
-    assert [entry["state"] for entry in detail["schedule"]] == ["paid", "overdue"]

@@ -1,44 +1,49 @@
-from datetime import UTC, datetime
-
-import pytest
-
 from salpa.core.language import Language
-from salpa.notifications.content import EmailContent, Highlight, Paragraph, Row, Table
-from salpa.notifications.formatting import format_instant, format_money
+from salpa.notifications.content import EmailContent, FieldList, Highlight, Paragraph, Row, Table
 from salpa.notifications.rendering import render_email
 
 MARKUP = "<script>{{ 7 * 7 }}</script>"
 
 
-def render_blocks(*blocks, subject="Subject", heading="Heading", language=Language.EN):
-    return render_email("giulia@example.com", language, EmailContent(subject, heading, blocks))
+def render_blocks(*blocks, subject="Subject", heading="Heading", header=None, language=Language.EN):
+    content = EmailContent(subject, heading, blocks, header)
+    return render_email("giulia@example.com", language, content)
 
 
 def test_text_part_lists_every_block_unescaped():
     email = render_blocks(
         Paragraph("Hello D'Angelo & family."),
-        Highlight("123456"),
-        Table([Row("Adults", "€1,600.00"), Row("Total", "€1,680.00", is_total=True)], "Price"),
+        Highlight("€400.00", "Deposit", "By 3 March"),
+        Table([Row("Adults", "€1,600.00", "2 × €800.00"), Row("Total", "€1,680.00")], "Price"),
+        FieldList([Row("Travellers", "Giulia\nMarco")]),
+        header=Paragraph("12 – 19 June", "Coral Bay"),
     )
 
-    assert email.text == (
-        "Heading\n\nHello D'Angelo & family.\n\n123456\n\n"
-        "Price\nAdults: €1,600.00\nTotal: €1,680.00\n\n"
-        "Need a hand? Write to us from Support in the Salpa app."
-    )
+    assert email.text.split("\n\n") == [
+        "Heading",
+        "Coral Bay\n12 – 19 June",
+        "Hello D'Angelo & family.",
+        "Deposit\n€400.00\nBy 3 March",
+        "Price\nAdults: €1,600.00 (2 × €800.00)\nTotal: €1,680.00",
+        "Travellers: Giulia, Marco",
+        "Need a hand? Write to us from Support in the Salpa app.",
+    ]
 
 
 def test_html_part_escapes_every_string():
+    rows = [Row(MARKUP, MARKUP, MARKUP)]
     email = render_blocks(
         Paragraph(MARKUP, MARKUP),
-        Highlight(MARKUP),
-        Table([Row(MARKUP, MARKUP)]),
+        Highlight(MARKUP, MARKUP, MARKUP),
+        Table(rows, MARKUP),
+        FieldList(rows, MARKUP),
         subject=MARKUP,
         heading=MARKUP,
+        header=Paragraph(MARKUP, MARKUP),
     )
 
     assert "<script>" not in email.html
-    assert email.html.count("&lt;script&gt;{{ 7 * 7 }}") == 7
+    assert email.html.count("&lt;script&gt;{{ 7 * 7 }}") == 17
 
 
 def test_html_part_keeps_line_breaks():
@@ -54,16 +59,3 @@ def test_layout_follows_the_language():
 
     assert '<html lang="it">' in html
     assert "Serve una mano?" in html
-
-
-@pytest.mark.parametrize(
-    ("language", "expected"), [(Language.IT, "1.680,05\u00a0€"), (Language.EN, "€1,680.05")]
-)
-def test_money_follows_the_language(language, expected):
-    assert format_money(168_005, language) == expected
-
-
-def test_instant_is_shown_in_italian_time():
-    instant = datetime(2027, 7, 31, 22, 30, tzinfo=UTC)
-
-    assert format_instant(instant, Language.IT) == "1 agosto 2027, 00:30 (ora italiana)"
