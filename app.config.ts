@@ -14,6 +14,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
   icon: './src/assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -31,11 +32,14 @@ const config: ExpoConfig = {
       monochromeImage: './src/assets/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    // Added by Expo's template and libraries; the app writes only to its own directory.
+    // Added by Expo's template and by libraries, for features that the app does not use.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [
