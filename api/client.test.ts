@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import AxiosMockAdapter from 'axios-mock-adapter';
 
 import { configureApi, httpClient } from './client';
@@ -45,6 +46,18 @@ test('reports a timeout as an error with an unknown outcome', async () => {
   mockApi.onGet('/me').timeout();
 
   await expect(getProfile()).rejects.toMatchObject({ code: 'timeout', isRefusal: false });
+});
+
+test.each([
+  [14_000, 'network_error'],
+  [15_000, 'timeout'],
+])('reports a network error after %i ms as %s', async (elapsedMs, expectedCode) => {
+  mockApi.onGet('/me').reply((request) => {
+    jest.advanceTimersByTime(elapsedMs);
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
+  });
+
+  await expect(getProfile()).rejects.toMatchObject({ code: expectedCode });
 });
 
 test('reports a refusal with the code of the server', async () => {

@@ -1,9 +1,9 @@
 import {
+  AxiosError,
   CanceledError,
   create,
   isAxiosError,
   isCancel,
-  type AxiosError,
   type InternalAxiosRequestConfig,
 } from 'axios';
 
@@ -14,6 +14,8 @@ declare module 'axios' {
   interface InternalAxiosRequestConfig {
     /** The account that was on the phone when the request was sent. */
     accountId?: string;
+    /** The time at which the request's timeout expires, in epoch milliseconds. */
+    deadlineMs?: number;
   }
 }
 
@@ -45,6 +47,7 @@ export function configureApi(options: ApiOptions): void {
     return request;
   });
   addAccountInterceptors(options);
+  addTimeoutInterceptors();
   addErrorInterceptor(options);
 }
 
@@ -70,6 +73,20 @@ function addAccountInterceptors({ getAccountId }: ApiOptions): void {
       throw error;
     },
   );
+}
+
+/** Android reports an expired timeout as a network error, so the elapsed time identifies it. */
+function addTimeoutInterceptors(): void {
+  httpClient.interceptors.request.use((request) => {
+    request.deadlineMs = Date.now() + REQUEST_TIMEOUT_MS;
+    return request;
+  });
+  httpClient.interceptors.response.use(undefined, (error: AxiosError) => {
+    if (!error.response && Date.now() >= (error.config?.deadlineMs ?? Infinity)) {
+      error.code = AxiosError.ETIMEDOUT;
+    }
+    throw error;
+  });
 }
 
 function addErrorInterceptor({ getToken, onUnauthorized }: ApiOptions): void {
