@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { NavigationBar } from 'expo-navigation-bar';
 
+import { usePreferencesStore } from '../../store/preferences';
 import { renderApp } from '../../testing/renderApp';
 import { createTestServices } from '../../testing/services';
 
@@ -10,4 +12,12 @@ test('the offline banner appears when the connection is lost', async () => {
   await services.connectivity.setIsOnline(false);
 
   expect(screen.getByText(/Ricerca e pagamenti sono in pausa/)).toBeOnTheScreen();
+});
+
+test('the navigation bar follows a change of the appearance preference', async () => {
+  await renderApp({ routes: [{ name: 'SignIn' }] });
+
+  await act(() => usePreferencesStore.setState({ appearance: 'dark' }));
+
+  expect(screen.UNSAFE_getByType(NavigationBar).props.style).toBe('light');
 });

@@ -1,12 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '../../hooks/common/useIsOnline';
-import { createThemedStyles, useTheme } from '../../theme';
-import { BottomBar, Column } from '../ui';
+import { createThemedStyles } from '../../theme';
+import { BottomBar, Column, SystemBars } from '../ui';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type HeaderMode } from './ScreenHeader';
 import { ToastHost } from './ToastHost';
@@ -32,7 +31,6 @@ export function Screen({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { isDark } = useTheme();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
@@ -41,7 +39,7 @@ export function Screen({
   return (
     // Android needs "padding" too: an edge-to-edge window is not resized for the keyboard.
     <KeyboardAvoidingView behavior="padding" enabled={isFocused} style={styles.screen}>
-      {isFocused && <StatusBar style={isDark || headerMode === 'transparent' ? 'light' : 'dark'} />}
+      {isFocused && <SystemBars isStatusBarOverPicture={headerMode === 'transparent'} />}
       {title !== undefined && (
         <ScreenHeader mode={headerMode} title={title} subtitle={subtitle} action={headerAction} />
       )}

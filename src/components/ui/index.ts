@@ -28,6 +28,7 @@ export * from './SplitRow';
 export * from './Stack';
 export * from './StatusBarScrim';
 export * from './Stepper';
+export * from './SystemBars';
 export * from './Text';
 export * from './TextButton';
 export * from './TextField';
