@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { Platform, Text } from 'react-native';
 
 import { isGoogleMapsAvailable, MapView } from './MapView';
+import { ThemeProvider } from '../../theme';
 
 jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
@@ -55,4 +56,18 @@ test('a new price replaces the marker, whose bitmap Android would keep', () => {
   screen.rerender(<MapView pins={[{ ...PIN, label: 'Baia, 900 €' }]} onTilesLoaded={jest.fn()} />);
 
   expect(screen.getByText('800 €') === oldContent).toBe(false);
+});
+
+test('a new theme replaces the map, whose colours Android would keep', () => {
+  const createMap = (isDark) => (
+    <ThemeProvider isDark={isDark} fontScale={1}>
+      <MapView pins={[PIN]} onTilesLoaded={jest.fn()} />
+    </ThemeProvider>
+  );
+  render(createMap(false));
+  const oldMap = screen.root;
+
+  screen.rerender(createMap(true));
+
+  expect(screen.root === oldMap).toBe(false);
 });

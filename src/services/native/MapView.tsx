@@ -8,6 +8,8 @@ import { useTheme } from '../../theme';
 import { computeMapRegion } from '../../utils/mapRegion';
 import type { MapProps } from '../map';
 
+type GoogleMapProps = MapProps & { colorScheme: 'light' | 'dark' };
+
 /** Expo Go includes Google Maps on Android only, and a build without a key crashes on mount. */
 export function isGoogleMapsAvailable(): boolean {
   if (isRunningInExpoGo()) {
@@ -16,8 +18,13 @@ export function isGoogleMapsAvailable(): boolean {
   return Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS] === true;
 }
 
-export function MapView({ pins, onPinPress, onTilesLoaded }: MapProps): ReactNode {
-  const { isDark } = useTheme();
+export function MapView(props: MapProps): ReactNode {
+  const colorScheme = useTheme().isDark ? 'dark' : 'light';
+  // Android reads `userInterfaceStyle` only when it creates the map.
+  return <GoogleMap key={colorScheme} {...props} colorScheme={colorScheme} />;
+}
+
+function GoogleMap({ pins, onPinPress, onTilesLoaded, colorScheme }: GoogleMapProps): ReactNode {
   const mapRef = useRef<NativeMapView>(null);
   const isReadyRef = useRef(false);
   const region = computeMapRegion(pins);
@@ -35,7 +42,7 @@ export function MapView({ pins, onPinPress, onTilesLoaded }: MapProps): ReactNod
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
       initialRegion={region}
-      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      userInterfaceStyle={colorScheme}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
@@ -51,7 +58,7 @@ export function MapView({ pins, onPinPress, onTilesLoaded }: MapProps): ReactNod
       {pins.map((pin) => (
         <Marker
           // Android draws a marker as a bitmap, so a change of its content needs a new marker.
-          key={`${pin.id} ${pin.label} ${pin.isSelected} ${isDark}`}
+          key={`${pin.id} ${pin.label} ${pin.isSelected}`}
           coordinate={{ latitude: pin.latitude, longitude: pin.longitude }}
           accessibilityLabel={pin.label}
           zIndex={pin.isSelected ? 1 : 0}
