@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
 
+import { useIsOnline } from '../../src/hooks/common/useIsOnline';
 import type { MapPin, MapProps } from '../../src/services/map';
 import { useTheme } from '../../src/theme';
 import { computeMapRegion } from '../../src/utils/mapRegion';
@@ -64,7 +65,13 @@ function positionPins(pins: MapPin[], { width, height }: Size): (Point & { pin: 
 export function MapView({ pins, onPinPress, onTilesLoaded }: MapProps): ReactNode {
   const colors = useTheme().isDark ? DARK_COLORS : LIGHT_COLORS;
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  useEffect(() => onTilesLoaded(), [onTilesLoaded]);
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isOnline) {
+      onTilesLoaded();
+    }
+  }, [isOnline, onTilesLoaded]);
 
   return (
     <View
