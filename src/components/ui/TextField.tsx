@@ -57,6 +57,8 @@ export function TextField({
           accessibilityHint={note}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           {...inputProps}
           onFocus={(event) => {
