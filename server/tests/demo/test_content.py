@@ -33,6 +33,11 @@ def test_no_two_properties_share_a_cover():
     assert list_duplicates(hotel.pictures[0] for hotel in CATALOGUE.properties) == []
 
 
+@pytest.mark.parametrize("list_name", ["destinations", "experiences", "tours"])
+def test_no_two_items_of_a_list_share_a_picture(list_name):
+    assert list_duplicates(item.picture for item in getattr(CATALOGUE, list_name)) == []
+
+
 def test_covers_in_one_locality_show_different_scenes():
     scenes = [
         (hotel.locality_id, hotel.pictures[0].rpartition("-")[0]) for hotel in CATALOGUE.properties

@@ -1,7 +1,7 @@
 """Camel treks across dunes, to an oasis and to a camp."""
 
 from dev.artwork.canvas import Canvas
-from dev.artwork.elements.animals import draw_caravan
+from dev.artwork.elements.animals import SADDLE_COLOURS, draw_camel, draw_caravan
 from dev.artwork.elements.buildings import draw_glazing
 from dev.artwork.elements.huts import DARK_WOOD_COLOUR
 from dev.artwork.elements.light import (
@@ -17,7 +17,7 @@ from dev.artwork.elements.plants import draw_grass, draw_hedge
 from dev.artwork.elements.sky import draw_sky
 from dev.artwork.elements.terrain import draw_dune
 from dev.artwork.geometry import build_leaf, build_spline
-from dev.artwork.palettes import DUSK, GOLDEN_HOUR, NOON
+from dev.artwork.palettes import DAWN, DUSK, GOLDEN_HOUR, NOON
 from dev.artwork.variant import Variant
 
 
@@ -75,8 +75,15 @@ def draw_camp(canvas: Canvas) -> None:
     draw_lantern(canvas, 900, 700, 1.1)
 
 
+def draw_lone_rider(canvas: Canvas) -> None:
+    draw_desert(canvas, "#ee9c5c")
+    draw_camel(canvas, 700, 720, 2.5, SADDLE_COLOURS[1])
+    draw_grass(canvas, 740, "#9a9048", 9)
+
+
 VARIANTS = (
     Variant(draw_trek, GOLDEN_HOUR),
     Variant(draw_oasis, NOON, is_mirrored=True),
     Variant(draw_camp, DUSK),
+    Variant(draw_lone_rider, DAWN, is_mirrored=True, sun_x=330),
 )

@@ -1,13 +1,14 @@
-"""Giraffes and elephants below Kilimanjaro."""
+"""Giraffes and elephants, below Kilimanjaro and at a waterhole."""
 
 from dev.artwork.canvas import Canvas, Gradient
 from dev.artwork.elements.light import draw_shadow
 from dev.artwork.elements.plants import draw_grass, draw_tree
 from dev.artwork.elements.sky import draw_birds, draw_sky
 from dev.artwork.elements.terrain import draw_ground, draw_mountains
+from dev.artwork.elements.water import draw_sea
 from dev.artwork.filters import build_displacement
 from dev.artwork.geometry import build_leaf
-from dev.artwork.palettes import GOLDEN_HOUR
+from dev.artwork.palettes import AMBER_SUNSET, GOLDEN_HOUR
 from dev.artwork.variant import Variant
 
 GIRAFFE_OUTLINE = (
@@ -80,4 +81,20 @@ def draw_plain(canvas: Canvas) -> None:
     draw_birds(canvas, 430, 180)
 
 
-VARIANTS = (Variant(draw_plain, GOLDEN_HOUR, sun_x=280),)
+def draw_waterhole(canvas: Canvas) -> None:
+    draw_sky(canvas, 450, 3)
+    draw_ground(canvas, 450, ("#e0b060", "#a87834", "#a87834"))
+    for x, y, radius in ((90, 470, 56), (500, 456, 36), (1000, 520, 240)):
+        draw_tree(canvas, (x, y), (x - radius * 0.1, y - radius * 1.3), radius, aspect_ratio=0.22)
+    draw_sea(canvas, 580, canvas.palette.sea[:3])
+    with canvas.add_reflection(578, 0.45):
+        for x, scale in ((190, 1.2), (430, 0.75), (700, 1.75)):
+            draw_elephant(canvas, x, 576, scale)
+    draw_grass(canvas, 790, "#8a8838", 70)
+    draw_birds(canvas, 300, 170)
+
+
+VARIANTS = (
+    Variant(draw_plain, GOLDEN_HOUR, sun_x=280),
+    Variant(draw_waterhole, AMBER_SUNSET, sun_x=400),
+)

@@ -1,19 +1,20 @@
-"""Waterfalls in a tropical forest."""
+"""Waterfalls in a tropical forest and in desert canyons."""
 
 from dev.artwork.canvas import Canvas, Gradient
 from dev.artwork.colours import WHITE
 from dev.artwork.elements.light import draw_glow, draw_texture
 from dev.artwork.elements.palms import FROND_COLOURS, draw_frond, draw_palm_row
-from dev.artwork.elements.plants import draw_hedge
+from dev.artwork.elements.plants import OLIVE_TONES, draw_hedge
 from dev.artwork.elements.sky import draw_sky
 from dev.artwork.elements.terrain import draw_cliff, draw_mountains, draw_rocks
 from dev.artwork.elements.water import draw_sea
 from dev.artwork.filters import build_blur, build_displacement
 from dev.artwork.geometry import WIDTH
-from dev.artwork.palettes import MORNING, NOON
+from dev.artwork.palettes import GOLDEN_HOUR, MORNING, NOON
 from dev.artwork.variant import Variant
 
 ROCK_COLOUR = "#8a8878"
+SANDSTONE_COLOUR = "#dca070"
 
 
 def draw_cascade(canvas: Canvas, x: float, top: float, bottom: float, radius: float) -> None:
@@ -32,10 +33,10 @@ def draw_cascade(canvas: Canvas, x: float, top: float, bottom: float, radius: fl
     )
 
 
-def draw_plunge_pool(canvas: Canvas, top: float) -> None:
+def draw_plunge_pool(canvas: Canvas, top: float, rock_colour: str = ROCK_COLOUR) -> None:
     draw_sea(canvas, top, ("#7ce4d0", "#1cb8b0", "#087c8c"))
     for x in (60, 250, 960, 1140):
-        draw_rocks(canvas, x, top + 14, 115, ROCK_COLOUR)
+        draw_rocks(canvas, x, top + 14, 115, rock_colour)
 
 
 def draw_foreground_ferns(canvas: Canvas) -> None:
@@ -100,4 +101,35 @@ def draw_terraced_waterfall(canvas: Canvas) -> None:
     draw_foreground_ferns(canvas)
 
 
-VARIANTS = (Variant(draw_tall_waterfall, NOON), Variant(draw_terraced_waterfall, MORNING))
+def draw_wadi(canvas: Canvas) -> None:
+    draw_sky(canvas, 400, 3)
+    draw_mountains(canvas, [(200, 330), (520, 210), (700, 280), (1000, 200)], 450, "#c88860", 0.45)
+    draw_cliff(canvas, [(300, 540), (300, 370), (600, 385), (900, 370), (900, 540)], "#c08860")
+    for origin_x, scale in ((0, 1), (WIDTH, -1)):
+        with canvas.apply_transform(origin_x, 0, scale):
+            wall = [(-60, 560), (-60, 30), (200, 90), (330, 250), (470, 560)]
+            draw_cliff(canvas, wall, SANDSTONE_COLOUR)
+            draw_palm_row(canvas, 40, 420, 525, 230, 3)
+    draw_plunge_pool(canvas, 520, SANDSTONE_COLOUR)
+    draw_cascade(canvas, 600, 378, 530, 40)
+
+
+def draw_canyon_falls(canvas: Canvas) -> None:
+    draw_sky(canvas, 300, 2)
+    rim = [(x, 200) for x in range(-60, 1300, 165)]
+    draw_hedge(canvas, rim, 50, tones=OLIVE_TONES)
+    draw_cliff(canvas, [(-60, 700), *rim, (1260, 700)], "#cc7c54")
+    for y, inset in ((330, 130), (470, 220), (590, 290)):
+        draw_hedge(canvas, [(0, y - 30), (inset, y)], 60, tones=OLIVE_TONES)
+        draw_hedge(canvas, [(WIDTH - inset, y), (1240, y - 30)], 60, tones=OLIVE_TONES)
+    draw_plunge_pool(canvas, 640, SANDSTONE_COLOUR)
+    for x, radius in ((420, 16), (790, 22), (600, 46)):
+        draw_cascade(canvas, x, 196, 652, radius)
+
+
+VARIANTS = (
+    Variant(draw_tall_waterfall, NOON),
+    Variant(draw_terraced_waterfall, MORNING),
+    Variant(draw_wadi, NOON),
+    Variant(draw_canyon_falls, GOLDEN_HOUR, sun_x=220),
+)
