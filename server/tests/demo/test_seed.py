@@ -24,6 +24,7 @@ from salpa.discovery.models import ExperienceDate
 from salpa.integrations.file_storage import DirectoryFileStorage
 from salpa.search.home import SECTION_SIZE
 from salpa.search.schemas import HomeSectionKind
+from tests.assistant.phrase_files import load_phrases
 from tests.fixtures.application import NOW, TODAY, delete_all_rows
 from tests.fixtures.clock import ManualClock
 
@@ -143,6 +144,14 @@ async def test_insurance_adds_40_euros_per_person(client):
     )
 
     assert response.json()["totalCents"] == 168_000
+
+
+@pytest.mark.parametrize("phrase", load_phrases("specification"), ids=str)
+async def test_assistant_phrase_finds_offers(client, phrase):
+    criteria = (await client.post("/assistant", json={"text": phrase.text})).json()["criteria"]
+    params = {name: value for name, value in criteria.items() if value is not None}
+
+    assert (await get_json(client, "/departures", **params))["items"]
 
 
 async def test_second_run_on_the_same_date_writes_no_rows(context, session):

@@ -30,18 +30,23 @@ async def set_faults(client, *faults):
     (await client.put("/dev/faults", json={"items": faults})).raise_for_status()
 
 
-async def test_mailbox_lists_outbox_email_of_one_address_newest_first(
-    dev_client, user_client, session, capsys
-):
+async def test_mailbox_lists_only_the_emails_of_its_address(dev_client):
     for email in (USER_EMAIL, "marco@example.com"):
         await dev_client.post("/auth/request", json={"email": email})
+
+    assert [email["recipient"] for email in await read_mailbox(dev_client)] == [USER_EMAIL]
+
+
+async def test_email_sent_by_the_job_timer_is_first_in_the_mailbox(
+    dev_client, user_client, session, capsys
+):
+    await dev_client.post("/auth/request", json={"email": USER_EMAIL})
     enqueue_email(session, user_client.user, EmailContent("Ricevuta", "Grazie", []))
     await session.commit()
 
     await wait_until(lambda: "Ricevuta" in capsys.readouterr().out)
 
-    newest_email, _sign_in_email = await read_mailbox(dev_client)
-    assert newest_email["subject"] == "Ricevuta"
+    assert (await read_mailbox(dev_client))[0]["subject"] == "Ricevuta"
 
 
 async def test_moved_clock_expires_a_code(dev_client):
@@ -62,13 +67,21 @@ async def test_null_resets_the_clock(dev_client):
     assert datetime.fromisoformat(response.json()["now"]) <= datetime.now(UTC)
 
 
-async def test_fault_applies_to_its_prefix_until_cleared(dev_client):
+@pytest.mark.parametrize(
+    ("path", "expected_status"), [("/support/contacts", 401), ("/health", 200)]
+)
+async def test_fault_applies_only_to_its_prefix(dev_client, path, expected_status):
     await set_faults(dev_client, {"kind": "unauthorized", "pathPrefix": "/support"})
 
-    assert (await dev_client.get("/support/contacts")).status_code == 401
-    assert (await dev_client.get("/health")).status_code == 200
+    assert (await dev_client.get(path)).status_code == expected_status
+
+
+async def test_empty_list_clears_the_faults(dev_client):
+    await set_faults(dev_client, {"kind": "unauthorized", "pathPrefix": "/"})
+
     await set_faults(dev_client)
-    assert (await dev_client.get("/support/contacts")).status_code == 200
+
+    assert (await dev_client.get("/health")).status_code == 200
 
 
 async def test_price_fault_reports_old_and_new_totals(dev_client):

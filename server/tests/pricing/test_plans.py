@@ -12,7 +12,7 @@ TODAY = date(2027, 3, 1)
 
 totals = st.integers(min_value=MIN_ADULT_RATE_CENTS, max_value=MAX_CENTS)
 day_counts = st.integers(min_value=1, max_value=730)
-seeded = settings(derandomize=True, max_examples=300, deadline=None)
+deterministic_settings = settings(derandomize=True, max_examples=300, deadline=None)
 
 
 def get_schedules(total_cents, day_count):
@@ -55,7 +55,7 @@ def test_low_total_is_the_reason_only_when_the_date_allows_instalments(day_count
     assert get_restrictions(99_999, day_count) == {"instalments": expected}
 
 
-@seeded
+@deterministic_settings
 @given(totals, day_counts)
 def test_every_schedule_sums_to_its_total(total_cents, day_count):
     for schedule in get_schedules(total_cents, day_count).values():
@@ -64,7 +64,7 @@ def test_every_schedule_sums_to_its_total(total_cents, day_count):
         assert min(amounts) > 0
 
 
-@seeded
+@deterministic_settings
 @given(totals, day_counts)
 def test_due_dates_ascend_from_today_to_thirty_days_before_departure(total_cents, day_count):
     for plan, schedule in get_schedules(total_cents, day_count).items():
@@ -73,7 +73,7 @@ def test_due_dates_ascend_from_today_to_thirty_days_before_departure(total_cents
         assert (offsets[0], offsets[-1]) == (0, 0 if plan == "full" else day_count - 30)
 
 
-@seeded
+@deterministic_settings
 @given(totals, day_counts)
 def test_each_plan_is_either_offered_or_explained(total_cents, day_count):
     plans = [*get_schedules(total_cents, day_count), *get_restrictions(total_cents, day_count)]
@@ -81,7 +81,7 @@ def test_each_plan_is_either_offered_or_explained(total_cents, day_count):
     assert sorted(plans) == sorted(PaymentPlan)
 
 
-@seeded
+@deterministic_settings
 @given(totals)
 def test_deposit_is_a_quarter_rounded_up_to_the_euro(total_cents):
     deposit_cents, _ = get_schedules(total_cents, 45)["deposit"][0]
