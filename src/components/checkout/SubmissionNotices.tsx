@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnansweredRequestNotice } from './UnansweredRequestNotice';
-import { useBookingsAction } from './useBookingsAction';
 import { getErrorCode, isRefusal, type ApiErrorCode } from '../../../api/errors';
+import { useBookingsAction } from '../../hooks/checkout/useBookingsAction';
 import { ExpiredSessionNotice } from '../account';
 import { Notice } from '../ui';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBookingsAction } from './useBookingsAction';
+import { useBookingsAction } from '../../hooks/checkout/useBookingsAction';
 import { useSettledBooking } from '../../hooks/checkout/useSettledBooking';
 import { useBookingDraftStore } from '../../store/bookingDraft';
 import { Notice } from '../ui';

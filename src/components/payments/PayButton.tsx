@@ -1,28 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PaymentActionButton } from './PaymentActionButton';
 import type { BookingDetail } from '../../../api/generated';
-import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useIsSignedIn } from '../../store/session';
 import { hasShortfall } from '../../utils/bookings/payments';
-import { Button } from '../ui';
 
 type Props = { booking: BookingDetail; onPress: () => void };
-
-/** A payment's primary action: disabled offline, and replaced by sign-in when the token expires. */
-export function PaymentActionButton(props: ComponentProps<typeof Button>): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const isSignedIn = useIsSignedIn();
-  const signInProps = {
-    label: t('payments.signInToPay'),
-    onPress: () => navigation.navigate('SignIn'),
-  };
-  return <Button {...(isSignedIn ? props : signInProps)} isDisabled={!isOnline} />;
-}
 
 export function PayButton({ booking, onPress }: Props): ReactNode {
   const { t } = useTranslation();

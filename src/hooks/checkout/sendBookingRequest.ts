@@ -9,7 +9,7 @@ import {
   useBookingDraftStore,
   type Submission,
 } from '../../store/bookingDraft';
-import { isConfirmedBookingOf } from '../../utils/checkout/bookingDraft';
+import { isConfirmedBookingOf } from '../../utils/checkout/bookingRequest';
 
 type BookingResult = {
   booking: BookingDetail;

@@ -11,11 +11,8 @@ import type { StackNavigation } from '../../navigation/routes';
 import { confirmQuoteChange, useBookingDraftStore } from '../../store/bookingDraft';
 import { queryClient } from '../../store/queryCache';
 import { showToast } from '../../store/toast';
-import {
-  buildBookingRequest,
-  type Acceptance,
-  type BookingDraft,
-} from '../../utils/checkout/bookingDraft';
+import type { Acceptance, BookingDraft } from '../../utils/checkout/bookingDraft';
+import { buildBookingRequest } from '../../utils/checkout/bookingRequest';
 import { findQuoteChange, findRefusedTotal } from '../../utils/checkout/quoteChanges';
 import { isTravellerFieldPath } from '../../utils/travellers/travellers';
 import { invalidateBookings, storeBooking } from '../bookings/useBookings';

@@ -4,7 +4,8 @@ import { useQuery, type Query, type UseQueryResult } from '@tanstack/react-query
 import { getResponseData } from '../../../api/client';
 import { createQuote, type Quote, type QuoteRequest } from '../../../api/generated';
 import { queryClient } from '../../store/queryCache';
-import { buildSelectionFields, type BookingDraft } from '../../utils/checkout/bookingDraft';
+import type { BookingDraft } from '../../utils/checkout/bookingDraft';
+import { buildSelectionFields } from '../../utils/checkout/bookingRequest';
 import { findQuoteChange } from '../../utils/checkout/quoteChanges';
 import type { IsoDate } from '../../utils/dates';
 import type { Party } from '../../utils/party';

@@ -1,6 +1,6 @@
 import type { BookingDetail } from '../../../api/generated';
 import { useBookingDraftStore } from '../../store/bookingDraft';
-import { isConfirmedBookingOf } from '../../utils/checkout/bookingDraft';
+import { isConfirmedBookingOf } from '../../utils/checkout/bookingRequest';
 import { useBookings } from '../bookings/useBookings';
 
 /** Returns the booking of an unanswered request, once the traveller has found and paid it. */

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { BookingSummary } from './BookingSummary';
 import { Celebration } from './Celebration';
-import { ConfirmationLayout, OpenBookingButton } from './ConfirmationLayout';
+import { ConfirmationLayout } from './ConfirmationLayout';
+import { OpenBookingButton } from './OpenBookingButton';
 import { OutcomeIcon } from './OutcomeIcon';
 import { UnpaidOutcome } from './UnpaidOutcome';
 import type { BankTransferInstructions, BookingDetail } from '../../../../api/generated';

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { StackNavigation } from '../../../navigation/routes';
 import { spacing, useTheme } from '../../../theme';
 import { Screen, ScrollContent } from '../../common';
-import { Button, Column, IconButton, Text, useAnnouncement } from '../../ui';
+import { Column, IconButton, Text, useAnnouncement } from '../../ui';
 
 type Props = {
   illustration: ReactNode;
@@ -16,7 +16,6 @@ type Props = {
   footer: ReactNode;
   children: ReactNode;
 };
-type ButtonProps = { bookingId: string };
 
 /** Checkout is over, so the screen has a close button instead of Back. */
 export function ConfirmationLayout({
@@ -56,17 +55,6 @@ export function ConfirmationLayout({
         </ScrollContent>
       </Column>
     </Screen>
-  );
-}
-
-export function OpenBookingButton({ bookingId }: ButtonProps): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation<StackNavigation>();
-  return (
-    <Button
-      label={t('bookings.confirmation.openBooking')}
-      onPress={() => navigation.replace('BookingDetail', { bookingId })}
-    />
   );
 }
 

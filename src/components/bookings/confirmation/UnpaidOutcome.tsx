@@ -10,7 +10,7 @@ import { useIsOnline } from '../../../hooks/common/useIsOnline';
 import { useFirstPayment, type UnpaidState } from '../../../hooks/payments/useFirstPayment';
 import { useIsSignedIn } from '../../../store/session';
 import { DeadlineNotice } from '../../payments/DeadlineNotice';
-import { PaymentActionButton } from '../../payments/PayButton';
+import { PaymentActionButton } from '../../payments/PaymentActionButton';
 import { Button, Notice, type IconName } from '../../ui';
 
 type Props = { booking: BookingDetail };
