@@ -20,6 +20,10 @@ const STATE_MARKERS: Record<ScheduleEntryState, { name: IconName; color: ColorNa
 
 type Props = { entries: TimelineEntry[] };
 
+/**
+ * The library wraps `renderDetail` in a disabled touchable, which screen readers call dimmed. So
+ * the entries go in its time column, and its event column draws only the line.
+ */
 export function PaymentTimeline({ entries }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -28,15 +32,16 @@ export function PaymentTimeline({ entries }: Props): ReactNode {
     <Timeline
       data={entries}
       isUsingFlatlist={false}
-      showTime={false}
+      columnFormat="single-column-right"
       lineWidth={LINE_WIDTH}
-      lineColor={colors.border}
+      lineColor={colors.controlBorder}
       renderCircle={(entry: TimelineEntry) => <EntryMarker {...entry} />}
-      renderDetail={(entry: TimelineEntry) => <EntryDetail {...entry} />}
+      renderTime={(entry: TimelineEntry) => <EntryDetail {...entry} />}
+      renderDetail={() => null}
       style={styles.timeline}
       rowContainerStyle={styles.row}
       eventContainerStyle={styles.line}
-      eventDetailStyle={styles.detail}
+      detailContainerStyle={styles.touchable}
     />
   );
 }
@@ -53,7 +58,7 @@ function EntryDetail({ title, description, amountCents, state }: TimelineEntry):
   const { formatPrice } = useFormatters();
   const amount = <Text weight="bold">{formatPrice(amountCents)}</Text>;
   return (
-    <Column>
+    <Column accessible flex={1} style={useStyles().detail}>
       <SplitRow align="flex-start" trailing={amount}>
         <Text weight="bold">{title}</Text>
       </SplitRow>
@@ -72,8 +77,14 @@ const useStyles = createThemedStyles(({ fontScale }) => {
     timeline: { flex: undefined, marginBottom: -spacing.md },
     row: { flex: undefined },
     marker: { position: 'absolute', left: 0, height: titleHeight, justifyContent: 'center' },
-    // The line starts below the marker, and the text moves back up beside it.
-    line: { marginTop: titleHeight, marginLeft: lineInset, paddingLeft: lineInset + spacing.md },
-    detail: { marginTop: -titleHeight, paddingTop: 0, paddingBottom: spacing.md },
+    line: {
+      flex: undefined,
+      marginTop: titleHeight,
+      marginLeft: lineInset,
+      marginRight: lineInset + spacing.md,
+      paddingRight: 0,
+    },
+    touchable: { display: 'none' },
+    detail: { paddingBottom: spacing.md },
   };
 });
