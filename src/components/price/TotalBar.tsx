@@ -1,28 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PriceLines } from './PriceLines';
+import { TotalSummary } from './TotalSummary';
 import type { PriceLine } from '../../../api/generated';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
-import { useFormatters } from '../../i18n/useFormatters';
-import { typography, useTheme } from '../../theme';
-import {
-  Button,
-  Column,
-  Icon,
-  Row,
-  Sheet,
-  Skeleton,
-  SkeletonBlock,
-  Text,
-  Touchable,
-  type Action,
-} from '../ui';
+import { useTotalAnnouncement } from '../../hooks/price/useTotalAnnouncement';
+import { useTheme } from '../../theme';
+import { Button, Column, Row, Sheet, Text, Touchable, type Action } from '../ui';
 
 type Props = {
-  /** The caption above the total. */
+  /** The caption of the total. */
   label?: string;
   /** Undefined while the total is loading. */
   totalCents: number | undefined;
@@ -48,7 +37,6 @@ export function TotalBar({
   const { isLargeText } = useTheme();
   const breakdown = useDisclosure();
   const hasBreakdown = totalCents !== undefined && priceLines !== undefined;
-  const linkColor = hasBreakdown ? 'primary' : 'textSecondary';
   const Layout = isStacked || isLargeText ? Column : Row;
   useTotalAnnouncement(totalCents);
 
@@ -62,21 +50,12 @@ export function TotalBar({
           onPress={breakdown.onOpen}
           style={styles.total}
         >
-          <Text variant="caption" color="textSecondary">
-            {label ?? t('property.price.totalWithTaxes')}
-          </Text>
-          <Row>
-            <TotalAmount totalCents={totalCents} />
-            {isLargeText && <Icon name="chevron-up" size={28} color={linkColor} />}
-          </Row>
-          {!isLargeText && (
-            <Row gap="xs">
-              <Text variant="caption" weight="bold" color={linkColor}>
-                {t('property.price.breakdown')}
-              </Text>
-              <Icon name="chevron-up" size={14} color={linkColor} />
-            </Row>
-          )}
+          <TotalSummary
+            label={label ?? t('property.price.totalWithTaxes')}
+            totalCents={totalCents}
+            hasBreakdown={hasBreakdown}
+            isFullWidth={isStacked}
+          />
         </Touchable>
         <Button {...action} style={styles.action} />
       </Layout>
@@ -91,45 +70,7 @@ export function TotalBar({
   );
 }
 
-function TotalAmount({ totalCents }: Pick<Props, 'totalCents'>): ReactNode {
-  const { formatPrice } = useFormatters();
-  const { fontScale } = useTheme();
-
-  if (totalCents === undefined) {
-    return (
-      <Skeleton>
-        <SkeletonBlock height={typography.headline.lineHeight * fontScale} width={130} />
-      </Skeleton>
-    );
-  }
-  return (
-    <Text variant="headline" testID="live-total">
-      {formatPrice(totalCents)}
-    </Text>
-  );
-}
-
-/** Announces each change of `totalCents`, but not on the screens lower in the stack. */
-function useTotalAnnouncement(totalCents: number | undefined): void {
-  const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
-  const isFocused = useIsFocused();
-  const previousCentsRef = useRef(totalCents);
-
-  useEffect(() => {
-    if (totalCents === undefined) {
-      return;
-    }
-    const hasChanged = totalCents !== (previousCentsRef.current ?? totalCents);
-    previousCentsRef.current = totalCents;
-    if (hasChanged && isFocused) {
-      const message = t('property.price.newTotal', { total: formatPrice(totalCents) });
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [totalCents, isFocused, formatPrice, t]);
-}
-
 const styles = StyleSheet.create({
-  total: { flexShrink: 1 },
+  total: { flexShrink: 1, justifyContent: 'center' },
   action: { minWidth: 120 },
 });

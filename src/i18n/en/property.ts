@@ -93,6 +93,7 @@ export const property: Translations['property'] = {
     backToProperty: 'Back to the property',
   },
   price: {
+    total: 'Total',
     totalFor: 'Total for {{party}}',
     perPerson: '{{price}} per person, without extras',
     increased:

@@ -94,6 +94,7 @@ export const property = {
     backToProperty: 'Torna alla struttura',
   },
   price: {
+    total: 'Totale',
     totalFor: 'Totale per {{party}}',
     perPerson: '{{price}} a persona, extra esclusi',
     increased: 'Il prezzo è cambiato: il totale senza extra passa da {{oldTotal}} a {{newTotal}}.',
