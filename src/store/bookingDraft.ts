@@ -46,14 +46,24 @@ export function startDraft(offer: CheckoutOffer): void {
   });
 }
 
+function createFormValues({ travellers, contactPhone }: BookingDetail): TravellerFormValues {
+  return { travellers: travellers.map(createTravellerValues), contactPhone: contactPhone ?? '' };
+}
+
 export function restoreDraft(booking: BookingDetail): void {
   useBookingDraftStore.setState({
     draft: createDraftFromBooking(booking),
-    formValues: {
-      travellers: booking.travellers.map(createTravellerValues),
-      contactPhone: booking.contactPhone ?? '',
-    },
+    formValues: createFormValues(booking),
   });
+}
+
+/** Whether the stored draft has the departure and the typed text that `restoreDraft` would set. */
+export function isDraftOfBooking(booking: BookingDetail): boolean {
+  const { draft, formValues } = useBookingDraftStore.getState();
+  return (
+    draft?.departure.id === booking.departureId &&
+    JSON.stringify(formValues) === JSON.stringify(createFormValues(booking))
+  );
 }
 
 export function updateDraft(changes: Partial<BookingDraft>): void {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TripSummary } from './TripSummary';
+import { useOpenDraft } from '../../hooks/checkout/useOpenDraft';
 import { useResumeCheckout } from '../../hooks/checkout/useResumeCheckout';
-import { useSettledBooking } from '../../hooks/checkout/useSettledBooking';
-import { discardDraft, selectOpenDraft, useBookingDraftStore } from '../../store/bookingDraft';
+import { discardDraft } from '../../store/bookingDraft';
 import { showToast } from '../../store/toast';
 import { spacing } from '../../theme';
 import { Card, IconButton, Touchable } from '../ui';
@@ -13,10 +13,9 @@ import { Card, IconButton, Touchable } from '../ui';
 /** Leads back to the step that the open draft reached. Empty without an open draft. */
 export function ResumeCheckoutCard(): ReactNode {
   const { t } = useTranslation();
-  const draft = useBookingDraftStore(selectOpenDraft);
+  const draft = useOpenDraft();
   const resumeCheckout = useResumeCheckout();
-  const settledBooking = useSettledBooking();
-  if (!draft || draft.departure.id === settledBooking?.departureId) {
+  if (!draft) {
     return null;
   }
 

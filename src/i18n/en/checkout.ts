@@ -125,6 +125,13 @@ export const checkout: Translations['checkout'] = {
     discarded: 'Draft deleted',
     undo: 'Undo',
   },
+  replaceDraft: {
+    title: 'Replace your draft?',
+    message:
+      'You had started booking {{property}} ({{dates}}). If you continue, you lose the details entered in that draft.',
+    confirm: 'Replace and continue',
+    cancel: 'Keep the draft',
+  },
   missingDraft: {
     screenTitle: 'Booking',
     title: 'No booking in progress',

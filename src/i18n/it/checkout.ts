@@ -123,6 +123,13 @@ export const checkout = {
     discarded: 'Bozza eliminata',
     undo: 'Ripristina',
   },
+  replaceDraft: {
+    title: 'Sostituire la bozza?',
+    message:
+      'Stavi già prenotando {{property}} ({{dates}}). Se continui, perdi i dati inseriti in quella bozza.',
+    confirm: 'Sostituisci e continua',
+    cancel: 'Tieni la bozza',
+  },
   missingDraft: {
     screenTitle: 'Prenotazione',
     title: 'Nessuna prenotazione in corso',

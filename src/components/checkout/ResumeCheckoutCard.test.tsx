@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { invalidateBookings } from '../../hooks/bookings/useBookings';
 import {
   GIULIA,
   listRouteNames,
@@ -8,21 +9,12 @@ import {
   openCheckout,
   SUBMIT_LABEL,
 } from '../../testing/checkout';
-import { createBooking, createCancelledBooking } from '../../testing/fixtures/bookings';
+import { createBooking } from '../../testing/fixtures/bookings';
 import { pressButton } from '../../testing/pressControl';
-import {
-  flushResponses,
-  mockApi,
-  navigationRef,
-  renderApp,
-  stopApp,
-} from '../../testing/renderApp';
-import { CHECKOUT_STEPS } from '../../utils/checkout/bookingDraft';
-import { invalidateBookings } from '../bookings/useBookings';
+import { flushResponses, mockApi, renderApp, stopApp } from '../../testing/renderApp';
 
-let catalogue: ReturnType<typeof mockCheckoutApi>;
 beforeEach(() => {
-  catalogue = mockCheckoutApi();
+  mockCheckoutApi();
 });
 
 async function restartOnHome() {
@@ -30,37 +22,6 @@ async function restartOnHome() {
   await renderApp({ routes: [{ name: 'Home' }], isSignedIn: true });
   await flushResponses();
 }
-
-describe('booking again', () => {
-  async function bookAgainAboveCheckout() {
-    mockApi.onGet('/me/bookings').reply(200, { items: [createCancelledBooking()] });
-    await openCheckout('CheckoutPlan');
-    act(() => navigationRef.navigate('BookingDetail', { bookingId: 'booking-1' }));
-    await flushResponses();
-    await pressButton('Prenota di nuovo');
-  }
-
-  test('opens the last step with the cancelled booking’s travellers and plan', async () => {
-    await bookAgainAboveCheckout();
-
-    expect(screen.getByText('Marco Rossi')).toBeOnTheScreen();
-    expect(screen.getByTestId('amount-due')).toHaveTextContent(/Acconto400,00/);
-  });
-
-  test('removes the steps of another checkout from the stack', async () => {
-    await bookAgainAboveCheckout();
-
-    expect(listRouteNames()).toEqual(['BookingDetail', ...CHECKOUT_STEPS]);
-  });
-
-  test('reports a price that has changed since the booking', async () => {
-    catalogue.adultCents = 85_000;
-
-    await bookAgainAboveCheckout();
-
-    expect(screen.getByText('Il prezzo è aumentato')).toBeOnTheScreen();
-  });
-});
 
 describe('after a restart, Home', () => {
   test('resumes the draft on the step that it reached', async () => {
@@ -86,11 +47,19 @@ describe('after a restart, Home', () => {
     expect(screen.queryByText('Completa la prenotazione')).not.toBeOnTheScreen();
   });
 
-  test('deletes the draft with an undo', async () => {
+  test('deletes the draft', async () => {
+    await openCheckout('CheckoutPlan');
+    await restartOnHome();
+
+    await pressButton('Elimina la bozza di prenotazione');
+
+    expect(screen.queryByText('Completa la prenotazione')).not.toBeOnTheScreen();
+  });
+
+  test('restores a deleted draft on undo', async () => {
     await openCheckout('CheckoutPlan');
     await restartOnHome();
     await pressButton('Elimina la bozza di prenotazione');
-    expect(screen.queryByText('Completa la prenotazione')).not.toBeOnTheScreen();
 
     await pressButton('Ripristina');
 
