@@ -10,10 +10,10 @@ import { SubmissionNotices } from '../../components/checkout/SubmissionNotices';
 import { QueryFallback } from '../../components/common';
 import { PaymentMethodOptions } from '../../components/payments';
 import { CardsSkeleton, Column } from '../../components/ui';
-import { useBackLock } from '../../hooks/checkout/useBackLock';
 import { useBookingSubmission } from '../../hooks/checkout/useBookingSubmission';
 import { useQuoteReview } from '../../hooks/checkout/useQuoteReview';
 import { useScrollToError } from '../../hooks/checkout/useScrollToError';
+import { useBackOverride } from '../../hooks/common/useBackOverride';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { usePaymentMethods } from '../../hooks/payments/usePaymentMethods';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -45,7 +45,7 @@ function MethodStep({ draft }: StepProps): ReactNode {
       : undefined;
 
   // An edit made while the request runs would not be in the booking that is then paid.
-  useBackLock(submission.isPending);
+  useBackOverride(() => {}, submission.isPending);
 
   // Confirming a change resets the acceptance, which only the plan step can give again.
   useEffect(() => {
