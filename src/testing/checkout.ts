@@ -3,8 +3,9 @@ import { screen, within } from '@testing-library/react-native';
 import { createBooking, createCardPayment, createUnpaidBooking } from './fixtures/bookings';
 import { createDeparture } from './fixtures/departures';
 import { createPricedDeparture, createQuote, createTerms } from './fixtures/quotes';
-import { flushResponses, mockApi, navigationRef, renderApp } from './renderApp';
+import { advanceTime, flushResponses, mockApi, navigationRef, renderApp } from './renderApp';
 import type { PaymentPlan, Quote, Traveller } from '../../api/generated';
+import { DOUBLE_TAP_INTERVAL_MS } from '../hooks/checkout/useDoubleTapGuard';
 import type { Services } from '../services';
 import { saveFormValues, startDraft, updateDraft } from '../store/bookingDraft';
 import { CHECKOUT_STEPS, getStepNumber, type CheckoutStep } from '../utils/checkout/bookingDraft';
@@ -73,6 +74,7 @@ export async function openCheckout(step: CheckoutStep, options: Options = {}) {
   const routes = CHECKOUT_STEPS.slice(0, getStepNumber(step)).map((name) => ({ name }));
   await renderApp({ routes, isSignedIn: true, services, prepareState });
   await flushResponses();
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 }
 
 export function getTravellerField(slotTitle: string, label: string) {

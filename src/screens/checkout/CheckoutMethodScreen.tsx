@@ -11,6 +11,7 @@ import { QueryFallback } from '../../components/common';
 import { PaymentMethodOptions } from '../../components/payments';
 import { CardsSkeleton, Column } from '../../components/ui';
 import { useBookingSubmission } from '../../hooks/checkout/useBookingSubmission';
+import { useDoubleTapGuard } from '../../hooks/checkout/useDoubleTapGuard';
 import { useQuoteReview } from '../../hooks/checkout/useQuoteReview';
 import { useScrollToError } from '../../hooks/checkout/useScrollToError';
 import { useBackOverride } from '../../hooks/common/useBackOverride';
@@ -33,6 +34,8 @@ function MethodStep({ draft }: StepProps): ReactNode {
   const { formatPrice } = useFormatters();
   const navigation = useNavigation<StackNavigation>();
   const isOnline = useIsOnline();
+  // The button that books appears where the plan step's Continue was.
+  const isTapGuardActive = useDoubleTapGuard();
   const review = useQuoteReview(draft);
   const paymentMethods = usePaymentMethods(draft.method);
   const submission = useBookingSubmission(draft, paymentMethods.selectedMethod, review.quote);
@@ -64,7 +67,7 @@ function MethodStep({ draft }: StepProps): ReactNode {
       totalBarProps={{ isStacked: true, label: totalLabel }}
       action={{
         label: t('checkout.method.submit'),
-        isDisabled: !isOnline || !quote,
+        isDisabled: !isOnline || !quote || isTapGuardActive,
         isPending: submission.isPending,
         onPress: submission.submitBooking,
       }}

@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { getCurrentRouteName, mockCheckoutApi, openCheckout } from '../../testing/checkout';
+import {
+  getCurrentRouteName,
+  mockCheckoutApi,
+  openCheckout,
+  SUBMIT_LABEL,
+} from '../../testing/checkout';
 import { createTerms } from '../../testing/fixtures/quotes';
 import { pressButton, pressControl } from '../../testing/pressControl';
 import { mockApi } from '../../testing/renderApp';
+import { listPostRequests } from '../../testing/requests';
 
 const ACCEPTANCE_LABEL = /accetto le condizioni/;
 
@@ -59,6 +65,16 @@ test('continues after acceptance', async () => {
   await pressButton('Continua');
 
   expect(getCurrentRouteName()).toBe('CheckoutMethod');
+});
+
+test('a double tap on Continue does not book', async () => {
+  await openCheckout('CheckoutPlan');
+  await pressControl('checkbox', ACCEPTANCE_LABEL);
+
+  await pressButton('Continua');
+  await pressButton(SUBMIT_LABEL);
+
+  expect(listPostRequests('/bookings')).toEqual([]);
 });
 
 test('resets the acceptance when another plan is selected', async () => {
