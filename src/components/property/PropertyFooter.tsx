@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Offer } from '../../../api/generated';
-import { useStartCheckout } from '../../hooks/checkout/useStartCheckout';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useBookSelection } from '../../hooks/property/useBookSelection';
 import type { PropertyScreenState } from '../../hooks/property/usePropertyScreen';
 import { useStayLabel } from '../../hooks/property/useStayLabel';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -34,18 +34,11 @@ function BookingBar({ state }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatParty } = useFormatters();
   const isOnline = useIsOnline();
-  const startCheckout = useStartCheckout();
-  const { departureQuery, departure, pricedSelection, offer, party } = state;
+  const bookSelection = useBookSelection(state);
+  const { departureQuery, pricedSelection, offer, party } = state;
   // A total that is being reloaded may be out of date, so it cannot be booked yet.
   const isPending = departureQuery.isFetching;
   const isDisabled = !isOnline || (!pricedSelection && !isPending);
-
-  function bookSelection(): void {
-    if (departure && pricedSelection) {
-      const { selection, totalCents } = pricedSelection;
-      startCheckout({ ...selection, departure, party, totalCents });
-    }
-  }
 
   const action = { label: t('property.book'), onPress: bookSelection, isPending, isDisabled };
   if (!offer && !isPending) {
