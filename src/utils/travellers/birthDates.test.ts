@@ -9,6 +9,8 @@ test.each([
   ['14/03/1990', '14/03/1990'],
   ['1/2/1990', '1/2/1990'],
   ['1.2.1990', '1/2/1990'],
+  ['1,2,1990', '1/2/1990'],
+  ['14 / 03 / 1990', '14/03/1990'],
   ['531990', '5/3/1990'],
   ['140319905', '14/03/1990'],
 ])('masks %s typed key by key as %s', (text, expectedText) => {
@@ -22,6 +24,8 @@ test.each([
   '1 . 2 . 1990',
   '1990-02-01',
   '1 febbraio 1990',
+  '1 feb. 1990',
+  '1-feb-1990',
 ])('reads the pasted text "%s" as 1 February 1990', (text) => {
   expect(parseBirthDate(maskBirthDate(text, '', 'it'))).toBe('1990-02-01');
 });

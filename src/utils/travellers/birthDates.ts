@@ -3,7 +3,14 @@ import moment from 'moment';
 import { formatDate, ISO_DATE_FORMAT, type IsoDate } from '../dates';
 import type { Language } from '../language';
 
-const PASTED_DATE_FORMATS = [ISO_DATE_FORMAT, 'YYYY/MM/DD', 'D MMMM YYYY', 'D MMM YYYY'];
+const PASTED_DATE_FORMATS = [
+  ISO_DATE_FORMAT,
+  'YYYY/MM/DD',
+  'D MMMM YYYY',
+  'D MMM YYYY',
+  'D MMM. YYYY',
+  'D-MMM-YYYY',
+];
 const SEPARATED_DATE_PATTERN = /^(\d{1,2})\/(\d{1,2})\/(\d{4})$/;
 const PADDED_DATE_PATTERN = /^(\d{2})\/?(\d{2})\/?(\d{4})$/;
 
@@ -28,6 +35,7 @@ export function padBirthDate(text: string): string {
 /** Splits only the last group of digits, so that an edit in the middle shifts nothing. */
 function insertSeparators(text: string): string {
   return text
+    .replace(/\/+$/, '/')
     .replace(PADDED_DATE_PATTERN, '$1/$2/$3')
     .replace(/^([4-9]|\d{2})(\d+)$/, '$1/$2')
     .replace(/^(\d{1,2})\/([2-9]|\d{2})(\d+)$/, '$1/$2/$3')
@@ -42,7 +50,7 @@ export function maskBirthDate(text: string, previousText: string, language: Lang
   }
   const normalizedText = text
     .trimStart()
-    .replace(/\s*[./-]\s*|\s+/g, '/')
+    .replace(/\s*[.,/-]\s*|\s+/g, '/')
     .replace(/[^\d/]/g, '');
   // Restoring a deleted separator would stop Backspace from passing it.
   const isDeletion = text.length === previousText.length - 1;

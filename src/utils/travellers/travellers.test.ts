@@ -12,6 +12,7 @@ test.each([
   'D’Angelo',
   'D‘Angelo',
   'Niccolò ',
+  '\u202AGiulia\u202C',
   'Anna-Maria',
   'De Luca Jr.',
   '王',

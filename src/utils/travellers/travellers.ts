@@ -35,15 +35,22 @@ const MAX_NAME_LENGTH = 100;
 const MAX_DOCUMENT_NUMBER_LENGTH = 40;
 const MIN_BIRTH_DATE = '1900-01-01';
 const NAME_PATTERN = /^[\p{L}\p{M} '’.·・\u200C\u200D-]+$/u;
+/** Format characters (category Cf), other than the two joiners that some scripts are spelt with. */
+const INVISIBLE_CHARACTERS = /(?![\u200C\u200D])\p{Cf}/gu;
 const PHONE_PATTERN = /^\+?\d{6,17}$/;
 
 export function isTravellerFieldPath(fieldName: string): fieldName is TravellerFieldPath {
   return /^(contactPhone|travellers\.\d+\.\w+)$/.test(fieldName);
 }
 
-/** Keyboards substitute typographic apostrophes and dashes, and suggestions add a space. */
+/** Keyboards substitute typographic apostrophes and dashes, and pasted text has invisible marks. */
 export function normalizeName(name: string): string {
-  return name.trim().replace(/\s+/g, ' ').replace(/[‘`´]/g, '’').replace(/[‐‑–]/g, '-');
+  return name
+    .replace(INVISIBLE_CHARACTERS, '')
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace(/[‘`´]/g, '’')
+    .replace(/[‐‑–]/g, '-');
 }
 
 export function formatFullName(traveller: Pick<Traveller, 'firstName' | 'lastName'>): string {
