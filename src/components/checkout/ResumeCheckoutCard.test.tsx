@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { invalidateBookings } from '../../hooks/bookings/useBookings';
+import { mockBooking } from '../../testing/bookings';
 import {
   GIULIA,
   listRouteNames,
@@ -9,7 +10,12 @@ import {
   openCheckout,
   SUBMIT_LABEL,
 } from '../../testing/checkout';
-import { createBooking } from '../../testing/fixtures/bookings';
+import {
+  createBooking,
+  createCardPayment,
+  createTransferPayment,
+  createUnpaidBooking,
+} from '../../testing/fixtures/bookings';
 import { pressButton } from '../../testing/pressControl';
 import { flushResponses, mockApi, renderApp, stopApp } from '../../testing/renderApp';
 
@@ -45,6 +51,30 @@ describe('after a restart, Home', () => {
     await restartOnHome();
 
     expect(screen.queryByText('Completa la prenotazione')).not.toBeOnTheScreen();
+  });
+
+  test('leads to a card payment that was left open', async () => {
+    mockBooking(createUnpaidBooking({ pendingPayment: createCardPayment() }));
+    await openCheckout('CheckoutMethod');
+    await pressButton(SUBMIT_LABEL);
+    await restartOnHome();
+
+    await pressButton(/Completa il pagamento/);
+
+    expect(screen.getByText('Riprendi il pagamento')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['is confirmed', createBooking()],
+    ['awaits a transfer', createUnpaidBooking({ pendingPayment: createTransferPayment() })],
+  ])('asks for no payment of a booking that %s', async (_name, booking) => {
+    mockBooking(booking);
+    await openCheckout('CheckoutMethod');
+    await pressButton(SUBMIT_LABEL);
+
+    await restartOnHome();
+
+    expect(screen.queryByText('Completa il pagamento')).not.toBeOnTheScreen();
   });
 
   test('deletes the draft', async () => {

@@ -121,6 +121,7 @@ export const checkout: Translations['checkout'] = {
   },
   resume: {
     title: 'Finish your booking',
+    payment: 'Finish your payment',
     discard: 'Delete the draft booking',
     discarded: 'Draft deleted',
     undo: 'Undo',

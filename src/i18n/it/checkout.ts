@@ -119,6 +119,7 @@ export const checkout = {
   },
   resume: {
     title: 'Completa la prenotazione',
+    payment: 'Completa il pagamento',
     discard: 'Elimina la bozza di prenotazione',
     discarded: 'Bozza eliminata',
     undo: 'Ripristina',
