@@ -1,5 +1,6 @@
 """Booking codes, and the ISO 11649 transfer references that contain them."""
 
+import re
 import secrets
 
 from stdnum import iso11649
@@ -9,6 +10,7 @@ CODE_PREFIX = "SLP-"
 CODE_LENGTH = 6
 # Omits 0, O, 1, I and L, and the letters that resemble 8, 5, 2 and V.
 ALPHABET = "23456789ACDEFGHJKMNPQRTVWXY"
+CODE_OR_REFERENCE_PATTERN = re.compile(rf"(SLP|RF\d\d)([{ALPHABET}]{{{CODE_LENGTH}}})")
 
 
 def get_transfer_reference(booking_code: str) -> str:
@@ -25,10 +27,12 @@ def generate_booking_code() -> str:
 
 
 def normalize_booking_code(text: str) -> str:
-    """Return the code that `text` spells, as a code or a reference, in any case or spacing."""
+    """Return the one code that `text` contains as a code or reference, in any case or spacing."""
     characters = "".join(filter(str.isalnum, text)).upper()
-    prefix, identifier = characters[:-CODE_LENGTH], characters[-CODE_LENGTH:]
-    # A reference with wrong check digits is mistyped, and must match no booking.
-    if f"{prefix}-" == CODE_PREFIX or iso11649.is_valid(characters):
-        return CODE_PREFIX + identifier
-    return CODE_PREFIX + characters
+    identifiers = {
+        identifier
+        for prefix, identifier in CODE_OR_REFERENCE_PATTERN.findall(characters)
+        # A reference with wrong check digits is mistyped, and must match no booking.
+        if f"{prefix}-" == CODE_PREFIX or iso11649.is_valid(prefix + identifier)
+    }
+    return CODE_PREFIX + (identifiers.pop() if len(identifiers) == 1 else characters)

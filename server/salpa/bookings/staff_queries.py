@@ -4,15 +4,7 @@ from collections.abc import Iterator
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    cast,
-    func,
-    literal,
-    literal_column,
-    select,
-)
+from sqlalchemy import ColumnElement, Select, cast, func, literal, literal_column, select
 from sqlalchemy.dialects.postgresql import JSONPATH
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -33,14 +25,12 @@ from salpa.bookings.transactions import load_booking
 from salpa.context import ServerContext
 from salpa.core.language import Language
 
-ACCENTS_AND_APOSTROPHES_PATTERN = "[\u0300-\u036f'’]"
+ACCENTS_AND_SEPARATORS_PATTERN = "[\u0300-\u036f'’ -]"
 
 
 def fold_name(name: ColumnElement[str]) -> ColumnElement[str]:
     decomposed_name = func.normalize(name, literal_column("NFD"))
-    return func.lower(
-        func.regexp_replace(decomposed_name, ACCENTS_AND_APOSTROPHES_PATTERN, "", "g")
-    )
+    return func.lower(func.regexp_replace(decomposed_name, ACCENTS_AND_SEPARATORS_PATTERN, "", "g"))
 
 
 def build_name_conditions(name: str) -> Iterator[ColumnElement[bool]]:

@@ -1,4 +1,4 @@
-"""What staff send and receive about bookings."""
+"""Requests and responses of the staff booking endpoints."""
 
 import datetime
 from uuid import UUID
@@ -17,7 +17,7 @@ class StaffBookingFilter(StaffFilter):
     """A booking code or a transfer reference, in any case or spacing."""
     email: ShortText | None = None
     name: PersonName | None = None
-    """Words of the travellers' names, in any order, case or accents."""
+    """Words of the travellers' names, in any order, case, spacing or accents."""
     departure_id: IntegerId | None = None
     status: BookingStatus | None = None
     """`paid` finds the bookings that are paid in full and have no travel document."""

@@ -25,7 +25,7 @@ TransactionId = Annotated[ShortText, AfterValidator(normalize_transaction_id)]
 class TransferFilter(StaffFilter):
     status: PaymentStatus | None = None
     reference: ShortText | None = None
-    """A transfer reference or a booking code, in any case or spacing."""
+    """Text that contains a transfer reference or a booking code, in any case or spacing."""
 
 
 class StaffTransfer(PaymentSummary):
@@ -42,7 +42,7 @@ class StaffTransferPage(Schema):
 
 class TransferConfirmationInput(StaffInput):
     reference: ShortText
-    """A transfer reference or a booking code, in any case or spacing."""
+    """Text that contains a transfer reference or a booking code, in any case or spacing."""
     amount_cents: PositiveCents
     """The amount that reached the account."""
     bank_transaction_id: TransactionId

@@ -30,5 +30,14 @@ def test_code_is_read_from_any_spelling(text):
     assert normalize_booking_code(text) == CODE
 
 
+@pytest.mark.parametrize("text", [f"Acconto {REFERENCE} ROSSI GIULIA", f"{CODE}, rif. {REFERENCE}"])
+def test_code_is_found_in_a_bank_statement_line(text):
+    assert normalize_booking_code(text) == CODE
+
+
+def test_text_with_two_codes_matches_neither():
+    assert normalize_booking_code(f"{CODE} e SLP-9X3A4C") not in (CODE, "SLP-9X3A4C")
+
+
 def test_reference_with_wrong_check_digits_matches_no_code():
     assert normalize_booking_code("RF007K4M2Q") != CODE

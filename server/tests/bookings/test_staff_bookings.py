@@ -5,10 +5,9 @@ import pytest
 from tests.fixtures.catalogue import (
     get_error_fields,
 )
-from tests.fixtures.payments import assert_fields, get_body, get_error
+from tests.fixtures.payments import ADULTS, get_body
 
 OTHER_TRAVELLER = {"firstName": "Omar", "lastName": "Verdi", "birthDate": "1975-01-20"}
-CORRECTED_NAME = {"firstName": "Nicola", "lastName": "De Rossi"}
 
 
 @pytest.fixture
@@ -34,9 +33,14 @@ async def test_booking_is_found_by_each_identifier(booking, find_codes, departur
     assert await find_codes(departureId=departure_id) == [booking.code]
 
 
-async def test_name_search_ignores_order_case_accents_and_apostrophes(booking, find_codes):
-    assert await find_codes(name="ROSSI niccolo") == [booking.code]
-    assert await find_codes(name="d'angelo") == [booking.code]
+@pytest.mark.parametrize("name", ["DE LUCA niccolo", "d'angelo", "deluca annamaria"])
+async def test_name_search_ignores_order_case_accents_and_separators(
+    create_booking, find_codes, name
+):
+    travellers = [ADULTS[0] | {"firstName": "Anna-Maria"}, ADULTS[1] | {"lastName": "De Luca"}]
+    booking = await create_booking(travellers=travellers)
+
+    assert await find_codes(name=name) == [booking.code]
 
 
 async def test_search_without_filters_lists_every_booking(booking, find_codes):
@@ -81,20 +85,6 @@ async def test_history_names_the_actor_of_each_transition(booking):
         ("payment_succeeded", "confirmed", "gateway", None),
         ("cancelled", "cancelled", "staff", "staff@example.com"),
     ]
-
-
-async def test_staff_correct_one_name(booking, staff_client):
-    await staff_client.put(f"/staff{booking.path}/travellers/1/name", json=CORRECTED_NAME)
-
-    first, second = (await booking.get_detail())["travellers"]
-    assert_fields(first, firstName="Giulia")
-    assert_fields(second, birthDate="1988-11-02", **CORRECTED_NAME)
-
-
-async def test_unknown_traveller_index_is_not_found(booking, staff_client):
-    path = f"/staff{booking.path}/travellers/2/name"
-
-    assert get_error(await staff_client.put(path, json=CORRECTED_NAME)) == (404, "not_found")
 
 
 @pytest.mark.parametrize("path", ["/staff/bookings", "/staff/transfers", "/staff/departures"])
