@@ -18,8 +18,11 @@ def is_name_character(character: str) -> bool:
 def normalize_name(value: str) -> str:
     """Compose accents and collapse whitespace, or raise ValueError if `value` is not a name."""
     name = " ".join(unicodedata.normalize("NFC", value).split())
-    if not any(map(str.isalpha, name)) or not all(map(is_name_character, name)):
-        raise ValueError("must consist of letters, spaces, hyphens, apostrophes and full stops")
+    for character in name:
+        if not is_name_character(character):
+            raise ValueError(f"must not contain {character!r}")
+    if not any(map(str.isalpha, name)):
+        raise ValueError("must contain a letter")
     return name
 
 

@@ -45,12 +45,14 @@ async def check_rate_limits(
         ).where(has_email | has_client, SignInRequest.created_at > now - RATE_LIMIT_WINDOW)
     )
     recent_count, email_count, client_count = result.one()
-    if (
-        recent_count > 0
-        or email_count >= settings.sign_in_hourly_limit_per_email
-        or client_count >= settings.sign_in_hourly_limit_per_client
-    ):
-        raise ApiError(ErrorCode.RATE_LIMITED, "Too many sign-in requests; retry later")
+    if recent_count > 0:
+        message = f"email got a code in the last {settings.sign_in_resend_delay_seconds} seconds"
+        raise ApiError(ErrorCode.RATE_LIMITED, message)
+    if email_count >= settings.sign_in_hourly_limit_per_email:
+        raise ApiError(ErrorCode.RATE_LIMITED, f"email got {email_count} codes in the last hour")
+    if client_count >= settings.sign_in_hourly_limit_per_client:
+        message = f"The client address requested {client_count} codes in the last hour"
+        raise ApiError(ErrorCode.RATE_LIMITED, message)
 
 
 async def delete_old_sign_in_requests(context: ServerContext) -> None:

@@ -22,9 +22,11 @@ def normalize_email(value: str) -> str:
     if "=?" in value:
         raise ApiError(ErrorCode.INVALID_EMAIL, "email: must not contain '=?'")
     try:
-        return validate_email(value.strip(), check_deliverability=False).normalized.lower()
+        # Few providers have non-ASCII mailboxes: "niccolò@" is nearly always an autocorrection.
+        email = validate_email(value.strip(), check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError as exception:
         raise ApiError(ErrorCode.INVALID_EMAIL, f"email: {exception}") from exception
+    return email.normalized.lower()
 
 
 async def get_or_create_user(

@@ -50,6 +50,8 @@ async def test_address_is_trimmed_and_compared_without_case(client, request_code
         "",
         "giulia",
         "giulia@example",
+        "niccolò@example.com",
+        "d’angelo@example.com",
         "a@example.com\r\nBcc: b@example.com",
         "a\0@b.it",
         "=?utf-8?q?a=0Ab?=@example.com",

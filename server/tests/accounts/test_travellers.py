@@ -73,12 +73,24 @@ async def test_typed_input_is_normalized(user_client):
         ("documentNo", "YA\0"),
     ],
 )
-async def test_invalid_field_is_named_and_nothing_is_lost(user_client, field, value):
-    await save_travellers(user_client, [GIULIA])
-
+async def test_invalid_field_is_named(user_client, field, value):
     response = await save_travellers(user_client, [GIULIA, {**MARCO, field: value}])
 
     assert [error["field"] for error in response.json()["fieldErrors"]] == [f"items.1.{field}"]
+
+
+@pytest.mark.parametrize(("name", "expected"), [("D`Angelo", "'`'"), ("Rossi\u200b", r"'\u200b'")])
+async def test_refusal_of_a_name_shows_the_invalid_character(user_client, name, expected):
+    response = await save_travellers(user_client, [{**MARCO, "lastName": name}])
+
+    assert response.json()["message"].endswith(f"must not contain {expected}")
+
+
+async def test_refused_list_keeps_the_saved_travellers(user_client):
+    await save_travellers(user_client, [GIULIA])
+
+    await save_travellers(user_client, [{**MARCO, "birthDate": "2027-03-02"}])
+
     assert await list_travellers(user_client) == [GIULIA]
 
 
