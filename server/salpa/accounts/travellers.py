@@ -64,8 +64,7 @@ async def write_saved_travellers(
 async def merge_saved_travellers(
     session: AsyncSession, user_id: UUID, travellers: Sequence[Traveller]
 ) -> None:
-    """Add a booking's `travellers` to the account's saved ones."""
-    await lock_user(session, user_id)
+    """Add a booking's `travellers` to the account's saved ones. The account must be locked."""
     saved = await load_saved_travellers(session, user_id)
     await write_saved_travellers(session, user_id, merge_travellers(saved, travellers))
 
