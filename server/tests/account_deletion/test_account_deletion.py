@@ -1,5 +1,4 @@
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
@@ -7,10 +6,12 @@ from sqlalchemy import select
 from salpa.core.database import Base
 from salpa.favourites.storage import load_favourites
 from tests.favourites.builders import build_favourite
+from tests.fixtures.accounts import USER_EMAIL
 from tests.fixtures.payments import ADULTS, assert_fields, get_body, get_error
 
 PERSONAL_VALUES = [
-    "giulia@example.com",
+    USER_EMAIL,
+    "Giulietta",
     "D’Angelo",
     "1990-04-12",
     "YA1234567",
@@ -40,9 +41,25 @@ async def test_deletion_ends_the_session(user_client):
     assert get_error(await user_client.get("/me/bookings")) == (401, "unauthorized")
 
 
+async def test_deleted_address_registers_as_a_new_account(user_client, create_user_client):
+    await user_client.delete("/me")
+
+    assert (await create_user_client(USER_EMAIL)).user.id != user_client.user.id
+
+
 async def test_booking_blocks_deletion_until_the_trip_has_ended(booking, user_client, clock):
     await booking.confirm_transfer(160_000)
     clock.advance_time(timedelta(days=97))
+
+    assert get_error(await user_client.delete("/me")) == (409, "account_has_open_booking")
+
+
+async def test_open_card_session_of_a_cancelled_booking_blocks_deletion(
+    booking, user_client, card_provider
+):
+    await booking.start_payment("card")
+    card_provider.is_available = False
+    get_body(await booking.cancel_as_traveller())
 
     assert get_error(await user_client.delete("/me")) == (409, "account_has_open_booking")
 
@@ -55,7 +72,9 @@ async def test_refund_due_blocks_deletion(booking, user_client):
 
 
 async def test_no_table_keeps_personal_data(past_booking, user_client, session):
-    await user_client.post("/support/messages", json={"id": str(uuid4()), "text": "Celiaca"})
+    get_body(await user_client.post("/auth/request", json={"email": USER_EMAIL}))
+    await user_client.patch("/me", json={"name": "Giulietta"})
+    await user_client.post("/support/messages", json={"text": "Celiaca"})
     assert await find_personal_values(session) == PERSONAL_VALUES
 
     await user_client.delete("/me")

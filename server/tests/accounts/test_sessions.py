@@ -2,12 +2,13 @@ import asyncio
 
 import jwt
 import pytest
-from sqlalchemy import event, select
+from sqlalchemy import select
 
 from salpa.accounts.models import UserSession
 from salpa.accounts.sessions import SESSION_LIFETIME, delete_expired_sessions
 from salpa.app import create_app
 from tests.fixtures.accounts import USER_EMAIL, UserClient
+from tests.fixtures.database_activity import record_statements
 
 
 async def test_sign_out_revokes_only_its_own_token(user_client, create_user_client):
@@ -41,15 +42,12 @@ async def test_malformed_authorization_header_is_refused(client, header):
     assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
 
 
-async def test_authentication_costs_one_statement(user_client, context):
-    executions = []
-    event.listen(
-        context.engine.sync_engine, "after_cursor_execute", lambda *args: executions.append(args)
-    )
+async def test_authentication_executes_one_statement(user_client, context):
+    statements = record_statements(context)
 
     await user_client.get("/me")
 
-    assert len(executions) == 1
+    assert len(statements) == 1
 
 
 async def test_private_endpoints_work_with_a_pool_of_one_connection(

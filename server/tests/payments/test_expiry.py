@@ -127,7 +127,7 @@ async def test_simultaneous_expiry_jobs_release_inventory_once(
     assert await get_sold_counts() == {"seats": 2, "rooms": 1}
 
 
-async def test_abandoned_later_card_payment_expires_alone(booking, run_jobs_after):
+async def test_expiry_of_a_later_card_payment_keeps_the_booking(booking, run_jobs_after):
     await booking.pay_by_card()
     await booking.start_payment("card", 120_000)
 
@@ -136,7 +136,7 @@ async def test_abandoned_later_card_payment_expires_alone(booking, run_jobs_afte
     assert_fields(await booking.get_detail(), status="confirmed", pendingPayment=None)
 
 
-async def test_card_payment_that_never_got_a_page_expires(booking, card_provider, run_jobs_after):
+async def test_card_payment_without_a_session_expires(booking, card_provider, run_jobs_after):
     await booking.confirm_transfer()
     card_provider.is_available = False
     await booking.post_payment("card", 120_000)

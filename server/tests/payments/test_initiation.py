@@ -1,9 +1,11 @@
 import asyncio
 from datetime import timedelta
+from unittest.mock import AsyncMock
 
 import pytest
 from stdnum import iso11649
 
+from salpa.integrations.payment_gateway import GatewayUnavailableError
 from tests.fixtures.catalogue import get_error_fields
 from tests.fixtures.payments import assert_fields, get_body, get_error
 
@@ -13,8 +15,12 @@ async def test_both_methods_are_offered_with_a_gateway(client):
 
 
 @pytest.mark.parametrize("payment_gateway", [None])
-async def test_only_transfer_is_offered_without_a_gateway(client, booking):
+async def test_only_transfer_is_offered_without_a_gateway(client):
     assert get_body(await client.get("/payment-methods")) == {"items": ["transfer"]}
+
+
+@pytest.mark.parametrize("payment_gateway", [None])
+async def test_card_payment_is_refused_without_a_gateway(booking):
     assert get_error(await booking.post_payment("card")) == (409, "card_unavailable")
 
 
@@ -143,6 +149,18 @@ async def test_session_replaced_during_an_outage_is_voided_by_the_job(
     await run_jobs_after(minutes=1)
 
     assert booking.get_card_state(replaced).status == "closed"
+
+
+async def test_no_second_page_opens_until_the_first_is_voided(
+    booking, payment_gateway, card_provider
+):
+    await booking.start_payment("card")
+    payment_gateway.void_session = AsyncMock(side_effect=GatewayUnavailableError)
+
+    response = await booking.post_payment("card", 160_000)
+
+    assert get_error(response) == (503, "gateway_unavailable")
+    assert len(card_provider.sessions) == 1
 
 
 async def test_return_url_outside_the_allowlist_is_refused(booking):

@@ -113,7 +113,7 @@ async def test_arriving_transfer_voids_an_open_card_session(booking):
     assert booking.get_card_state(card_payment).status == "closed"
 
 
-async def test_reversal_leaves_time_to_pay(booking, run_jobs_after):
+async def test_reversal_restarts_the_payment_deadline(booking, run_jobs_after):
     transfer = get_body(await booking.confirm_transfer())
     await run_jobs_after(days=5)
 
@@ -140,7 +140,7 @@ async def test_unconfirmed_transfer_cannot_be_reversed(booking):
     assert get_error(await booking.reverse_transfer(transfer)) == (409, "state_conflict")
 
 
-async def test_reversal_during_the_trip_leaves_time_to_confirm_again(booking, run_jobs_after):
+async def test_reversal_during_the_trip_does_not_expire_the_booking(booking, run_jobs_after):
     mistaken_transfer = get_body(await booking.confirm_transfer(161_000, "TRN1"))
     await run_jobs_after(days=92)
     await booking.reverse_transfer(mistaken_transfer)

@@ -13,7 +13,12 @@ async def test_booking_of_another_account_is_not_found(booking, create_user_clie
     ]
 
     assert set(map(get_error, responses)) == {(404, "not_found")}
-    assert get_body(await booking.client.get("/me/bookings"))["items"] == []
+
+
+async def test_list_omits_the_bookings_of_other_accounts(booking, create_user_client):
+    other_client = await create_user_client()
+
+    assert get_body(await other_client.get("/me/bookings"))["items"] == []
 
 
 async def test_booking_text_follows_the_request_language(booking, user_client):
