@@ -44,7 +44,7 @@ async def store_sign_in_request(
         email=email,
         client_hash=compute_keyed_hash(context, "client", get_client_key(client_address)),
         code_hash=compute_keyed_hash(context, "code", email, code),
-        # An unsent code escapes the rate limits, so its attempts would be unlimited guesses.
+        # 0 until the code is sent: a failed send is not rate-limited, so it must allow no guess.
         remaining_attempt_count=0,
         created_at=context.get_now(),
     )
@@ -82,7 +82,7 @@ async def send_sign_in_code(
 async def record_code_attempt(
     session: AsyncSession, context: ServerContext, email: str, code: str
 ) -> bool:
-    """Spend one attempt of the newest code of `email`, and return whether `code` matches it."""
+    """Count an attempt on the newest code of `email`, and return whether `code` matches it."""
     sign_in_request = await session.scalar(
         select(SignInRequest)
         .where(SignInRequest.email == email)

@@ -1,4 +1,4 @@
-"""Who reads or changes a booking."""
+"""The actor of a booking operation, for access control and the history."""
 
 from dataclasses import dataclass
 from typing import Annotated

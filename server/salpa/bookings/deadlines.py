@@ -1,4 +1,4 @@
-"""The time that a booking has for its first payment."""
+"""The deadline of a booking's first payment, and the expiry of card sessions."""
 
 from datetime import UTC, date, datetime, time, timedelta
 
@@ -34,7 +34,7 @@ def is_session_expired(payment: Payment, now: datetime) -> bool:
 
 
 def requires_expiry(booking: Booking, now: datetime) -> bool:
-    """Whether the time of `booking`, or of its pending card payment, has elapsed."""
+    """Whether `booking` is past its deadline, or its pending card payment has expired."""
     payment = find_pending_payment(booking)
     return is_past_deadline(booking, now) or bool(payment and is_session_expired(payment, now))
 
@@ -51,13 +51,13 @@ def compute_transfer_deadline(booking: Booking) -> datetime:
 
 
 async def apply_transfer_deadline(transaction: BookingTransaction) -> None:
-    """Give an unpaid booking TRANSFER_TIMEOUT from its reservation. Repeating it adds nothing."""
+    """Set an unpaid booking's deadline to TRANSFER_TIMEOUT after `reserved_at`."""
     if is_unpaid(transaction.booking):
         await set_deadline(transaction, compute_transfer_deadline(transaction.booking))
 
 
 async def restart_deadline(transaction: BookingTransaction) -> None:
-    """Give a booking that staff returned to `pending_payment` TRANSFER_TIMEOUT from now."""
+    """Set the deadline to TRANSFER_TIMEOUT from now, if the booking is `pending_payment` again."""
     if transaction.booking.status is BookingStatus.PENDING_PAYMENT:
         transaction.booking.reserved_at = transaction.context.get_now()
         await set_deadline(transaction, compute_transfer_deadline(transaction.booking))

@@ -1,4 +1,4 @@
-"""The closed sets of the bookings domain."""
+"""Enums of the bookings domain."""
 
 from enum import StrEnum, auto
 

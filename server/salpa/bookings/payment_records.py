@@ -75,7 +75,7 @@ async def fail_pending_payment(
 async def settle_payment(
     transaction: BookingTransaction, payment: Payment, received_cents: int
 ) -> None:
-    """Record money that arrived, whatever the state of `payment` and of its booking."""
+    """Mark `payment` as succeeded with `received_cents`, whatever its and its booking's status."""
     booking = transaction.booking
     was_unconfirmed = booking.status is BookingStatus.PENDING_PAYMENT
     payment.status = PaymentStatus.SUCCEEDED
@@ -83,7 +83,7 @@ async def settle_payment(
     payment.amount_cents = received_cents
     payment.paid_at = transaction.context.get_now()
     await record_change(transaction, BookingAction.PAYMENT_SUCCEEDED, describe_payment(payment))
-    # Another pending payment asks for an amount that was computed without this money.
+    # The amount of any other pending payment was computed without `received_cents`.
     await fail_pending_payment(transaction, PaymentFailureReason.REPLACED)
     if was_unconfirmed and booking.status is not BookingStatus.PENDING_PAYMENT:
         await send_confirmation_email(transaction)

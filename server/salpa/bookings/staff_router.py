@@ -1,4 +1,4 @@
-"""Staff endpoints for bookings, and for the departure changes that reach bookings."""
+"""Staff endpoints for bookings, and for the departure changes that affect bookings."""
 
 from typing import Annotated
 from uuid import UUID

@@ -1,4 +1,4 @@
-"""What a traveller needs to send a bank transfer."""
+"""Builds the instructions for a bank transfer."""
 
 from datetime import date, datetime
 

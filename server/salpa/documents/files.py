@@ -20,7 +20,7 @@ def get_document_key(document_id: UUID) -> str:
 
 
 def validate_document_file(content: bytes) -> str:
-    """Return the content type that the leading bytes show, or refuse the file."""
+    """Return the content type that the magic bytes of `content` identify, or refuse it."""
     if len(content) > MAX_UPLOAD_BYTES:
         message = f"file exceeds {MAX_UPLOAD_BYTES // MEGABYTE} MB"
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, message)

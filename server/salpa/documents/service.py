@@ -1,4 +1,4 @@
-"""Keeps document rows and their files in step: a committed row always has its file."""
+"""Stores and deletes documents. A committed row always has its file."""
 
 from uuid import UUID, uuid4
 

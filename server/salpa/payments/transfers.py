@@ -71,7 +71,7 @@ def find_confirmed_transfer(
 async def record_transfer(
     context: ServerContext, confirmation: TransferConfirmationInput, actor: Actor
 ) -> StaffTransfer:
-    """Record the money of one bank transaction. An equal repeat returns the same transfer."""
+    """Record one bank transaction. Repeating `confirmation` returns the same transfer."""
     booking_id = await read_booking_id(context, confirmation.reference)
     transaction_id = confirmation.bank_transaction_id
     try:

@@ -1,4 +1,4 @@
-"""Reads support threads, and tracks what each side still has to look at."""
+"""Reads support threads, and clears their messages' `is_unread` and `is_open` flags."""
 
 from uuid import UUID
 
