@@ -15,9 +15,11 @@ from salpa.core.errors import ApiError, ErrorCode
 from salpa.core.schemas import Schema
 from salpa.core.tasks import run_in_background
 from salpa.notifications.event_hub import EventHub
-from salpa.notifications.events import LiveEvent, SessionRevokedEvent
+from salpa.notifications.events import HeartbeatEvent, LiveEvent, SessionRevokedEvent
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
+# A JavaScript client cannot observe the protocol's own ping frames.
+HEARTBEAT_INTERVAL_SECONDS = 20
 UNAUTHORIZED_CLOSE_CODE = 4401
 
 router = APIRouter(tags=["live"])
@@ -32,7 +34,12 @@ async def forward_events(websocket: WebSocket, context: ServerContext, session_i
     user = await load_session_user(context, session_id)
     with event_hub.subscribe_user(user.id) as queue:
         while True:
-            event = await queue.get()
+            try:
+                async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+                    event = await queue.get()
+            except TimeoutError:
+                await websocket.send_text(HeartbeatEvent().model_dump_json())
+                continue
             # Raises once the session is revoked or expired.
             await load_session_user(context, session_id)
             if not isinstance(event, SessionRevokedEvent):

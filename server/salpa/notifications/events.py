@@ -35,6 +35,12 @@ class FavouritesChangedEvent(Event):
     type: Literal["favourites_changed"] = "favourites_changed"
 
 
+class HeartbeatEvent(Event):
+    """Sent on an idle connection, so that a client can detect a dead one."""
+
+    type: Literal["heartbeat"] = "heartbeat"
+
+
 class SessionRevokedEvent(Event):
     """Internal: makes each WebSocket of the account check its session again."""
 
@@ -45,7 +51,7 @@ ClientEvent = ReadyEvent | BookingChangedEvent | SupportMessageEvent | Favourite
 AccountEvent = Annotated[ClientEvent | SessionRevokedEvent, Field(discriminator="type")]
 
 
-class LiveEvent(RootModel[ClientEvent]):
+class LiveEvent(RootModel[ClientEvent | HeartbeatEvent]):
     """A message from the server on the WebSocket at /live."""
 
 

@@ -13,7 +13,7 @@ from salpa.app import create_app
 from salpa.notifications.events import BookingChangedEvent, FavouritesChangedEvent, publish_event
 from tests.fixtures.accounts import USER_EMAIL
 from tests.fixtures.application import terminate_connections
-from tests.fixtures.live import authenticate_socket, connect_socket, receive_event
+from tests.fixtures.live import authenticate_socket, connect_socket, receive_event, receive_message
 from tests.fixtures.processes import serve_in_process
 
 
@@ -98,6 +98,14 @@ async def test_events_resume_after_the_listener_connection_drops(
     assert await receive_event(websocket) == {"type": "ready"}
     await commit_event(session, user_client, FavouritesChangedEvent())
     assert await receive_event(websocket) == {"type": "favourites_changed"}
+
+
+async def test_idle_socket_receives_heartbeats(connect_device, user_client, monkeypatch):
+    monkeypatch.setattr(live_router, "HEARTBEAT_INTERVAL_SECONDS", 0.01)
+
+    websocket = await connect_device(user_client)
+
+    assert [await receive_message(websocket) for _ in range(2)] == [{"type": "heartbeat"}] * 2
 
 
 async def test_sign_out_closes_only_the_socket_of_that_session(

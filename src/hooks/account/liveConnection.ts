@@ -3,6 +3,8 @@ import type { LiveEvent } from '../../../api/generated';
 import { computeBackoffDelay } from '../../utils/backoff';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
+/** The server sends a heartbeat after 20 idle seconds. */
+const IDLE_TIMEOUT_MS = 45_000;
 
 type Options = { token: string; onEvent: (event: LiveEvent) => void; onUnauthorized: () => void };
 
@@ -19,6 +21,7 @@ export function subscribeToLiveEvents({ token, onEvent, onUnauthorized }: Option
     socket.onopen = () => socket.send(JSON.stringify({ token }));
     socket.onmessage = ({ data }) => {
       clearTimeout(timeoutId);
+      timeoutId = setTimeout(scheduleReconnection, IDLE_TIMEOUT_MS);
       retryCount = 0;
       onEvent(JSON.parse(data));
     };

@@ -95,6 +95,26 @@ describe('the WebSocket', () => {
     expect(FakeWebSocket.instances).toHaveLength(2);
   });
 
+  test('is replaced when its heartbeats stop', async () => {
+    await startSync();
+    await getSocket().receiveMessage({ type: 'ready' });
+
+    await advanceTime(46_000);
+
+    expect(FakeWebSocket.instances).toHaveLength(2);
+  });
+
+  test('stays open while heartbeats arrive', async () => {
+    await startSync();
+
+    for (const type of ['ready', 'heartbeat', 'heartbeat']) {
+      await getSocket().receiveMessage({ type });
+      await advanceTime(20_000);
+    }
+
+    expect(FakeWebSocket.instances).toHaveLength(1);
+  });
+
   test('expires the session on close code 4401 and stays closed', async () => {
     await startSync();
 
@@ -142,6 +162,7 @@ describe('refetching', () => {
     ['booking_changed', ['/me/bookings']],
     ['support_message', ['/me/support']],
     ['favourites_changed', ['/me/favourites']],
+    ['heartbeat', []],
     ['event_of_a_newer_server', []],
   ])('%s refetches %j', async (type, expectedPaths) => {
     await startSync();
