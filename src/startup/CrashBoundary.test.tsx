@@ -1,28 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { CrashBoundary } from './CrashBoundary';
+import { ACCOUNT_QUERY_KEY, queryClient } from '../store/queryCache';
+import { pressButton } from '../testing/pressControl';
 import { renderApp } from '../testing/renderApp';
 
-test('retry mounts the app again after a rendering error', async () => {
+const PAGE_QUERY = { queryKey: ['page'], queryFn: async () => ({ titles: ['Contenuto'] }) };
+
+function Page() {
+  return <Text>{useQuery(PAGE_QUERY).data?.titles.join()}</Text>;
+}
+
+beforeEach(async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  let shouldThrow = true;
-  function Content() {
-    if (shouldThrow) {
-      throw new Error('Rendering failed');
-    }
-    return <Text>Contenuto</Text>;
-  }
-  const user = await renderApp({
+  await renderApp({
     element: (
       <CrashBoundary>
-        <Content />
+        <Page />
       </CrashBoundary>
     ),
+    prepareState: () => queryClient.setQueryData(PAGE_QUERY.queryKey, { titles: null }),
   });
+});
 
-  shouldThrow = false;
-  await user.press(screen.getByRole('button', { name: 'Riprova' }));
+test('retry recovers from a cached response that cannot be rendered', async () => {
+  await pressButton('Riprova');
 
   expect(screen.getByText('Contenuto')).toBeOnTheScreen();
+});
+
+test('retry keeps the account’s data', async () => {
+  queryClient.setQueryData([ACCOUNT_QUERY_KEY, 'bookings'], ['booking-1']);
+
+  await pressButton('Riprova');
+
+  expect(queryClient.getQueryData([ACCOUNT_QUERY_KEY, 'bookings'])).toEqual(['booking-1']);
 });

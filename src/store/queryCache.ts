@@ -60,6 +60,11 @@ export async function restoreQueryCache(): Promise<void> {
   await queryClient.invalidateQueries();
 }
 
+/** Removes every query except the account's, which a traveller may need offline. */
+export function removePublicQueries(): void {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== ACCOUNT_QUERY_KEY });
+}
+
 /** Stores the offline queries after each change. Returns the function that stops doing so. */
 export function startQueryCachePersistence(): () => void {
   // persistQueryClientSubscribe would also rewrite them for each search and quote.
