@@ -21,8 +21,11 @@ test('the return from the payment page opens no screen', () => {
   expect(parseRoutes('payment-return')).toBeUndefined();
 });
 
-test('a cold start from the payment page opens the personal area', async () => {
-  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('salpa://payment-return');
+test.each(['salpa://payment-return', 'salpa://payment-return?session=1'])(
+  'a cold start from %s opens the personal area',
+  async (url) => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
 
-  expect(await linking.getInitialURL()).toBe('salpa://account');
-});
+    expect(await linking.getInitialURL()).toBe('salpa://account');
+  },
+);

@@ -22,8 +22,10 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Support: 'support',
     },
   },
-  // Android can kill the app behind the card page. Its return link then starts the app on the bookings.
-  getInitialURL: async () => (await Linking.getInitialURL())?.replace(/payment-return$/, 'account'),
+  // A running app ignores the card page's return link, which matches no screen. If Android has
+  // killed the app behind that page, the link starts it on the bookings.
+  getInitialURL: async () =>
+    (await Linking.getInitialURL())?.replace(/payment-return.*/, 'account'),
   // Query parameters would arrive as untyped strings, so a link carries path parameters only.
   getStateFromPath: (path, config) => getStateFromPath(path.replace(/\?.*/, ''), config),
 };
