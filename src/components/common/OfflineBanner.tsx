@@ -1,14 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createThemedStyles, spacing } from '../../theme';
-import { Icon, Row, Text } from '../ui';
+import { Icon, Row, Text, useAnnouncement } from '../ui';
 
 type Props = { bottomInset: number };
 
 export function OfflineBanner({ bottomInset }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const message = t('common.offlineBanner');
+  useAnnouncement(useIsFocused() ? message : undefined);
+
   return (
     <Row
       role="alert"
@@ -17,7 +21,7 @@ export function OfflineBanner({ bottomInset }: Props): ReactNode {
     >
       <Icon name="cloud-offline-outline" size={18} color="warning" />
       <Text variant="caption" weight="semibold" color="warning">
-        {t('common.offlineBanner')}
+        {message}
       </Text>
     </Row>
   );

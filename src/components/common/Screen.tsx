@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,14 +31,22 @@ export function Screen({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
   const bottomInset = footer ? 0 : insets.bottom;
 
   return (
-    // Android needs "padding" too: an edge-to-edge window is not resized for the keyboard.
-    <KeyboardAvoidingView behavior="padding" enabled={isFocused} style={styles.screen}>
+    <KeyboardAvoidingView
+      // Android needs "padding" too: an edge-to-edge window is not resized for the keyboard.
+      behavior="padding"
+      enabled={isFocused}
+      // VoiceOver's escape gesture goes to a native ancestor, so this view must not be flattened.
+      collapsable={false}
+      onAccessibilityEscape={title === undefined ? undefined : navigation.goBack}
+      style={styles.screen}
+    >
       {isFocused && <SystemBars isStatusBarOverPicture={headerMode === 'transparent'} />}
       {title !== undefined && (
         <ScreenHeader mode={headerMode} title={title} subtitle={subtitle} action={headerAction} />

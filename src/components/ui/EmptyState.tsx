@@ -7,6 +7,7 @@ import { Illustration } from './Illustration';
 import { Column } from './Stack';
 import { Text } from './Text';
 import type { Action } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
 import { spacing, type ColorName } from '../../theme';
 
 type Props = {
@@ -27,6 +28,7 @@ export function EmptyState({
   action,
   children,
 }: Props): ReactNode {
+  useAnnouncement(title);
   return (
     <Column gap="gutter" align="center" justify="center" style={styles.state}>
       <Illustration icon={icon} iconColor={iconColor} />

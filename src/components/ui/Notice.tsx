@@ -29,7 +29,7 @@ export function Notice({ tone, title, message, action, children }: Props): React
   const { colors } = useTheme();
   const { background, foreground } = TONE_COLORS[tone];
   const isAlert = tone === 'warning' || tone === 'error';
-  useAnnouncement(isAlert ? (title ?? message) : undefined);
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
 
   return (
     <Column

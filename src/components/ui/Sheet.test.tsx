@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button, Sheet, Text } from '.';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
@@ -82,4 +83,14 @@ test('initialFocusRef is focused once the sheet is shown', async () => {
   fireEvent(screen.getByText('Contenuto'), 'show');
 
   expect(input.focus).toHaveBeenCalledTimes(1);
+});
+
+test('a screen reader starts on the title', async () => {
+  await openSheet();
+
+  fireEvent(screen.getByText('Contenuto'), 'show');
+
+  expect(jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.calls).toMatchObject([
+    [{ props: { children: 'Filtri' } }, 'focus'],
+  ]);
 });

@@ -1,6 +1,14 @@
-import { useEffect, useState, type ReactNode, type RefObject } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, ScrollView, View, type TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  Easing,
+  ScrollView,
+  View,
+  type Text as NativeText,
+  type TextInput,
+} from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -49,6 +57,16 @@ export function Sheet({
   const isMotionReduced = useReducedMotion();
   const slideOffset = useSlideOffset(isOpen && !isMotionReduced);
   const { sheetRef, handleShow, handleDismiss } = useSheetPresentation(isOpen, onClose);
+  const titleRef = useRef<NativeText>(null);
+
+  function setInitialFocus(): void {
+    if (initialFocusRef) {
+      initialFocusRef.current?.focus();
+    } else if (titleRef.current) {
+      // A screen reader would start on the library's backdrop, which cannot be given a label.
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  }
 
   return (
     <RawBottomSheet
@@ -66,7 +84,7 @@ export function Sheet({
         navigationBarTranslucent: true,
         onShow: () => {
           handleShow();
-          initialFocusRef?.current?.focus();
+          setInitialFocus();
         },
       }}
       customAvoidingViewProps={{ behavior: 'padding' }}
@@ -86,7 +104,7 @@ export function Sheet({
         style={styles.body}
       >
         <Row justify="space-between" style={styles.header}>
-          <Text role="heading" variant="title">
+          <Text ref={titleRef} accessible role="heading" variant="title">
             {title}
           </Text>
           <IconButton

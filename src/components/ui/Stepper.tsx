@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { SplitRow } from './SplitRow';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { announceMessage } from './useAnnouncement';
 
 type Props = {
   label: string;
@@ -20,7 +21,7 @@ export function Stepper({ label, hint, value, minValue, maxValue, onChange }: Pr
   const { t } = useTranslation();
 
   function changeValue(newValue: number): void {
-    AccessibilityInfo.announceForAccessibility(`${label}: ${newValue}`);
+    announceMessage(`${label}: ${newValue}`);
     onChange(newValue);
   }
 

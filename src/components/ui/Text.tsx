@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
 import {
@@ -16,6 +16,7 @@ type Props = TextProps & {
   color?: ColorName;
   weight?: FontWeight;
   align?: TextStyle['textAlign'];
+  ref?: Ref<NativeText>;
 };
 
 export function Text({
