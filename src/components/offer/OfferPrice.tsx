@@ -30,7 +30,7 @@ export function OfferPrice({ offer, layout = 'left', isOnPicture = false }: Prop
         >
           {formatPrice(offer.pricePerPersonCents)}
         </Text>
-        <Text variant="small" weight="medium" color={labelColor}>
+        <Text aria-label={t('offer.perPerson')} variant="small" weight="medium" color={labelColor}>
           {t('offer.perPersonShort')}
         </Text>
       </Row>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, radii } from '../../theme';
@@ -20,16 +19,16 @@ export function RatingScore({ rating }: ScoreProps): ReactNode {
   const formattedRating = useFormatters().formatNumber(rating, 1);
 
   return (
-    <View
-      accessible
+    <Text
       role="img"
       aria-label={t('offer.rating', { rating: formattedRating })}
+      variant="caption"
+      weight="extrabold"
+      color="onPrimary"
       style={styles.score}
     >
-      <Text variant="caption" weight="extrabold" color="onPrimary">
-        {formattedRating}
-      </Text>
-    </View>
+      {formattedRating}
+    </Text>
   );
 }
 
@@ -65,6 +64,8 @@ export function RatingSummary({ rating, reviewCount, isCompact = false }: Summar
 const useStyles = createThemedStyles(({ colors }) => ({
   summary: { flexShrink: 1, rowGap: 2 },
   score: {
+    flexShrink: 0,
+    overflow: 'hidden',
     paddingHorizontal: 7,
     paddingVertical: 3,
     borderRadius: radii.small,

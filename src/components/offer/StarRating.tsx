@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
 
 import { useTheme } from '../../theme';
-import { Icon, Row } from '../ui';
+import { Icon } from '../ui';
 
 type Props = { stars: number; size?: number };
 
@@ -11,10 +12,11 @@ export function StarRating({ stars, size = 13 }: Props): ReactNode {
   const { fontScale } = useTheme();
 
   return (
-    <Row accessible role="img" aria-label={t('offer.starCount', { count: stars })} gap="none">
+    // TalkBack reads a Text as part of the enclosing card, but an accessible View separately.
+    <Text role="img" aria-label={t('offer.starCount', { count: stars })}>
       {Array.from({ length: stars }, (_, starIndex) => (
         <Icon key={starIndex} name="star" size={size * fontScale} color="star" />
       ))}
-    </Row>
+    </Text>
   );
 }

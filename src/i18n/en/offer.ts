@@ -15,6 +15,7 @@ export const offer: Translations['offer'] = {
   },
   remainingRoomCount_one: 'Last room',
   remainingRoomCount_other: 'Last {{count}} rooms',
+  perPerson: 'per person',
   perPersonShort: 'pp',
   total: 'Total',
 };

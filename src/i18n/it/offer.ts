@@ -13,6 +13,7 @@ export const offer = {
   },
   remainingRoomCount_one: 'Ultima camera',
   remainingRoomCount_other: 'Ultime {{count}} camere',
+  perPerson: 'a persona',
   perPersonShort: 'a pers.',
   total: 'Totale',
 };

@@ -1,4 +1,3 @@
-import { RangeSlider } from '@react-native-assets/slider';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
@@ -7,35 +6,12 @@ import {
   createOffers,
   createPriceCalendar,
   getLastOfferQuery,
-  listOfferRequests,
-  mockSearchApi,
 } from '../../testing/fixtures/search';
 import { pressButton, pressControl } from '../../testing/pressControl';
-import { advanceTime, mockApi, navigationRef, renderApp } from '../../testing/renderApp';
-import { createTestServices } from '../../testing/services';
-import { createSearch } from '../../utils/search/searches';
+import { advanceTime, mockApi, navigationRef } from '../../testing/renderApp';
+import { EXACT_DATE, renderResults } from '../../testing/resultsScreen';
 
 const CARD_HEIGHT = 200;
-const SLOW_RESPONSE_MS = 10_000;
-const EXACT_DATE = { dateFrom: '2027-06-12', dateTo: '2027-06-12' };
-
-async function renderResults({
-  criteria = {},
-  destination,
-  assumedFields,
-  services,
-  ...handlers
-} = {}) {
-  mockSearchApi(handlers);
-  const user = await renderApp({
-    services,
-    routes: [
-      { name: 'Results', params: { search: createSearch(criteria, destination, assumedFields) } },
-    ],
-  });
-  await advanceTime(100);
-  return user;
-}
 
 async function scrollToCard(cardIndex) {
   const nativeEvent = {
@@ -45,14 +21,6 @@ async function scrollToCard(cardIndex) {
   };
   fireEvent.scroll(screen.getByTestId('offer-list'), { nativeEvent });
   await advanceTime(200);
-}
-
-/** Answers a search for 13 June slowly, and names each offer after its date. */
-async function getOffersByDate(query) {
-  if (query.get('dateFrom') === '2027-06-13') {
-    await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
-  }
-  return createOffers(1, query.get('dateFrom'));
 }
 
 describe('header', () => {
@@ -116,157 +84,6 @@ describe('editing without a form below', () => {
   });
 });
 
-describe('nearby dates', () => {
-  test('a date narrows the search, and a second tap restores the window', async () => {
-    await renderResults({ criteria: { dateFrom: '2027-06-09', dateTo: '2027-06-15' } });
-
-    await pressControl('checkbox', /^martedì 15 giugno, da 779,00.*prezzo più basso/);
-    expect(screen.getByText('15 giugno · 2 adulti')).toBeOnTheScreen();
-
-    await pressControl('checkbox', /^martedì 15 giugno/);
-    expect(screen.getByText('9 – 15 giugno · 2 adulti')).toBeOnTheScreen();
-  });
-
-  test('a second tap restores dates that were widened after the search', async () => {
-    await renderResults({
-      criteria: { dateFrom: '2027-06-20', dateTo: '2027-06-20' },
-      getOffers: (query) => createOffers(query.get('dateFrom') === '2027-06-20' ? 0 : 1),
-    });
-    await pressButton('Allarga a ±7 giorni');
-
-    await pressControl('checkbox', /^martedì 15 giugno/);
-    await pressControl('checkbox', /^martedì 15 giugno/);
-
-    expect(screen.getByText('13 – 27 giugno · 2 adulti')).toBeOnTheScreen();
-  });
-
-  test('the previous offers stay visible while new ones load', async () => {
-    await renderResults({ criteria: EXACT_DATE, getOffers: getOffersByDate });
-
-    await pressControl('checkbox', /^domenica 13 giugno/);
-    expect(screen.getByText('2027-06-12 1')).toBeOnTheScreen();
-
-    await advanceTime(SLOW_RESPONSE_MS);
-    expect(await screen.findByText('2027-06-13 1')).toBeOnTheScreen();
-  });
-
-  test('offline, the count of the previous search is hidden', async () => {
-    const services = createTestServices();
-    await renderResults({ criteria: EXACT_DATE, services });
-    await services.connectivity.setIsOnline(false);
-
-    await pressControl('checkbox', /^domenica 13 giugno/);
-
-    expect(screen.queryByText('3 strutture')).not.toBeOnTheScreen();
-  });
-
-  test('a superseded search is cancelled and never replaces the newer one', async () => {
-    await renderResults({ criteria: EXACT_DATE, getOffers: getOffersByDate });
-
-    await pressControl('checkbox', /^domenica 13 giugno/);
-    await pressControl('checkbox', /^martedì 15 giugno/);
-    await advanceTime(SLOW_RESPONSE_MS);
-
-    expect(listOfferRequests().map(({ signal }) => signal.aborted)).toEqual([false, true, false]);
-    expect(screen.getByText('2027-06-15 1')).toBeOnTheScreen();
-  });
-});
-
-describe('filters and sorting', () => {
-  test('the sheet counts its draft before it is applied', async () => {
-    await renderResults({ getOffers: (query) => createOffers(query.has('boards') ? 1 : 3) });
-
-    await pressButton('Filtri');
-    await pressControl('checkbox', 'Mezza pensione');
-
-    expect(await screen.findByRole('button', { name: 'Mostra 1 struttura' })).toBeOnTheScreen();
-    expect(screen.getByText('3 strutture')).toBeOnTheScreen();
-  });
-
-  test('every field of the sheet reaches the search', async () => {
-    const user = await renderResults();
-
-    await pressButton('Filtri');
-    await user.paste(screen.getByLabelText('Prezzo minimo'), '900 €');
-    await user.paste(screen.getByLabelText('Prezzo massimo'), '1.200');
-    for (const name of [
-      'All inclusive',
-      '8,5+',
-      '4 stelle',
-      'Spa',
-      'Last minute',
-      /^Gestione italiana/,
-    ]) {
-      await pressControl('checkbox', name);
-    }
-    await pressButton(/^Mostra/);
-
-    expect(Object.fromEntries(getLastOfferQuery())).toMatchObject({
-      minPricePerPersonCents: '90000',
-      maxPricePerPersonCents: '120000',
-      boards: 'AI',
-      minRating: '8.5',
-      minStars: '4',
-      amenities: 'spa',
-      tags: 'lastminute',
-      italianResort: 'true',
-      offset: '0',
-    });
-  });
-
-  test('the slider changes one bound and keeps the typed one', async () => {
-    await renderResults({ criteria: { maxPricePerPersonCents: 512_300 } });
-    await pressButton(/^Filtri/);
-
-    const minThumb = screen.getByLabelText('min', { includeHiddenElements: true });
-    fireEvent(minThumb, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
-
-    expect(await screen.findByLabelText('Prezzo minimo')).toHaveDisplayValue('50');
-    expect(screen.getByLabelText('Prezzo massimo')).toHaveDisplayValue('5.123');
-  });
-
-  test('the sheet does not scroll while the slider is held', async () => {
-    await renderResults();
-    await pressButton(/^Filtri/);
-
-    act(() => screen.UNSAFE_getByType(RangeSlider.type).props.onSlidingStart());
-
-    expect(screen.UNSAFE_queryAllByProps({ scrollEnabled: false })).not.toHaveLength(0);
-  });
-
-  test('a maximum below the minimum is explained and keeps the typed text', async () => {
-    const user = await renderResults({ criteria: { minPricePerPersonCents: 90_000 } });
-
-    await pressButton(/^Filtri/);
-    await user.paste(screen.getByLabelText('Prezzo massimo'), '500');
-    await pressButton('Controlla il prezzo');
-
-    expect(screen.getByText('Non può essere più basso del minimo.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Prezzo massimo')).toHaveDisplayValue('500');
-  });
-
-  test.each([
-    ['Last minute', { tags: ['lastminute'] }],
-    ['Al mare', { isSeaside: true }],
-    ['1 meta esclusa', { excludedDestinationIds: ['egypt'] }],
-  ])('the chip "%s" removes its filter', async (label, criteria) => {
-    await renderResults({ criteria });
-
-    await pressButton(`Rimuovi il filtro: ${label}`);
-
-    expect(getLastOfferQuery().toString()).toBe('limit=20&offset=0');
-  });
-
-  test('the chosen sort order is requested', async () => {
-    await renderResults();
-
-    await pressButton('Ordina per: Prezzo');
-    await pressControl('radio', /^Voto/);
-
-    expect(getLastOfferQuery().get('sort')).toBe('rating');
-  });
-});
-
 describe('empty state', () => {
   test('one tap widens the dates', async () => {
     await renderResults({
@@ -293,6 +110,16 @@ describe('empty state', () => {
 });
 
 describe('list', () => {
+  test('a card contains no view on which TalkBack would stop separately', async () => {
+    await renderResults({ getOffers: () => createOffers(1) });
+
+    const accessibleViews = screen
+      .getByTestId('offer-card')
+      .findAll(({ type, props }) => type === 'View' && props.accessible);
+
+    expect(accessibleViews.map(({ props }) => props.role)).toEqual(['button']);
+  });
+
   test('500 results load page by page and stay virtualised', async () => {
     const offers = createOffers(500);
     await renderResults({ getOffers: () => offers });
