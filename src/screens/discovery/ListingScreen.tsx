@@ -32,6 +32,11 @@ export function ListingScreen({ kind, countryCodes }: Props): ReactNode {
   const countries = countryCodes.flatMap(
     (code) => query.data?.countries.find(({ countryCode }) => countryCode === code) ?? [],
   );
+  const selectedCountry = countries.find(({ countryCode }) => countryCode === selectedCode);
+  // Which countries have items is known only from the first response.
+  if (!selectedCountry && countries[0]) {
+    setSelectedCode(countries[0].countryCode);
+  }
 
   const emptyState = (
     <EmptyState
@@ -46,11 +51,8 @@ export function ListingScreen({ kind, countryCodes }: Props): ReactNode {
   );
 
   return (
-    <Screen
-      title={t(`discovery.${kind}.title`)}
-      subtitle={countries.find(({ countryCode }) => countryCode === selectedCode)?.name}
-    >
-      {countryCodes.length > 1 && (
+    <Screen title={t(`discovery.${kind}.title`)} subtitle={selectedCountry?.name}>
+      {countries.length > 1 && (
         <CountryChips
           countries={countries}
           selectedCode={selectedCode}
