@@ -17,9 +17,21 @@ test('a map pin shows a card that opens its property', async ({ page }) => {
   await pressButton(page, 'Vedi sulla mappa');
 
   await pressButton(page, /^Oasi Blu Beach Club sulla mappa/);
-  await page.getByTestId('offer-card').filter({ visible: true }).click();
+  await pressButton(page, /Oasi Blu Beach Club.*Totale/);
 
   await expect(page.getByRole('heading', { name: 'Oasi Blu Beach Club' })).toBeVisible();
+});
+
+test('the list keeps its scroll position while the map is open', async ({ page }) => {
+  await page.goto('/destinations/red_sea_egypt/marsa-alam');
+  const firstCard = getResultCards(page).first();
+  await firstCard.scrollIntoViewIfNeeded();
+  const expectedBox = await firstCard.boundingBox();
+
+  await pressButton(page, 'Vedi sulla mappa');
+  await pressButton(page, 'Vedi l’elenco');
+
+  await expect.poll(() => firstCard.boundingBox()).toEqual(expectedBox);
 });
 
 test('an experience opens Support with its name and the selected date', async ({ page }) => {

@@ -1,24 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DestinationFilters } from './DestinationFilters';
-import { DESTINATION_PICTURE_HEIGHT, DestinationIntro } from './DestinationIntro';
+import { DestinationIntro } from './DestinationIntro';
 import { EmptyDestination } from './EmptyDestination';
 import type { DestinationOffers } from '../../hooks/discovery/useDestinationOffers';
 import { useFormatters } from '../../i18n/useFormatters';
 import { getParty } from '../../utils/search/searchCriteria';
-import { Screen, usePictureHeader } from '../common';
 import { OfferList } from '../results/OfferList';
-import { Button, Column, Section } from '../ui';
+import { Column, Section } from '../ui';
 
-type Props = { offers: DestinationOffers; onShowMap: () => void };
+type Props = Pick<ScrollViewProps, 'onScroll'> & { offers: DestinationOffers };
 
-export function DestinationList({ offers, onShowMap }: Props): ReactNode {
+export function DestinationList({ offers, onScroll }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatParty } = useFormatters();
   const insets = useSafeAreaInsets();
-  const { headerMode, onScroll } = usePictureHeader(DESTINATION_PICTURE_HEIGHT);
   const party = formatParty(getParty(offers.criteria));
 
   const header = (
@@ -34,21 +33,13 @@ export function DestinationList({ offers, onShowMap }: Props): ReactNode {
   );
 
   return (
-    <Screen
-      title={offers.page.name}
-      headerMode={headerMode}
-      footer={
-        <Button icon="map-outline" label={t('discovery.destination.showMap')} onPress={onShowMap} />
-      }
-    >
-      <OfferList
-        shouldKeepScrollOffset
-        topInset={insets.top}
-        query={offers.query}
-        header={header}
-        emptyState={<EmptyDestination {...offers} />}
-        onScroll={onScroll}
-      />
-    </Screen>
+    <OfferList
+      shouldKeepScrollOffset
+      topInset={insets.top}
+      query={offers.query}
+      header={header}
+      emptyState={<EmptyDestination {...offers} />}
+      onScroll={onScroll}
+    />
   );
 }

@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DestinationFilters } from './DestinationFilters';
@@ -8,21 +7,22 @@ import { loadNextPage } from '../../hooks/common/paging';
 import { useBackOverride } from '../../hooks/common/useBackOverride';
 import type { DestinationOffers } from '../../hooks/discovery/useDestinationOffers';
 import { getVisibleResults } from '../../hooks/search/useOffers';
-import { spacing } from '../../theme';
-import { QueryFallback, Screen, ScrollContent } from '../common';
+import { createThemedStyles, spacing } from '../../theme';
+import { QueryFallback, ScrollContent } from '../common';
 import { OfferMap } from '../map';
-import { IconButton, Skeleton, SkeletonBlock } from '../ui';
+import { Skeleton, SkeletonBlock } from '../ui';
 
 const MAX_PIN_COUNT = 100;
 
-type Props = { offers: DestinationOffers; onShowList: () => void };
+type Props = { offers: DestinationOffers; onBack: () => void };
 
-export function DestinationMap({ offers, onShowList }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { page, query } = offers;
+/** Covers its parent. */
+export function DestinationMap({ offers, onBack }: Props): ReactNode {
+  const styles = useStyles();
+  const { query } = offers;
   const results = getVisibleResults(query);
   const pinCount = results?.offers.length ?? 0;
-  useBackOverride(onShowList);
+  useBackOverride(onBack);
 
   useEffect(() => {
     if (pinCount < MAX_PIN_COUNT) {
@@ -37,19 +37,7 @@ export function DestinationMap({ offers, onShowList }: Props): ReactNode {
   );
 
   return (
-    <Screen
-      title={page.name}
-      subtitle={t(query.hasNextPage ? 'discovery.map.partialNote' : 'discovery.map.priceNote', {
-        pinCount,
-      })}
-      headerAction={
-        <IconButton
-          icon="list-outline"
-          label={t('discovery.destination.showList')}
-          onPress={onShowList}
-        />
-      }
-    >
+    <View style={styles.overlay}>
       <View style={styles.filters}>
         <DestinationFilters {...offers} />
       </View>
@@ -64,8 +52,11 @@ export function DestinationMap({ offers, onShowList }: Props): ReactNode {
           )}
         </ScrollContent>
       )}
-    </Screen>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ filters: { paddingHorizontal: spacing.gutter } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  overlay: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
+  filters: { paddingHorizontal: spacing.gutter },
+}));

@@ -1,11 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DestinationPage } from '../../../api/generated';
-import { DestinationList } from '../../components/discovery/DestinationList';
-import { DestinationMap } from '../../components/discovery/DestinationMap';
+import { DestinationContent } from '../../components/discovery/DestinationContent';
 import { PageFallback } from '../../components/discovery/PageFallback';
-import { useDestinationOffers } from '../../hooks/discovery/useDestinationOffers';
 import { useDestinationPage } from '../../hooks/search/useDestinationPage';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -18,15 +15,4 @@ export function DestinationScreen({ route }: ScreenProps<'Destination'>): ReactN
     return <PageFallback title={t('discovery.destination.title')} query={pageQuery} />;
   }
   return <DestinationContent key={destinationId ?? region} page={pageQuery.data} />;
-}
-
-function DestinationContent({ page }: { page: DestinationPage }): ReactNode {
-  const offers = useDestinationOffers(page);
-  const [isMapVisible, setIsMapVisible] = useState(false);
-
-  return isMapVisible ? (
-    <DestinationMap offers={offers} onShowList={() => setIsMapVisible(false)} />
-  ) : (
-    <DestinationList offers={offers} onShowMap={() => setIsMapVisible(true)} />
-  );
 }
