@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { InterpretationProps } from './CriteriaSection';
 import type { SearchCriteria } from '../../../api/generated';
@@ -10,9 +9,8 @@ import { AirportSheet } from '../search/AirportSheet';
 import { DateSheet } from '../search/DateSheet';
 import { DestinationSheet } from '../search/DestinationSheet';
 import { FilterSheet } from '../search/FilterSheet';
-import { NightChips } from '../search/NightChips';
+import { NightsSheet } from '../search/NightsSheet';
 import { PartySheet } from '../search/PartySheet';
-import { Button, Sheet } from '../ui';
 
 type Props = InterpretationProps & { activeEditor: EditorName | null; onClose: () => void };
 
@@ -22,7 +20,6 @@ export function CriteriaSheets({
   activeEditor,
   onClose,
 }: Props): ReactNode {
-  const { t } = useTranslation();
   const { criteria } = interpretation;
 
   function getSheetProps(editor: EditorName): { isOpen: boolean; onClose: () => void } {
@@ -47,13 +44,11 @@ export function CriteriaSheets({
       />
       <PartySheet {...getSheetProps('party')} party={getParty(criteria)} onApply={applyChanges} />
       <FilterSheet {...getSheetProps('filters')} criteria={criteria} onApply={applyChanges} />
-      <Sheet
+      <NightsSheet
         {...getSheetProps('nights')}
-        title={t('assistant.editors.nights')}
-        footer={<Button label={t('common.confirm')} onPress={onClose} />}
-      >
-        <NightChips criteria={criteria} onChange={(nights) => applyChanges({ nights })} />
-      </Sheet>
+        criteria={criteria}
+        onApply={(nights) => applyChanges({ nights })}
+      />
     </>
   );
 }

@@ -70,6 +70,7 @@ export const search: Translations['search'] = {
   },
   nights: {
     label: 'Length of stay',
+    title: 'How many nights?',
     any: 'Any length',
     alternatives: '{{first}} or {{last}} nights',
     notOffered: 'This destination has no stays of {{nights}}.',

@@ -68,6 +68,7 @@ export const search = {
   },
   nights: {
     label: 'Durata',
+    title: 'Quante notti?',
     any: 'Qualsiasi durata',
     alternatives: '{{first}} o {{last}} notti',
     notOffered: 'Questa meta non ha soggiorni di {{nights}}.',

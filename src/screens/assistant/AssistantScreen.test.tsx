@@ -8,6 +8,7 @@ import {
   getLastOfferQuery,
   mockSearchApi,
 } from '../../testing/fixtures/search';
+import { pressButton, pressControl } from '../../testing/pressControl';
 import { advanceTime, mockApi, navigationRef, renderApp } from '../../testing/renderApp';
 import { createTestServices } from '../../testing/services';
 
@@ -120,6 +121,16 @@ describe('with matches', () => {
     await user.press(await screen.findByLabelText('Conferma'));
 
     expect(await screen.findByLabelText('Modifica: 1 bambino · 8 anni')).toBeOnTheScreen();
+  });
+
+  test('closing the nights sheet discards its draft', async () => {
+    await submitDescription();
+    await pressButton('Modifica: 7 notti');
+    await pressControl('checkbox', '14 notti');
+
+    await pressButton('Chiudi');
+
+    expect(screen.getByLabelText('Modifica: 7 notti')).toBeOnTheScreen();
   });
 
   test('an exclusion names its destinations', async () => {
