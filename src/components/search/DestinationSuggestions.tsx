@@ -25,14 +25,14 @@ export function DestinationSuggestions({ query, recentDestinations, onSelect }: 
   const suggestionsQuery = useDestinationSuggestions(query);
   const suggestions = suggestionsQuery.isPaused ? undefined : suggestionsQuery.data;
   const hasQuery = query !== '';
-  const hasNoMatch = hasQuery && suggestions?.length === 0;
+  const hasNoMatch = hasQuery && suggestions?.items.length === 0;
 
   return (
     <Column gap="sm">
       {hasNoMatch && (
         <Notice
           tone="info"
-          title={t('search.destination.noMatchTitle', { query })}
+          title={t('search.destination.noMatchTitle', { query: suggestions.query })}
           message={t('search.destination.noMatchMessage')}
         />
       )}
@@ -46,8 +46,8 @@ export function DestinationSuggestions({ query, recentDestinations, onSelect }: 
       )}
       {suggestions ? (
         <DestinationGroup
-          title={t(hasQuery ? 'search.destination.matches' : 'search.destination.popular')}
-          destinations={suggestions}
+          title={t(suggestions.query ? 'search.destination.matches' : 'search.destination.popular')}
+          destinations={suggestions.items}
           onSelect={onSelect}
         />
       ) : (

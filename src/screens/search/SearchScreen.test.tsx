@@ -47,6 +47,19 @@ describe('destination', () => {
     expect(getLastOfferQuery().get('destinationId')).toBe('marsa-alam');
   });
 
+  test('a query that is still loading is not reported as unmatched', async () => {
+    const user = await renderSearch({
+      getDestinations: (query) => (query.get('query') === 'creta' ? new Promise(() => {}) : []),
+    });
+    await pressButton(/^Destinazione/);
+    await user.paste(screen.getByLabelText('Paese, località o resort'), 'zzz');
+    await screen.findByText('Nessuna meta per “zzz”');
+
+    await user.paste(screen.getByLabelText('Paese, località o resort'), 'creta');
+
+    expect(screen.queryByText('Nessuna meta per “creta”')).not.toBeOnTheScreen();
+  });
+
   test('a region replaces the previous destination id', async () => {
     const region = createDestination({ destinationId: null, level: 'region', name: 'Mar Rosso' });
     await renderSearch({ criteria: { destinationId: 'crete' }, getDestinations: () => [region] });
