@@ -28,9 +28,9 @@ export type RootStackParamList = {
   Comparison: { departureIds: number[] };
   /** Without `destinationId`, the page of the whole `region`. */
   Destination: { region: Region; destinationId?: string };
-  Experiences: { countryCodes: string[] };
+  Experiences: { region: Region; countryCodes: string[] };
   Experience: { experienceId: string };
-  Tours: { countryCodes: string[] };
+  Tours: { region: Region; countryCodes: string[] };
   Tour: { tourId: string };
   /** After sign-in, `nextRoute` replaces this screen. Without it, the previous screen returns. */
   SignIn: { nextRoute?: 'CheckoutTravellers' } | undefined;

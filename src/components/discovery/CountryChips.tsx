@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ListingCountry } from '../../../api/generated';
@@ -7,11 +8,18 @@ import { Chip } from '../ui';
 
 type Props = {
   countries: ListingCountry[];
+  /** Undefined stands for all of `countries`. */
   selectedCode: string | undefined;
-  onSelect: (countryCode: string) => void;
+  onSelect: (countryCode: string | undefined) => void;
 };
 
 export function CountryChips({ countries, selectedCode, onSelect }: Props): ReactNode {
+  const { t } = useTranslation();
+  const options = [
+    { countryCode: undefined, name: t('discovery.listing.allCountries') },
+    ...countries,
+  ];
+
   return (
     <ScrollView
       horizontal
@@ -20,9 +28,9 @@ export function CountryChips({ countries, selectedCode, onSelect }: Props): Reac
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      {countries.map(({ countryCode, name }) => (
+      {options.map(({ countryCode, name }) => (
         <Chip
-          key={countryCode}
+          key={name}
           role="radio"
           label={name}
           isSelected={countryCode === selectedCode}

@@ -22,6 +22,7 @@ export const DestinationIntro = memo(function DestinationIntro({ page }: Props):
   const { isLargeText } = useTheme();
   const navigation = useNavigation();
   const countryCodes = [...new Set(page.countries.map((country) => country.code))];
+  const listingParams = { region: page.region, countryCodes };
   const propertyCount = t('results.propertyCount', { count: page.propertyCount });
 
   return (
@@ -51,13 +52,13 @@ export const DestinationIntro = memo(function DestinationIntro({ page }: Props):
           icon="trail-sign-outline"
           title={t('discovery.tours.title')}
           subtitle={t('discovery.tours.hint')}
-          onPress={() => navigation.navigate('Tours', { countryCodes })}
+          onPress={() => navigation.navigate('Tours', listingParams)}
         />
         <ListRow
           icon="boat-outline"
           title={t('discovery.experiences.title')}
           subtitle={t('discovery.experiences.hint')}
-          onPress={() => navigation.navigate('Experiences', { countryCodes })}
+          onPress={() => navigation.navigate('Experiences', listingParams)}
         />
       </ListCard>
     </Column>

@@ -32,7 +32,12 @@ export function ListingCard({ item }: Props): ReactNode {
           <DurationBadge item={item} />
         </RemotePicture>
         <Column gap="sm" style={styles.body}>
-          <Text variant="heading">{item.name}</Text>
+          <Column>
+            <Text variant="heading">{item.name}</Text>
+            <Text variant="caption" weight="semibold">
+              {item.countryName}
+            </Text>
+          </Column>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {item.description}
           </Text>

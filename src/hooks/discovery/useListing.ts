@@ -12,6 +12,7 @@ import {
   type ExperiencePage,
   type ExperienceSummary,
   type ListingCountry,
+  type Region,
   type TourPage,
   type TourSummary,
 } from '../../../api/generated';
@@ -31,15 +32,15 @@ function mergePages({ pages }: InfiniteData<ListingPage>): Listing {
   };
 }
 
-/** The experiences or the tours of one country. */
+/** The experiences or the tours of one country, or of a whole region. */
 export function useListing(
   kind: ListingKind,
-  countryCode: string | undefined,
+  scope: { countryCode: string } | { region: Region },
 ): UseInfiniteQueryResult<Listing> {
   return useInfiniteQuery({
-    queryKey: ['listing', kind, countryCode],
+    queryKey: ['listing', kind, scope],
     queryFn: ({ pageParam: offset, signal }) => {
-      const query = { countryCode, limit: PAGE_SIZE, offset };
+      const query = { ...scope, limit: PAGE_SIZE, offset };
       return getResponseData<ListingPage>(LIST_FUNCTIONS[kind]({ query, signal }));
     },
     ...OFFSET_PAGING_OPTIONS,

@@ -23,6 +23,7 @@ export const discovery: Translations['discovery'] = {
     unavailableMessage: 'Here are the properties’ addresses.',
   },
   listing: {
+    allCountries: 'All countries',
     emptyMessage: 'Tell us what you would like to do and we will reply with a proposal.',
   },
   experiences: {

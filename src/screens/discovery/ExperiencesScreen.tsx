@@ -4,5 +4,5 @@ import { ListingScreen } from './ListingScreen';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ExperiencesScreen({ route }: ScreenProps<'Experiences'>): ReactNode {
-  return <ListingScreen kind="experiences" countryCodes={route.params.countryCodes} />;
+  return <ListingScreen kind="experiences" {...route.params} />;
 }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
+import type { Region } from '../../../api/generated';
 import {
   NextPageFallback,
   QueryFallback,
@@ -18,13 +19,16 @@ import { loadNextPage } from '../../hooks/common/paging';
 import { useListing, type ListingKind } from '../../hooks/discovery/useListing';
 import { spacing } from '../../theme';
 
-type Props = { kind: ListingKind; countryCodes: string[] };
+type Props = { kind: ListingKind; region: Region; countryCodes: string[] };
 
-export function ListingScreen({ kind, countryCodes }: Props): ReactNode {
+/** With several `countryCodes`, it opens on the whole `region`. */
+export function ListingScreen({ kind, region, countryCodes }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [selectedCode, setSelectedCode] = useState(countryCodes[0]);
-  const query = useListing(kind, selectedCode);
+  const [selectedCode, setSelectedCode] = useState(
+    countryCodes.length > 1 ? undefined : countryCodes[0],
+  );
+  const query = useListing(kind, selectedCode ? { countryCode: selectedCode } : { region });
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(query.refetch);
   // The previous country's data keeps only the chips on screen.
@@ -32,11 +36,6 @@ export function ListingScreen({ kind, countryCodes }: Props): ReactNode {
   const countries = countryCodes.flatMap(
     (code) => query.data?.countries.find(({ countryCode }) => countryCode === code) ?? [],
   );
-  const selectedCountry = countries.find(({ countryCode }) => countryCode === selectedCode);
-  // Which countries have items is known only from the first response.
-  if (!selectedCountry && countries[0]) {
-    setSelectedCode(countries[0].countryCode);
-  }
 
   const emptyState = (
     <EmptyState
@@ -51,7 +50,7 @@ export function ListingScreen({ kind, countryCodes }: Props): ReactNode {
   );
 
   return (
-    <Screen title={t(`discovery.${kind}.title`)} subtitle={selectedCountry?.name}>
+    <Screen title={t(`discovery.${kind}.title`)}>
       {countries.length > 1 && (
         <CountryChips
           countries={countries}

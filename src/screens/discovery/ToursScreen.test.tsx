@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { pressControl } from '../../testing/pressControl';
 import { mockApi, renderApp } from '../../testing/renderApp';
 
-const EGYPT = { countryCode: 'EG', name: 'Egitto' };
-const OMAN = { countryCode: 'OM', name: 'Oman' };
+const GREECE = { countryCode: 'GR', name: 'Grecia' };
+const MALTA = { countryCode: 'MT', name: 'Malta' };
 
 function createTour({ countryCode, name }) {
   return {
@@ -19,35 +19,37 @@ function createTour({ countryCode, name }) {
   };
 }
 
-/** Opens the tours of Egypt and Oman. Each of `countries` has one tour. */
+/** Opens the tours of Greece and Malta. Each of `countries` has one tour. */
 function renderTours(countries) {
   mockApi.onGet(/^\/tours\?/).reply(({ url }) => {
     const items = countries
-      .filter(({ countryCode }) => url.includes(`countryCode=${countryCode}`))
+      .filter(({ countryCode }) => url.match(`countryCode=${countryCode}|region=mediterranean`))
       .map(createTour);
     return [200, { totalCount: items.length, countries, items }];
   });
-  return renderApp({ routes: [{ name: 'Tours', params: { countryCodes: ['EG', 'OM'] } }] });
+  return renderApp({
+    routes: [{ name: 'Tours', params: { region: 'mediterranean', countryCodes: ['GR', 'MT'] } }],
+  });
 }
 
 test('a card shows the starting price', async () => {
-  await renderTours([EGYPT]);
+  await renderTours([GREECE]);
 
   expect(await screen.findByRole('button', { name: /Gran tour/ })).toHaveTextContent(/1\.190,00/);
 });
 
 test('a country chip lists the tours of its country', async () => {
-  await renderTours([EGYPT, OMAN]);
+  await renderTours([GREECE, MALTA]);
 
-  await pressControl('radio', 'Oman');
+  await pressControl('radio', 'Malta');
 
-  expect(await screen.findByText(/Gran tour/)).toHaveTextContent('Gran tour: Oman');
+  expect(await screen.findByText(/Gran tour/)).toHaveTextContent('Gran tour: Malta');
 });
 
-test('the list opens on the first country that has tours', async () => {
-  await renderTours([OMAN]);
+test('a region opens on the tours of all its countries', async () => {
+  await renderTours([GREECE, MALTA]);
 
-  expect(await screen.findByText('Gran tour: Oman')).toBeOnTheScreen();
+  expect(await screen.findAllByText(/Gran tour/)).toHaveLength(2);
 });
 
 test('countries without tours show the empty state', async () => {

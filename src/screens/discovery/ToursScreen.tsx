@@ -4,5 +4,5 @@ import { ListingScreen } from './ListingScreen';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ToursScreen({ route }: ScreenProps<'Tours'>): ReactNode {
-  return <ListingScreen kind="tours" countryCodes={route.params.countryCodes} />;
+  return <ListingScreen kind="tours" {...route.params} />;
 }
