@@ -6,6 +6,7 @@ import type { Offer } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/lists';
+import { appendDistantYear } from '../../utils/search/distantDates';
 import { OfferPrice } from '../offer';
 import { Column, Text } from '../ui';
 
@@ -15,6 +16,7 @@ type Props = { offer: Offer; header?: ReactNode };
 export function CompactOfferSummary({ offer, header }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const date = appendDistantYear(formatDate(offer.date, 'shortWithWeekday'), offer.date);
   const nights = t('common.nightCount', { count: offer.nights });
 
   return (
@@ -26,7 +28,7 @@ export function CompactOfferSummary({ offer, header }: Props): ReactNode {
           {joinDetails(offer.property.localityName, nights)}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {joinDetails(formatDate(offer.date, 'shortWithWeekday'), offer.airportShortName)}
+          {joinDetails(date, offer.airportShortName)}
         </Text>
       </Column>
       <OfferPrice offer={offer} />

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useTheme } from '../../theme';
 import { joinDetails } from '../../utils/lists';
+import { appendDistantYear } from '../../utils/search/distantDates';
 import { RemotePicture } from '../common';
 import {
   OfferBadgeRow,
@@ -23,6 +24,7 @@ export function DealCard({ offer, party }: OfferProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { isLargeText } = useTheme();
+  const date = appendDistantYear(formatDate(offer.date, 'short'), offer.date);
   const nights = t('common.nightCount', { count: offer.nights });
 
   // Large text would cover the picture and lose its contrast.
@@ -49,7 +51,7 @@ export function DealCard({ offer, party }: OfferProps): ReactNode {
               {offer.property.localityName}
             </Text>
             <Text variant="caption" color="onPicture">
-              {joinDetails(formatDate(offer.date, 'short'), nights)}
+              {joinDetails(date, nights)}
             </Text>
           </SplitRow>
         </PictureScrim>

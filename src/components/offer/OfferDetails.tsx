@@ -6,6 +6,7 @@ import type { Offer } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/lists';
+import { appendDistantYear } from '../../utils/search/distantDates';
 import { Icon, Row, Text, type IconName } from '../ui';
 
 type Props = { offer: Pick<Offer, 'date' | 'airportShortName' | 'board' | 'nights'> };
@@ -14,14 +15,12 @@ type LineProps = { icon: IconName; text: string };
 export function OfferDetails({ offer }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const date = appendDistantYear(formatDate(offer.date, 'shortWithWeekday'), offer.date);
   const nights = t('common.nightCount', { count: offer.nights });
 
   return (
     <Row wrap style={styles.details}>
-      <DetailLine
-        icon="airplane-outline"
-        text={joinDetails(formatDate(offer.date, 'shortWithWeekday'), offer.airportShortName)}
-      />
+      <DetailLine icon="airplane-outline" text={joinDetails(date, offer.airportShortName)} />
       <DetailLine
         icon="restaurant-outline"
         text={joinDetails(t(`catalogue.boards.${offer.board}`), nights)}

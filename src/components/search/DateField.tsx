@@ -10,6 +10,7 @@ import { useCriteriaFormatters } from '../../hooks/search/useCriteriaFormatters'
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
 import { createFlexibleWindow, getFlexibleDate } from '../../utils/search/dateWindows';
+import { appendDistantYear } from '../../utils/search/distantDates';
 import { ListRow } from '../ui';
 
 export function DateField({ criteria, onChange }: CriteriaEditorProps): ReactNode {
@@ -18,6 +19,9 @@ export function DateField({ criteria, onChange }: CriteriaEditorProps): ReactNod
   const { formatDates } = useCriteriaFormatters();
   const sheet = useDisclosure();
   const selection = getFlexibleDate(criteria);
+  const title = selection
+    ? appendDistantYear(formatDate(selection.date, 'longWithWeekday'), selection.date)
+    : formatDates(criteria);
 
   return (
     <>
@@ -25,7 +29,7 @@ export function DateField({ criteria, onChange }: CriteriaEditorProps): ReactNod
         <ListRow
           icon="calendar-outline"
           label={t('search.dates.label')}
-          title={selection ? formatDate(selection.date, 'longWithWeekday') : formatDates(criteria)}
+          title={title}
           onPress={sheet.onOpen}
         />
         <DateSheet {...sheet} criteria={criteria} onApply={onChange} />

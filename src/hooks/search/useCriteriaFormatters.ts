@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/lists';
 import { getDateWindow, isMonthWindow, type DateCriteria } from '../../utils/search/dateWindows';
+import { appendDistantYear } from '../../utils/search/distantDates';
 
 type CriteriaFormatters = {
   formatDates: (criteria: DateCriteria) => string;
@@ -21,9 +22,10 @@ export function useCriteriaFormatters(): CriteriaFormatters {
     if (!dateWindow) {
       return t('search.dates.open');
     }
+    const { dateFrom, dateTo } = dateWindow;
     return isMonthWindow(dateWindow)
-      ? formatDate(dateWindow.dateFrom, 'monthWithYear')
-      : formatDateRange(dateWindow.dateFrom, dateWindow.dateTo);
+      ? formatDate(dateFrom, 'monthWithYear')
+      : appendDistantYear(formatDateRange(dateFrom, dateTo), dateTo);
   }
 
   function formatNights(nights: number[]): string {
