@@ -154,6 +154,17 @@ test('dragging the upper thumb to the middle of the slider sets the maximum', as
   await expect(page.getByRole('textbox', { name: 'Prezzo massimo' })).toHaveValue('2.000');
 });
 
+test('an invalid price is scrolled into view when the filters are submitted', async ({ page }) => {
+  await submitSearch(page);
+  await pressButton(page, 'Filtri');
+  await page.getByRole('textbox', { name: 'Prezzo massimo' }).fill('mille');
+  await page.getByRole('checkbox', { name: /^Gestione italiana/ }).click();
+
+  await pressButton(page, 'Controlla il prezzo');
+
+  await expect(page.getByText(/^Scrivi un importo in euro/)).toBeInViewport();
+});
+
 test('a calendar day is a full touch target on a narrow phone', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await pressButton(page, /^Data di partenza/);

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { applyAndClose, type EditorSheetProps } from './editorProps';
 import { FilterOptions } from './FilterOptions';
@@ -19,6 +19,18 @@ export function FilterSheet({ criteria, areas = [], ...sheet }: Props): ReactNod
   const draft = useFilterDraft(criteria, sheet.isOpen);
   const { changes, offerCount } = draft;
   const [isSliding, setIsSliding] = useSheetDraft(false, sheet.isOpen);
+  const minInputRef = useRef<TextInput>(null);
+  const maxInputRef = useRef<TextInput>(null);
+
+  function submitFilters(): void {
+    if (changes) {
+      applyAndClose(sheet, changes);
+      return;
+    }
+    draft.showPriceErrors();
+    // The focus scrolls the field and its error into view.
+    (draft.priceErrors.min ? minInputRef : maxInputRef).current?.focus();
+  }
 
   function getSubmitLabel(): string {
     if (!changes) {
@@ -42,11 +54,7 @@ export function FilterSheet({ criteria, areas = [], ...sheet }: Props): ReactNod
         onPress={draft.clearFilters}
         style={styles.clearButton}
       />
-      <Button
-        label={submitLabel}
-        onPress={changes ? () => applyAndClose(sheet, changes) : draft.showPriceErrors}
-        style={styles.submitButton}
-      />
+      <Button label={submitLabel} onPress={submitFilters} style={styles.submitButton} />
     </Row>
   );
 
@@ -60,7 +68,9 @@ export function FilterSheet({ criteria, areas = [], ...sheet }: Props): ReactNod
     >
       <PriceRangeField
         text={draft.priceText}
-        errors={draft.priceErrors}
+        errors={draft.arePriceErrorsVisible ? draft.priceErrors : {}}
+        minInputRef={minInputRef}
+        maxInputRef={maxInputRef}
         onChange={draft.updatePriceText}
         onBlur={draft.showPriceErrors}
         onSlidingChange={setIsSliding}

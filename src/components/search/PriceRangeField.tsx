@@ -1,5 +1,5 @@
 import { RangeSlider } from '@react-native-assets/slider';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -20,6 +20,8 @@ const THUMB_SIZE = 28;
 type Props = {
   text: PriceRangeText;
   errors: PriceRangeErrors;
+  minInputRef: RefObject<TextInput | null>;
+  maxInputRef: RefObject<TextInput | null>;
   onChange: (text: PriceRangeText) => void;
   onBlur: () => void;
   onSlidingChange: (isSliding: boolean) => void;
@@ -28,13 +30,14 @@ type Props = {
 export function PriceRangeField({
   text,
   errors,
+  minInputRef,
+  maxInputRef,
   onChange,
   onBlur,
   onSlidingChange,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const maxInputRef = useRef<TextInput>(null);
 
   function getFieldProps(bound: keyof PriceRangeText): TextFieldProps {
     const error = errors[bound];
@@ -67,6 +70,7 @@ export function PriceRangeField({
         <Column style={styles.field}>
           <TextField
             {...getFieldProps('min')}
+            ref={minInputRef}
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => maxInputRef.current?.focus()}
@@ -85,7 +89,7 @@ function PriceSlider({
   text,
   onChange,
   onSlidingChange,
-}: Omit<Props, 'errors' | 'onBlur'>): ReactNode {
+}: Pick<Props, 'text' | 'onChange' | 'onSlidingChange'>): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { language } = useFormatters();

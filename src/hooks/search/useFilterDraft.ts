@@ -16,6 +16,7 @@ type FilterDraft = {
   changes: Filters | null;
   priceText: PriceRangeText;
   priceErrors: PriceRangeErrors;
+  arePriceErrorsVisible: boolean;
   offerCount: number | undefined;
   updateFilters: (changes: Filters) => void;
   updatePriceText: (priceText: PriceRangeText) => void;
@@ -56,7 +57,8 @@ export function useFilterDraft(criteria: SearchCriteria, isOpen: boolean): Filte
     filters,
     changes: range ? changes : null,
     priceText,
-    priceErrors: areErrorsVisible ? errors : {},
+    priceErrors: errors,
+    arePriceErrorsVisible: areErrorsVisible,
     offerCount: range && !countQuery.isPaused ? countQuery.data : undefined,
     updateFilters,
     updatePriceText,
