@@ -33,14 +33,16 @@ export function OfferList({
 }: Props): ReactNode {
   const listRef = useRef<FlashListRef<Offer>>(null);
   const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(() => {
+  const refreshControl = useRefreshControl(refetchPrices, topInset);
+  const { error, isPaused, isPlaceholderData: isSuperseded } = query;
+  const results = getVisibleResults(query);
+  const { offers = [], party = DEFAULT_PARTY, criteria } = results ?? {};
+
+  function refetchPrices(): Promise<{ error: unknown }> {
     // The prices by date must keep agreeing with the cards.
     void invalidatePriceCalendars();
     return query.refetch();
-  }, topInset);
-  const isSuperseded = query.isPlaceholderData;
-  const results = getVisibleResults(query);
-  const { offers = [], party = DEFAULT_PARTY, criteria } = results ?? {};
+  }
 
   useEffect(() => {
     if (!shouldKeepScrollOffset) {
@@ -69,7 +71,10 @@ export function OfferList({
         results && !isSuperseded ? (
           emptyState
         ) : (
-          <QueryFallback query={query} skeleton={<OfferListSkeleton />} />
+          <QueryFallback
+            query={{ error, isPaused, refetch: refetchPrices }}
+            skeleton={<OfferListSkeleton />}
+          />
         )
       }
       ListFooterComponent={offers.length > 0 ? <OfferListFooter query={query} /> : null}

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createOffers, listOfferRequests } from '../../testing/fixtures/search';
+import {
+  createOffers,
+  createPriceCalendar,
+  listOfferRequests,
+} from '../../testing/fixtures/search';
 import { pressButton, pressControl } from '../../testing/pressControl';
 import { advanceTime } from '../../testing/renderApp';
 import { EXACT_DATE, renderResults } from '../../testing/resultsScreen';
@@ -63,6 +67,18 @@ test('the previous offers stay visible while new ones load', async () => {
 
   await advanceTime(SLOW_RESPONSE_MS);
   expect(await screen.findByText('2027-06-13 1')).toBeOnTheScreen();
+});
+
+test('retrying a failed search also loads the dates', async () => {
+  const error = new Error('Service unavailable');
+  await renderResults({
+    getOffers: jest.fn(() => createOffers(1)).mockRejectedValueOnce(error),
+    getCalendar: jest.fn(() => createPriceCalendar()).mockRejectedValueOnce(error),
+  });
+
+  await pressButton('Riprova');
+
+  expect(await screen.findByLabelText('Date vicine')).toBeOnTheScreen();
 });
 
 test('offline, the count of the previous search is hidden', async () => {
