@@ -7,7 +7,7 @@ import { useLabelledCriteria, type EditorName } from '../../hooks/assistant/useL
 import { changeCriteria } from '../../utils/search/searches';
 import { Chip, Icon, Row, Section, Text, useAnnouncement } from '../ui';
 
-const OPTIONAL_EDITORS = ['destination', 'dates', 'nights', 'airports', 'filters'] as const;
+const OPTIONAL_EDITORS = ['dates', 'nights', 'airports', 'filters'] as const;
 
 export type InterpretationProps = {
   interpretation: Interpretation;

@@ -22,7 +22,7 @@ export type Criterion = {
   label: string;
   editor: EditorName;
   isAssumed: boolean;
-  /** The change that removes the criterion. The adult count has none. */
+  /** The change that removes the criterion. "Anywhere" and the adult count have none. */
   removal?: SearchCriteria;
 };
 
@@ -41,18 +41,21 @@ function useTripCriteria({
   airports,
   assumedFields,
 }: Interpretation): Criterion[] {
+  const { t } = useTranslation();
   const { formatDates, formatNights } = useCriteriaFormatters();
   const knownAirports = useAirports().data ?? airports;
   const { dateFrom, nights = [], airports: iataCodes = [] } = criteria;
   const airportNames = formatAirports(iataCodes, knownAirports);
 
-  function createCriterion(editor: EditorName, label: string, removal: SearchCriteria): Criterion {
-    const isAssumed = assumedFields.some((field) => field in removal);
+  function createCriterion(editor: EditorName, label: string, removal?: SearchCriteria): Criterion {
+    const isAssumed = assumedFields.some((field) => removal && field in removal);
     return { key: editor, editor, label, removal, isAssumed };
   }
 
   return [
-    destination && createCriterion('destination', destination.name, getDestinationCriteria(null)),
+    destination
+      ? createCriterion('destination', destination.name, getDestinationCriteria(null))
+      : createCriterion('destination', t('search.destination.anywhere')),
     dateFrom && createCriterion('dates', formatDates(criteria), OPEN_DATES),
     nights.length > 0 && createCriterion('nights', formatNights(nights), { nights: [] }),
     iataCodes.length > 0 && createCriterion('airports', airportNames, { airports: [] }),

@@ -26,7 +26,6 @@ export const assistant: Translations['assistant'] = {
   removeCriterion: 'Remove: {{label}}',
   addCriterion: 'Add: {{label}}',
   editors: {
-    destination: 'Destination',
     dates: 'Dates',
     nights: 'Duration',
     airports: 'Airport',
@@ -53,7 +52,7 @@ export const assistant: Translations['assistant'] = {
     nights: 'Stay {{nights}}',
     minPricePerPersonCents: 'Drop the minimum price',
     maxPricePerPersonCents: 'Raise the budget to {{maxPrice}} per person',
-    boards: 'Accept another board',
+    boards: 'Accept another board basis',
     amenities: 'Do without: {{removedAmenities}}',
     minRating: 'Accept a lower rating',
     minStars: 'Accept fewer stars',

@@ -133,6 +133,12 @@ describe('with matches', () => {
     expect(screen.getByLabelText('Modifica: 7 notti')).toBeOnTheScreen();
   });
 
+  test('a description without a known destination shows that it searches anywhere', async () => {
+    await submitDescription();
+
+    expect(await screen.findByLabelText('Modifica: Ovunque')).toBeOnTheScreen();
+  });
+
   test('an exclusion names its destinations', async () => {
     mockExclusion();
     await submitDescription();
