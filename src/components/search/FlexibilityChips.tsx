@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { FLEXIBILITIES, type Flexibility } from '../../utils/search/dateWindows';
 import { Chip, Row } from '../ui';
 
@@ -10,6 +9,7 @@ type Props = { flexibility: Flexibility | undefined; onChange: (flexibility: Fle
 
 export function FlexibilityChips({ flexibility, onChange }: Props): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <Row wrap role="radiogroup" aria-label={t('search.dates.flexibility')}>
       {FLEXIBILITIES.map((dayCount) => (
@@ -28,4 +28,7 @@ export function FlexibilityChips({ flexibility, onChange }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ chip: { flexGrow: 1, paddingHorizontal: spacing.xs } });
+const useStyles = createThemedStyles(({ isLargeText }) => ({
+  // The small padding fits three chips in one row of a narrow phone. With large text they wrap.
+  chip: { flexGrow: 1, paddingHorizontal: isLargeText ? spacing.md : spacing.xs },
+}));

@@ -9,10 +9,15 @@ import { toggleItem } from '../../utils/lists';
 import { QueryFallback } from '../common';
 import { Chip, Column, Row, Skeleton, SkeletonBlock, Text } from '../ui';
 
-type Props = { criteria: SearchCriteria; onChange: (nights: number[]) => void };
+type Props = {
+  criteria: SearchCriteria;
+  onChange: (nights: number[]) => void;
+  /** Replaces the note on the selected night counts that the destination lacks. */
+  notice?: ReactNode;
+};
 
 /** Offers only the night counts of the destination in `criteria`. */
-export function NightChips({ criteria, onChange }: Props): ReactNode {
+export function NightChips({ criteria, onChange, notice }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatNights } = useCriteriaFormatters();
   const optionsQuery = useSearchOptions(criteria);
@@ -43,7 +48,8 @@ export function NightChips({ criteria, onChange }: Props): ReactNode {
           />
         ))}
       </Row>
-      {missingNights.length > 0 && (
+      {notice}
+      {!notice && missingNights.length > 0 && (
         <Text variant="caption" color="warning">
           {t('search.nights.notOffered', { nights: formatNights(missingNights) })}
         </Text>

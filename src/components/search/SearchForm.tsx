@@ -64,8 +64,11 @@ export function SearchForm({ criteria, emptySearch, onChange, onScrollRequest }:
       </Card>
       <Card onLayout={(event) => scrollToNotice('nights', event)}>
         <NightsHeading isAnyLength={!criteria.nights?.length} />
-        <NightChips criteria={criteria} onChange={(nights) => onChange({ nights })} />
-        {reason === 'nights' && notice}
+        <NightChips
+          criteria={criteria}
+          onChange={(nights) => onChange({ nights })}
+          notice={reason === 'nights' && notice}
+        />
       </Card>
     </>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useActiveFilters } from './useActiveFilters';
+import { useCriteriaFormatters } from './useCriteriaFormatters';
 import { usePriceCalendar } from './usePriceCalendar';
 import type { EmptyReason, SearchCriteria } from '../../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -12,9 +13,10 @@ export type DescribedEmptySearch = EmptySearch & { title: string; message: strin
 export function useEmptySearch(criteria: SearchCriteria): DescribedEmptySearch | null {
   const { t } = useTranslation();
   const { formatDateWithArticle } = useFormatters();
+  const { formatNights } = useCriteriaFormatters();
   const { data: calendar, isPlaceholderData } = usePriceCalendar(criteria);
   const hasFilters = useActiveFilters(criteria).length > 0;
-  const { dateFrom, dateTo } = criteria;
+  const { dateFrom, dateTo, nights = [] } = criteria;
 
   function getTitle(reason: EmptyReason): string {
     if (reason === 'dates' && hasFilters) {
@@ -23,7 +25,7 @@ export function useEmptySearch(criteria: SearchCriteria): DescribedEmptySearch |
     if (reason === 'dates' && dateFrom && dateFrom === dateTo) {
       return t('search.noMatch.onDate', { date: formatDateWithArticle(dateFrom, 'long') });
     }
-    return t(`search.noMatch.${reason}.title`);
+    return t(`search.noMatch.${reason}.title`, { nights: formatNights(nights) });
   }
 
   const emptySearch = calendar && !isPlaceholderData && diagnoseEmptySearch(criteria, calendar);

@@ -87,7 +87,7 @@ export const search: Translations['search'] = {
       message: 'Flights to this destination leave from other airports.',
     },
     nights: {
-      title: 'No departures of this length',
+      title: 'No stays of {{nights}}',
       message: 'Try another number of nights.',
     },
     filters: {

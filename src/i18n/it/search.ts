@@ -85,7 +85,7 @@ export const search = {
       message: 'Per questa meta si parte da altri aeroporti.',
     },
     nights: {
-      title: 'Nessuna partenza con questa durata',
+      title: 'Nessun soggiorno di {{nights}}',
       message: 'Prova con un altro numero di notti.',
     },
     filters: {

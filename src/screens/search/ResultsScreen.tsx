@@ -31,8 +31,11 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
   const { title, details } = useSearchSummary(search);
   const offersQuery = useOffers(criteria);
   const partySheet = useDisclosure();
-  const { fontScale } = useTheme();
-  const isDateBarFixed = useWindowDimensions().height / fontScale >= MIN_HEIGHT_FOR_FIXED_DATE_BAR;
+  const { fontScale, isLargeText } = useTheme();
+  const windowHeight = useWindowDimensions().height;
+  const isToolbarFixed = !isLargeText;
+  const isDateBarFixed =
+    isToolbarFixed && windowHeight / fontScale >= MIN_HEIGHT_FOR_FIXED_DATE_BAR;
   const party = getParty(criteria);
   const editorProps = { criteria, onChange: refineSearch };
 
@@ -48,9 +51,13 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
   }
 
   const dateBar = <NearbyDatesBar {...editorProps} />;
+  const toolbar = (
+    <ResultsToolbar {...editorProps} totalCount={getVisibleResults(offersQuery)?.totalCount} />
+  );
   const listHeader = (
     <Column gap="md">
       {!isDateBarFixed && dateBar}
+      {!isToolbarFixed && toolbar}
       <ActiveFilterChips {...editorProps} />
       {party.childAges.length > 0 && (
         <ChildrenField
@@ -72,10 +79,12 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
         <IconButton icon="pencil" label={t('results.editSearch')} onPress={editSearch} />
       }
     >
-      <Column gap="md" style={styles.controls}>
-        {isDateBarFixed && dateBar}
-        <ResultsToolbar {...editorProps} totalCount={getVisibleResults(offersQuery)?.totalCount} />
-      </Column>
+      {isToolbarFixed && (
+        <Column gap="md" style={styles.controls}>
+          {isDateBarFixed && dateBar}
+          {toolbar}
+        </Column>
+      )}
       <OfferList
         query={offersQuery}
         header={listHeader}
