@@ -21,7 +21,7 @@ export function CalendarDayCell({ day, onSelect }: Props): ReactNode {
     formatDate(date, 'longWithWeekday'),
     hasPrice
       ? formatPrice(priceCents)
-      : t(isUnavailable ? 'search.calendar.unavailable' : 'search.calendar.noDepartures'),
+      : t(day.isSelectable ? 'search.calendar.noDepartures' : 'search.calendar.unavailable'),
     isLowestPrice && t('search.calendar.lowestPrice'),
   ];
 
@@ -66,7 +66,6 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   cell: {
     alignSelf: 'stretch',
     alignItems: 'center',
-
     paddingVertical: 6,
     borderRadius: radii.button,
     ...(isLargeText && {

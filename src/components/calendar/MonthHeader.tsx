@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import type { IsoDate } from '../../utils/dates';
@@ -17,12 +17,7 @@ type Props = {
 export function MonthHeader({ month, minDate, maxDate, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-
-  function changeMonth(monthOffset: number): void {
-    const newMonth = getMonthStart(month, monthOffset);
-    AccessibilityInfo.announceForAccessibility(formatDate(newMonth, 'monthWithYear'));
-    onChange(newMonth);
-  }
+  const nextMonth = getMonthStart(month, 1);
 
   return (
     <Row justify="space-between">
@@ -32,7 +27,7 @@ export function MonthHeader({ month, minDate, maxDate, onChange }: Props): React
         icon="chevron-back"
         label={t('search.calendar.previousMonth')}
         isDisabled={month <= minDate}
-        onPress={() => changeMonth(-1)}
+        onPress={() => onChange(getMonthStart(month, -1))}
       />
       <Text role="heading" variant="heading" align="center" style={styles.title}>
         {formatDate(month, 'monthWithYear')}
@@ -42,8 +37,8 @@ export function MonthHeader({ month, minDate, maxDate, onChange }: Props): React
         color="primary"
         icon="chevron-forward"
         label={t('search.calendar.nextMonth')}
-        isDisabled={getMonthStart(month, 1) > maxDate}
-        onPress={() => changeMonth(1)}
+        isDisabled={nextMonth > maxDate}
+        onPress={() => onChange(nextMonth)}
       />
     </Row>
   );

@@ -46,6 +46,12 @@ test('an unavailable day is labelled and disabled', () => {
   expect(getDay('venerdì 11 giugno, non disponibile')).toBeDisabled();
 });
 
+test('a day before minDate is labelled as unavailable', () => {
+  renderCalendar();
+
+  expect(getDay(/^venerdì 4 giugno/)).toHaveAccessibleName(/non disponibile$/);
+});
+
 test('canSelectEmptyDays enables days without a price from minDate on', () => {
   renderCalendar({ canSelectEmptyDays: true });
 
@@ -53,9 +59,14 @@ test('canSelectEmptyDays enables days without a price from minDate on', () => {
   expect(getDay(/^sabato 5 giugno/)).toBeEnabled();
 });
 
-test('the arrows stop at the months of minDate and maxDate', async () => {
+test('the previous month is disabled in the month of minDate', () => {
   renderCalendar();
+
   expect(screen.getByRole('button', { name: 'Mese precedente' })).toBeDisabled();
+});
+
+test('the next month is disabled in the month of maxDate', async () => {
+  renderCalendar();
 
   await userEvent.press(screen.getByRole('button', { name: 'Mese successivo' }));
 

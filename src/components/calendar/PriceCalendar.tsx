@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { CalendarDayCell } from './CalendarDayCell';
 import { CalendarLegend } from './CalendarLegend';
 import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useTheme } from '../../theme';
 import type { IsoDate } from '../../utils/dates';
 import { listCalendarDays, type CalendarOptions } from '../../utils/search/calendarDays';
@@ -25,17 +27,23 @@ export function PriceCalendar({
   ...options
 }: Props): ReactNode {
   const { isLargeText } = useTheme();
+  const { formatDate } = useFormatters();
   const [month, setMonth] = useState(() => getInitialMonth(options));
   const days = listCalendarDays(month, options);
 
+  function changeMonth(newMonth: IsoDate): void {
+    AccessibilityInfo.announceForAccessibility(formatDate(newMonth, 'monthWithYear'));
+    setMonth(newMonth);
+  }
+
   return (
     <Column gap="xs">
-      {renderMonthPicker?.(month, setMonth)}
+      {renderMonthPicker?.(month, changeMonth)}
       <MonthHeader
         month={month}
         minDate={options.minDate}
         maxDate={options.maxDate}
-        onChange={setMonth}
+        onChange={changeMonth}
       />
       {isLargeText ? (
         // Seven columns cannot hold large prices, so the days form a list.
