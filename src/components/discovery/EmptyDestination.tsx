@@ -18,10 +18,10 @@ export function EmptyDestination({ criteria, onChange }: CriteriaEditorProps): R
     return (
       <EmptyState
         icon="options"
-        title={t('discovery.destination.noMatchTitle')}
-        message={t('discovery.destination.noMatchMessage')}
+        title={t('search.noMatch.filters.title')}
+        message={t('search.noMatch.filters.message')}
         action={{
-          label: t('discovery.destination.clearFilters'),
+          label: t('search.relaxations.filters.action'),
           onPress: () => onChange(EMPTY_FILTERS),
         }}
       />
@@ -32,7 +32,7 @@ export function EmptyDestination({ criteria, onChange }: CriteriaEditorProps): R
   return (
     <EmptyState
       icon="calendar"
-      title={t('discovery.destination.noOffersTitle')}
+      title={t('search.noMatch.no_departures.title')}
       message={t('discovery.destination.noOffersMessage', { party })}
       action={{ label: t('common.searchAnother'), onPress: openSearch }}
     />

@@ -58,7 +58,7 @@ export function FilterOptions({ filters, areas, onChange }: Props): ReactNode {
         title={t('results.filters.stars')}
         options={MIN_STAR_COUNTS}
         selectedValues={[minStars]}
-        getLabel={(count) => t('results.filters.starCount', { count })}
+        getLabel={(count) => t('offer.starCount', { count })}
         onToggle={(count) => onChange({ minStars: count === minStars ? null : count })}
       />
       {areas.length > 1 && (

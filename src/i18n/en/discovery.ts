@@ -9,10 +9,6 @@ export const discovery: Translations['discovery'] = {
     priceNote: 'The best price of the year, for {{party}}',
     showMap: 'Show on the map',
     showList: 'Show the list',
-    noMatchTitle: 'No property matches these filters',
-    noMatchMessage: 'Remove some filters to see more.',
-    clearFilters: 'Clear filters',
-    noOffersTitle: 'No departures on sale',
     noOffersMessage: 'We have no availability here for {{party}} at the moment.',
   },
   map: {

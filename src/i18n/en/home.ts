@@ -19,7 +19,7 @@ export const home: Translations['home'] = {
   sections: {
     deals: { title: 'Current deals', subtitle: 'You pay the price you see', seeAll: 'See all' },
     last_minute: {
-      title: 'Last-minute beaches',
+      title: 'Last-minute seaside',
       subtitle: 'Pack your bag and leave soon',
       seeAll: 'See all',
     },
@@ -35,7 +35,7 @@ export const home: Translations['home'] = {
     },
     italian_resorts: {
       title: 'Italian-run resorts',
-      subtitle: 'Far away, with Italian hosts',
+      subtitle: 'Abroad, with Italian hosts',
       seeAll: 'See all',
     },
   },

@@ -7,10 +7,6 @@ export const discovery = {
     priceNote: 'Il prezzo migliore dell’anno, per {{party}}',
     showMap: 'Vedi sulla mappa',
     showList: 'Vedi l’elenco',
-    noMatchTitle: 'Nessuna struttura con questi filtri',
-    noMatchMessage: 'Togli qualche filtro per vederne di più.',
-    clearFilters: 'Azzera i filtri',
-    noOffersTitle: 'Nessuna partenza in vendita',
     noOffersMessage: 'Al momento qui non abbiamo posto per {{party}}.',
   },
   map: {

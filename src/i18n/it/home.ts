@@ -32,7 +32,7 @@ export const home = {
     },
     italian_resorts: {
       title: 'Villaggi italiani',
-      subtitle: 'Lontano, ma con gestione italiana',
+      subtitle: 'All’estero, come a casa',
       seeAll: 'Tutti',
     },
   } satisfies Record<HomeSectionKind, { title: string; subtitle: string; seeAll: string }>,

@@ -40,8 +40,6 @@ export const results = {
     priceFrom: 'Da {{price}} a persona',
     priceUpTo: 'Fino a {{price}} a persona',
     ratingFrom: 'Voto {{rating}}+',
-    starCount_one: '{{count}} stella',
-    starCount_other: '{{count}} stelle',
     starsFrom_one: 'Almeno {{count}} stella',
     starsFrom_other: 'Almeno {{count}} stelle',
     exclusions_one: '{{count}} meta esclusa',

@@ -15,7 +15,7 @@ export const search = {
     matches: 'Destinazioni trovate',
     noMatchTitle: 'Nessuna meta per “{{query}}”',
     noMatchMessage: 'Prova con il nome del paese, oppure cerca ovunque.',
-    levels: { region: 'Area', country: 'Paese', resort: 'Struttura' },
+    levels: { region: 'Area', country: 'Tutte le località', resort: 'Struttura' },
   },
   airports: {
     label: 'Partenza da',
@@ -28,7 +28,7 @@ export const search = {
     label: 'Viaggiatori',
     title: 'Chi viaggia?',
     adults: 'Adulti',
-    adultsHint: 'Dai 18 anni',
+    adultsHint: 'Dai 18 anni in su',
     children: 'Bambini',
     childrenHint: 'Da 0 a 17 anni',
     child: 'Bambino {{number}}',
@@ -39,7 +39,7 @@ export const search = {
     ages: 'Età al rientro: {{ages}}',
     ageRule: 'Per i bambini vale l’età alla data del rientro.',
     missingAge: 'Indica l’età di ogni bambino.',
-    tooManyInfants: 'Ogni bambino sotto i 2 anni deve viaggiare con un adulto diverso.',
+    tooManyInfants: 'Serve un adulto per ogni bambino sotto i 2 anni.',
     sizeLimit: 'Una prenotazione vale per {{limit}} viaggiatori al massimo, in una sola camera.',
   },
   dates: {
@@ -64,7 +64,7 @@ export const search = {
     unavailable: 'non disponibile',
     unavailableShort: 'n.d.',
     unavailableLegend: 'n.d. = non disponibile',
-    emptyMonth: 'Nessuna data nel mese',
+    emptyMonth: 'Nessuna data in questo mese',
   },
   nights: {
     label: 'Durata',
@@ -104,9 +104,9 @@ export const search = {
   relaxations: {
     threeDays: { action: 'Allarga a ±3 giorni', submit: 'Cerca con ±3 giorni' },
     sevenDays: { action: 'Allarga a ±7 giorni', submit: 'Cerca con ±7 giorni' },
-    openDates: { action: 'Mostra tutte le date', submit: 'Cerca in ogni data' },
+    openDates: { action: 'Mostra tutte le date', submit: 'Cerca tutte le date' },
     airports: { action: 'Includi tutti gli aeroporti', submit: 'Cerca da ogni aeroporto' },
-    nights: { action: 'Includi tutte le durate', submit: 'Cerca ogni durata' },
+    nights: { action: 'Includi tutte le durate', submit: 'Cerca tutte le durate' },
     filters: { action: 'Rimuovi i filtri', submit: 'Cerca senza filtri' },
     anywhere: { action: 'Includi tutte le mete', submit: 'Cerca ovunque' },
   },
