@@ -96,28 +96,34 @@ test('acceptance 4: a destination with 7 and 14 nights offers only those chips',
   await expect(chips).toHaveText(['7 notti', '14 notti']);
 });
 
-test('acceptance 5: results sort by rating and respect a maximum of 900', async ({
-  page,
-  backend,
-}) => {
-  await page.setViewportSize(TALL_VIEWPORT);
-  await selectDestination(page, 'Marsa Alam');
-  await selectDate(page, await findDayWithoutDepartures(backend));
-  await page.getByRole('radio', { name: '±7 giorni' }).click();
-  await submitSearch(page);
-  await expect(getResultCards(page)).toHaveCount(MARSA_ALAM_PROPERTY_COUNT);
+test.describe('acceptance 5', () => {
+  test.beforeEach(async ({ page, backend }) => {
+    await page.setViewportSize(TALL_VIEWPORT);
+    await selectDestination(page, 'Marsa Alam');
+    await selectDate(page, await findDayWithoutDepartures(backend));
+    await page.getByRole('radio', { name: '±7 giorni' }).click();
+    await submitSearch(page);
+    await expect(getResultCards(page)).toHaveCount(MARSA_ALAM_PROPERTY_COUNT);
+  });
 
-  await pressButton(page, 'Ordina per: Prezzo');
-  await page.getByRole('radio', { name: /^Voto/ }).click();
-  await expect
-    .poll(() => readCardValues(page, /^(\d,\d)$/m))
-    .toEqual(['9,3', '8,8', '8,5', '8,3', '7,9']);
+  test('results sort by descending rating', async ({ page }) => {
+    await pressButton(page, 'Ordina per: Prezzo');
+    await page.getByRole('radio', { name: /^Voto/ }).click();
 
-  const expectedPrices = (await readCardPrices(page)).filter((price) => price <= 900);
-  expect(expectedPrices.length).toBeGreaterThan(0);
-  expect(expectedPrices.length).toBeLessThan(MARSA_ALAM_PROPERTY_COUNT);
-  await setMaxPrice(page, '900');
-  await expect.poll(() => readCardPrices(page)).toEqual(expectedPrices);
+    await expect
+      .poll(() => readCardValues(page, /^(\d,\d)$/m))
+      .toEqual(['9,3', '8,8', '8,5', '8,3', '7,9']);
+  });
+
+  test('a maximum of 900 leaves no offer above it', async ({ page }) => {
+    const expectedPrices = (await readCardPrices(page)).filter((price) => price <= 900);
+    expect(expectedPrices.length).toBeGreaterThan(0);
+    expect(expectedPrices.length).toBeLessThan(MARSA_ALAM_PROPERTY_COUNT);
+
+    await setMaxPrice(page, '900');
+
+    await expect.poll(() => readCardPrices(page)).toEqual(expectedPrices);
+  });
 });
 
 test('Back from a property keeps the filters and the scroll position', async ({ page }) => {
