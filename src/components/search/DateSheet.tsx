@@ -23,7 +23,7 @@ import {
 import { CalendarSkeleton } from '../calendar/CalendarSkeleton';
 import { PriceCalendar } from '../calendar/PriceCalendar';
 import { QueryFallback } from '../common';
-import { Button, Sheet, TextButton } from '../ui';
+import { Button, Row, Sheet, Text, TextButton } from '../ui';
 
 const MIN_CALENDAR_DAY_COUNT = 365;
 
@@ -81,13 +81,18 @@ export function DateSheet({ criteria, ...sheet }: Props): ReactNode {
       ) : (
         <QueryFallback isCompact query={calendarQuery} skeleton={<CalendarSkeleton />} />
       )}
-      {dateWindow && (
-        <TextButton
-          icon="infinite"
-          label={t('search.dates.keepOpen')}
-          onPress={() => applyAndClose(sheet, OPEN_DATES)}
-        />
-      )}
+      <Row wrap justify="space-between">
+        <Text variant="caption" color="textSecondary">
+          {t('search.dates.priceNote')}
+        </Text>
+        {dateWindow && (
+          <TextButton
+            icon="infinite"
+            label={t('search.dates.keepOpen')}
+            onPress={() => applyAndClose(sheet, OPEN_DATES)}
+          />
+        )}
+      </Row>
     </Sheet>
   );
 }

@@ -53,6 +53,7 @@ export const search: Translations['search'] = {
     exact: 'Exact date',
     flexible: '±{{dayCount}} days',
     monthPrices: 'Prices by month',
+    priceNote: 'Prices per person',
     wholeMonth: 'Whole month',
     confirm: 'Confirm {{dates}}',
   },

@@ -51,6 +51,7 @@ export const search = {
     exact: 'Data esatta',
     flexible: '±{{dayCount}} giorni',
     monthPrices: 'Prezzi mese per mese',
+    priceNote: 'Prezzi a persona',
     wholeMonth: 'Tutto il mese',
     confirm: 'Conferma {{dates}}',
   },
