@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { createSearch } from '../../src/utils/search/searches';
 import { captureContent, captureState } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { waitForStoredQuery } from '../support/offlineCache';
 import { failRequests, setOffline, stallRequests } from '../support/phone';
+import { storeLastSearch } from '../support/search';
 
 const HEADER_HEIGHT = 124;
 const SECTION_TITLES = {
@@ -28,14 +28,6 @@ async function scrollToSection(page: Page, title: string): Promise<void> {
   }, HEADER_HEIGHT);
 }
 
-async function storeLastSearch(page: Page, criteria: object): Promise<void> {
-  const storedState = { state: { lastSearch: createSearch(criteria) }, version: 1 };
-  await page.addInitScript(
-    (value) => localStorage.setItem('salpa.search', value),
-    JSON.stringify(storedState),
-  );
-}
-
 test('home content', async ({ page }) => {
   await openHome(page);
   await captureContent(page, 'home');
@@ -50,7 +42,7 @@ test('home sections', async ({ page }) => {
 });
 
 test('home with a search to resume', async ({ page }) => {
-  await storeLastSearch(page, { region: 'caribbean', nights: [7], adultCount: 2, childAges: [8] });
+  await storeLastSearch(page, { boards: ['AI'], nights: [7], adultCount: 2, childAges: [8] });
   await openHome(page);
   await captureState(page, 'home-last-search');
 });

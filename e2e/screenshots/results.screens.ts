@@ -27,6 +27,9 @@ test('results content', async ({ page, backend }) => {
   await pressButton(page, 'Chiudi');
 
   await pressButton(page, /^Filtri/);
+  await page.getByRole('textbox', { name: 'Prezzo massimo' }).fill('mille');
+  await pressButton(page, 'Controlla il prezzo');
+  await captureState(page, 'results-filters-invalid');
   await page.getByRole('textbox', { name: 'Prezzo massimo' }).fill('1.500');
   await page.getByRole('checkbox', { name: 'All inclusive' }).click();
   await captureContent(page, 'results-filters');

@@ -1,4 +1,5 @@
 import { addDays } from '../../src/utils/dates';
+import { MAX_PARTY_SIZE } from '../../src/utils/search/partyDraft';
 import { captureContent, captureState } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { failRequests, setOffline, stallRequests } from '../support/phone';
@@ -15,7 +16,7 @@ test('search form', async ({ page, backend }) => {
   const date = await findDayWithoutDepartures(backend);
   await page.goto('/search');
   await expect(page.getByRole('checkbox', { name: '7 notti' })).toBeVisible();
-  await captureState(page, 'search-initial');
+  await captureContent(page, 'search-initial');
 
   await page.getByRole('checkbox', { name: '10 notti' }).click();
   await selectDestination(page, 'Marsa Alam');
@@ -51,7 +52,7 @@ test('search sheets', async ({ page }) => {
 
   await pressButton(page, /^Partenza da/);
   await page.getByRole('checkbox', { name: 'MXP' }).click();
-  await captureState(page, 'search-airports');
+  await captureContent(page, 'search-airports');
   await pressButton(page, 'Conferma');
 
   await pressButton(page, /^Viaggiatori/);
@@ -60,6 +61,23 @@ test('search sheets', async ({ page }) => {
   await pressButton(page, 'Aumenta: Bambini');
   await pressButton(page, 'Conferma');
   await captureContent(page, 'search-party');
+});
+
+test('search excluded by its airports or its party', async ({ page }) => {
+  await page.goto('/search');
+  await selectDestination(page, 'Marsa Alam');
+  await selectAirports(page, ['BRI']);
+  await expect(page.getByText('Nessun volo dagli aeroporti scelti')).toBeVisible();
+  await captureState(page, 'search-no-flights');
+
+  await pressButton(page, /^Viaggiatori/);
+  for (let adultCount = 2; adultCount < MAX_PARTY_SIZE; adultCount++) {
+    await pressButton(page, 'Aumenta: Adulti');
+  }
+  await captureState(page, 'search-party-limit');
+  await pressButton(page, 'Conferma');
+  await expect(page.getByText('Nessuna camera per tutto il gruppo')).toBeVisible();
+  await captureState(page, 'search-party-too-large');
 });
 
 test('search loading and error', async ({ page }) => {
@@ -75,4 +93,7 @@ test('search loading and error', async ({ page }) => {
   await page.reload();
   await expect(page.getByRole('button', { name: 'Riprova' })).toBeVisible();
   await captureState(page, 'search-error');
+  await pressButton(page, /^Data di partenza/);
+  await expect(page.getByRole('dialog').getByRole('button', { name: 'Riprova' })).toBeVisible();
+  await captureState(page, 'search-calendar-error');
 });

@@ -4,6 +4,7 @@ import moment from 'moment';
 import type { Backend } from './backend';
 import { getToday } from './catalogue';
 import { addDays, formatDate, ISO_DATE_FORMAT } from '../../src/utils/dates';
+import { createSearch } from '../../src/utils/search/searches';
 
 const THURSDAY_INDEX = 4;
 
@@ -64,4 +65,12 @@ export async function setMaxPrice(page: Page, text: string): Promise<void> {
   await pressButton(page, /^Filtri/);
   await page.getByRole('textbox', { name: 'Prezzo massimo' }).fill(text);
   await pressButton(page, /^(Mostra|Nessuna struttura)/);
+}
+
+export async function storeLastSearch(page: Page, criteria: object): Promise<void> {
+  const storedState = { state: { lastSearch: createSearch(criteria) }, version: 1 };
+  await page.addInitScript(
+    (value) => localStorage.setItem('salpa.search', value),
+    JSON.stringify(storedState),
+  );
 }
