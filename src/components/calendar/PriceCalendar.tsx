@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { CalendarDayCell } from './CalendarDayCell';
 import { CalendarLegend } from './CalendarLegend';
@@ -10,7 +9,7 @@ import { useTheme } from '../../theme';
 import type { IsoDate } from '../../utils/dates';
 import { listCalendarDays, type CalendarOptions } from '../../utils/search/calendarDays';
 import { getMonthStart } from '../../utils/search/dateWindows';
-import { Column, Row } from '../ui';
+import { announceMessage, Column, Row } from '../ui';
 
 type Props = CalendarOptions & {
   onSelectDate: (date: IsoDate) => void;
@@ -32,7 +31,7 @@ export function PriceCalendar({
   const days = listCalendarDays(month, options);
 
   function changeMonth(newMonth: IsoDate): void {
-    AccessibilityInfo.announceForAccessibility(formatDate(newMonth, 'monthWithYear'));
+    announceMessage(formatDate(newMonth, 'monthWithYear'));
     setMonth(newMonth);
   }
 
