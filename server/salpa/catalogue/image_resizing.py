@@ -1,12 +1,15 @@
-"""Converts an uploaded image to WebP files of given widths."""
+"""Converts an uploaded image to WebP files of given widths.
 
-from collections.abc import Iterable
+`resizing_process` runs this file as a script, so it imports nothing from the application.
+"""
+
+import pickle
+import sys
+from collections.abc import Collection
 from io import BytesIO
 
 from PIL import Image, ImageCms, ImageOps
 from PIL.WebPImagePlugin import WebPImageFile
-
-from salpa.core.errors import ApiError, ErrorCode
 
 MAX_HEIGHT_TO_WIDTH_RATIO = 2
 MAX_PIXEL_COUNT = 52_000_000
@@ -15,6 +18,8 @@ MAX_WEB_READY_BYTES = 200_000
 WEBP_QUALITY = 82
 # Encodes about twice as fast as the default method, 4, for slightly larger files.
 WEBP_METHOD = 2
+UNSUPPORTED_IMAGE_EXIT_CODE = 3
+OVERSIZED_IMAGE_EXIT_CODE = 4
 
 
 def convert_for_screen(image: Image.Image) -> Image.Image:
@@ -28,24 +33,15 @@ def convert_for_screen(image: Image.Image) -> Image.Image:
     return image
 
 
-def decode_image(content: bytes) -> Image.Image:
-    """Return the upright image, or raise `unsupported_file_type` or `payload_too_large`."""
-    size_error = ApiError(
-        ErrorCode.PAYLOAD_TOO_LARGE, f"file has more than {MAX_PIXEL_COUNT:,} pixels"
-    )
-    try:
-        image = Image.open(BytesIO(content), formats=SUPPORTED_FORMATS)
-        if image.width * image.height > MAX_PIXEL_COUNT:
-            raise size_error
-        ImageOps.exif_transpose(image, in_place=True)
-        image.load()
-        return convert_for_screen(image)
-    except Image.DecompressionBombError as error:
-        raise size_error from error
-    except (OSError, SyntaxError, ValueError, ImageCms.PyCMSError) as error:
-        raise ApiError(
-            ErrorCode.UNSUPPORTED_FILE_TYPE, "file is not a complete JPEG, PNG or WebP image"
-        ) from error
+def decode_image(content: bytes, min_side_length: int) -> Image.Image:
+    """Return the upright image. A large JPEG is reduced, down to `min_side_length`."""
+    image = Image.open(BytesIO(content), formats=SUPPORTED_FORMATS)
+    if image.width * image.height > MAX_PIXEL_COUNT:
+        raise Image.DecompressionBombError
+    image.draft(None, (min_side_length, min_side_length))
+    ImageOps.exif_transpose(image, in_place=True)
+    image.load()
+    return convert_for_screen(image)
 
 
 def encode_webp(image: Image.Image, icc_profile: bytes | None) -> bytes:
@@ -61,9 +57,9 @@ def is_web_ready(image: Image.Image, byte_count: int) -> bool:
     return is_still_webp and not has_metadata and byte_count <= MAX_WEB_READY_BYTES
 
 
-def resize_image(content: bytes, widths: Iterable[int]) -> dict[int, bytes]:
+def resize_image(content: bytes, widths: Collection[int]) -> dict[int, bytes]:
     """Return a WebP file for each of `widths`, without EXIF data and never upscaled."""
-    original = decode_image(content)
+    original = decode_image(content, max(widths))
     # Phones shoot in Display P3, which looks dull without its profile.
     icc_profile = original.info.get("icc_profile") if original.mode in ("RGB", "RGBA") else None
     image = original.convert("RGBA" if original.has_transparency_data else "RGB")
@@ -74,3 +70,18 @@ def resize_image(content: bytes, widths: Iterable[int]) -> dict[int, bytes]:
         is_reusable = image.size == original.size and is_web_ready(original, len(content))
         file_by_width[width] = content if is_reusable else encode_webp(image, icc_profile)
     return file_by_width
+
+
+def resize_standard_input(widths: Collection[int]) -> None:
+    """Write the pickled result of `resize_image` to standard output."""
+    try:
+        file_by_width = resize_image(sys.stdin.buffer.read(), widths)
+    except Image.DecompressionBombError:
+        sys.exit(OVERSIZED_IMAGE_EXIT_CODE)
+    except (OSError, SyntaxError, ValueError, ImageCms.PyCMSError):
+        sys.exit(UNSUPPORTED_IMAGE_EXIT_CODE)
+    pickle.dump(file_by_width, sys.stdout.buffer)
+
+
+if __name__ == "__main__":
+    resize_standard_input([int(argument) for argument in sys.argv[1:]])

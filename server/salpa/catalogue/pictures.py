@@ -1,14 +1,16 @@
 """Stores an uploaded picture in its public sizes, under the hash of its content."""
 
 import asyncio
+from collections.abc import Awaitable, Callable, Collection
 from enum import StrEnum, auto
 from hashlib import blake2b
+from typing import BinaryIO
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from salpa.catalogue.image_resizing import resize_image
 from salpa.catalogue.models import StoredPicture
+from salpa.catalogue.resizing_process import resize_in_subprocess
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.integrations.file_storage import FileStorage
 
@@ -19,6 +21,9 @@ class PictureSize(StrEnum):
 
 
 WIDTH_BY_SIZE = {PictureSize.GALLERY: 1440, PictureSize.CARD: 720}
+HASH_CHUNK_BYTES = 256 * 1024
+
+Resizer = Callable[[BinaryIO, Collection[int]], Awaitable[dict[int, bytes]]]
 
 
 def get_picture_key(picture_id: str, size: PictureSize) -> str:
@@ -26,12 +31,26 @@ def get_picture_key(picture_id: str, size: PictureSize) -> str:
     return f"media/{picture_id}/{size}.webp"
 
 
-async def store_picture(session: AsyncSession, file_storage: FileStorage, content: bytes) -> str:
-    """Store `content` unless its files already exist, and return its picture id."""
-    picture_id = blake2b(content, digest_size=16).hexdigest()
+def compute_picture_id(file: BinaryIO) -> str:
+    """Return the hash of `file`, and rewind it."""
+    digest = blake2b(digest_size=16)
+    while chunk := file.read(HASH_CHUNK_BYTES):
+        digest.update(chunk)
+    file.seek(0)
+    return digest.hexdigest()
+
+
+async def store_picture(
+    session: AsyncSession,
+    file_storage: FileStorage,
+    file: BinaryIO,
+    resize_file: Resizer = resize_in_subprocess,
+) -> str:
+    """Store the sizes of `file` unless they already exist, and return its picture id."""
+    picture_id = await asyncio.to_thread(compute_picture_id, file)
     keys = {size: get_picture_key(picture_id, size) for size in PictureSize}
     if not all([await file_storage.has_file(key) for key in keys.values()]):
-        file_by_width = await asyncio.to_thread(resize_image, content, WIDTH_BY_SIZE.values())
+        file_by_width = await resize_file(file, WIDTH_BY_SIZE.values())
         for size, width in WIDTH_BY_SIZE.items():
             await file_storage.write_file(keys[size], file_by_width[width])
     await session.execute(insert(StoredPicture).values(id=picture_id).on_conflict_do_nothing())

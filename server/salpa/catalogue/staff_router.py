@@ -106,7 +106,7 @@ async def upload_picture(
     file: UploadFile, session: WriteSession, context: Context
 ) -> UploadedPicture:
     """Store a JPEG, PNG or WebP file. Its id then serves as a `pictureId` or in `photoIds`."""
-    picture_id = await store_picture(session, context.services.file_storage, await file.read())
+    picture_id = await store_picture(session, context.services.file_storage, file.file)
     return UploadedPicture(id=picture_id, **dict(build_picture(picture_id)))
 
 
@@ -115,7 +115,7 @@ async def upload_property_photo(
     property_id: PropertyIdPath, file: UploadFile, session: WriteSession, context: Context
 ) -> Gallery:
     """Store a picture and add it at the end of the property's gallery."""
-    picture_id = await store_picture(session, context.services.file_storage, await file.read())
+    picture_id = await store_picture(session, context.services.file_storage, file.file)
     return Gallery(photo_ids=await append_photo(session, property_id, picture_id))
 
 

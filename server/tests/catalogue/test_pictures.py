@@ -39,6 +39,12 @@ async def test_excessive_pixel_count_is_refused(staff_client):
     assert (await upload_file(staff_client, content))["code"] == "payload_too_large"
 
 
+async def test_api_process_does_not_decode_the_upload(staff_client, monkeypatch):
+    monkeypatch.delattr(Image, "open")
+
+    assert "id" in await upload_file(staff_client, encode_image())
+
+
 async def test_stored_content_is_not_written_again(staff_client, services):
     picture = await upload_file(staff_client, encode_image())
     services.file_storage.write_file = AsyncMock()
