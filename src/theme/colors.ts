@@ -2,6 +2,8 @@
 const pictureColors = {
   onPicture: '#FFFFFF',
   pictureScrim: 'rgba(12, 18, 32, 0.78)',
+  /** Gives `onPicture` text a contrast of 4.5:1 over a white picture. */
+  pictureScrimMinimum: 'rgba(12, 18, 32, 0.58)',
   pictureScrimTransparent: 'rgba(12, 18, 32, 0)',
 };
 

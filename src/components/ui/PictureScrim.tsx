@@ -8,18 +8,18 @@ type Props = { children: ReactNode; style?: StyleProp<ViewStyle> };
 
 /** Darkens the bottom of a picture behind `children`, so that `onPicture` text stays legible. */
 export function PictureScrim({ children, style }: Props): ReactNode {
-  const { colors } = useTheme();
+  const { pictureScrimTransparent, pictureScrimMinimum, pictureScrim } = useTheme().colors;
   return (
-    <LinearGradient
-      colors={[colors.pictureScrimTransparent, colors.pictureScrim]}
-      locations={[0, 0.75]}
-      style={[styles.scrim, style]}
-    >
-      {children}
-    </LinearGradient>
+    <>
+      <LinearGradient colors={[pictureScrimTransparent, pictureScrimMinimum]} style={styles.fade} />
+      <LinearGradient colors={[pictureScrimMinimum, pictureScrim]} style={[styles.content, style]}>
+        {children}
+      </LinearGradient>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { marginTop: 'auto', padding: spacing.lg, paddingTop: 56 },
+  fade: { marginTop: 'auto', height: 48 },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
