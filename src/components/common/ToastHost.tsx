@@ -2,28 +2,18 @@ import { useEffect, type ReactNode } from 'react';
 
 import { hideToast, useToastStore } from '../../store/toast';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { Row, Text, TextButton, useAnnouncement } from '../ui';
-
-const TOAST_DURATION_MS = 3000;
-const TOAST_WITH_ACTION_DURATION_MS = 7000;
+import { announceMessage, Row, Text, TextButton } from '../ui';
 
 type Props = { bottomInset: number };
 
 export function ToastHost({ bottomInset }: Props): ReactNode {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
-  useAnnouncement(toast?.message);
-
-  useEffect(() => {
-    if (!toast) {
-      return;
-    }
-    const timer = setTimeout(
-      hideToast,
-      toast.action ? TOAST_WITH_ACTION_DURATION_MS : TOAST_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
+  // Not useAnnouncement, which would repeat the message on each screen that gains focus.
+  useEffect(
+    () => useToastStore.subscribe((state) => state.toast && announceMessage(state.toast.message)),
+    [],
+  );
 
   if (!toast) {
     return null;
