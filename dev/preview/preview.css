@@ -13,6 +13,16 @@ textarea {
   text-size-adjust: 100%;
 }
 
+/* react-native-web ignores the header's maxFontSizeMultiplier. */
+html[style*='200%'] [data-testid='screen-titles'] {
+  text-size-adjust: 140%;
+}
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* The stand-in for the in-app browser. */
 dialog[open] {
   display: flex;

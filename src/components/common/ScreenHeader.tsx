@@ -6,6 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
 import { Column, IconButton, Row, Text } from '../ui';
 
+/** The header does not scroll away, so its text grows less than the content's. */
+const TITLE_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: 1.4 };
+
 /** `transparent` and `opaque` lie over the content; `inline` takes its own space. */
 export type HeaderMode = 'inline' | 'transparent' | 'opaque';
 
@@ -21,14 +24,14 @@ export function ScreenHeader({ mode, title, subtitle, action }: Props): ReactNod
   return (
     <Row gap="md" style={[styles.header, styles[mode], { paddingTop: insets.top + spacing.sm }]}>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
-      <Column flex={1} style={styles.titles}>
+      <Column testID="screen-titles" flex={1} style={styles.titles}>
         {mode !== 'transparent' && (
           <>
-            <Text role="heading" variant={isCompact ? 'heading' : 'title'} numberOfLines={2}>
+            <Text role="heading" variant={isCompact ? 'heading' : 'title'} {...TITLE_TEXT_PROPS}>
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              <Text variant="caption" color="textSecondary" {...TITLE_TEXT_PROPS}>
                 {subtitle}
               </Text>
             ) : null}
