@@ -26,7 +26,7 @@
         <hr />
         <p class="description">{{ creation.description }}</p>
         <p class="caption row">{{ texts.booking }} <strong>{{ creation.booking_code }}</strong></p>
-        <p class="caption row">{{ texts.total }} <strong data-testid="card-total">{{ format_money(creation.booking_total_cents, language) }}</strong></p>
+        <p class="caption row">{{ texts.total }} <strong>{{ format_money(creation.booking_total_cents, language) }}</strong></p>
       </section>
       {% endif %}
       {% if status == "open" %}
@@ -39,7 +39,7 @@
       <form method="post" class="actions">
         <button class="button primary" name="outcome" value="succeeded" data-testid="card-approve">{{ texts.approve }}</button>
         <button class="button destructive" name="outcome" value="declined" data-testid="card-decline">{{ texts.decline }}</button>
-        <a class="button" href="{{ creation.return_url }}" data-testid="card-return">{{ texts.return }}</a>
+        <a class="button" href="{{ creation.return_url }}">{{ texts.return }}</a>
       </form>
       {% elif creation %}
       <div class="actions">
