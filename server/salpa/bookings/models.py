@@ -37,7 +37,16 @@ JsonList = Annotated[list[JsonValue], mapped_column(JSONB)]
 
 class Booking(Base):
     __tablename__ = "bookings"
-    __table_args__ = (Index(None, "status", "next_due_date"),)
+    __table_args__ = (
+        Index(None, "status", "next_due_date"),
+        # Covers the staff filters, so that they scan no table rows.
+        Index(
+            None,
+            "created_at",
+            "id",
+            postgresql_include=["status", "next_due_date", "has_refund_due", "folded_names"],
+        ),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     code: Mapped[str] = mapped_column(unique=True)
@@ -56,7 +65,7 @@ class Booking(Base):
     plan: Mapped[PaymentPlan]
     schedule: Mapped[JsonList]
     terms_version: Mapped[int] = mapped_column(ForeignKey("terms.version"))
-    created_at: Mapped[datetime] = mapped_column(index=True)
+    created_at: Mapped[datetime]
     reserved_at: Mapped[datetime]
     """The instant from which deadlines count: the creation, unless staff restarted them."""
     payment_deadline: Mapped[datetime]
@@ -71,6 +80,7 @@ class Booking(Base):
     status: Mapped[BookingStatus]
     next_due_date: Mapped[date | None]
     has_refund_due: Mapped[bool]
+    folded_names: Mapped[str] = mapped_column(server_default="")
 
     payments: Mapped[list["Payment"]] = relationship(lazy="selectin", order_by="Payment.created_at")
     refunds: Mapped[list["Refund"]] = relationship(lazy="selectin", order_by="Refund.created_at")
@@ -99,6 +109,7 @@ class Payment(Base):
             postgresql_where=text("status = 'succeeded'"),
         ),
         Index("ix_payments_open_session", "booking_id", postgresql_where=text("is_session_open")),
+        Index(None, "method", "created_at", "id", postgresql_include=["status", "booking_id"]),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)

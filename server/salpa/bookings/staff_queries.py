@@ -4,8 +4,7 @@ from collections.abc import Iterator
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, cast, func, literal, literal_column, select
-from sqlalchemy.dialects.postgresql import JSONPATH
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.accounts.models import User
@@ -14,6 +13,7 @@ from salpa.bookings.actors import SYSTEM_ACTOR
 from salpa.bookings.codes import get_transfer_reference, normalize_booking_code
 from salpa.bookings.enums import BookingStatus
 from salpa.bookings.models import Booking, BookingEvent
+from salpa.bookings.name_search import build_name_condition
 from salpa.bookings.queries import load_booking_details
 from salpa.bookings.staff_schemas import (
     StaffBooking,
@@ -22,33 +22,21 @@ from salpa.bookings.staff_schemas import (
     StaffBookingPage,
 )
 from salpa.bookings.transactions import load_booking
+from salpa.catalogue.sql import match_any
 from salpa.context import ServerContext
 from salpa.core.language import Language
 
-ACCENTS_AND_SEPARATORS_PATTERN = "[\u0300-\u036f'’ -]"
-
-
-def fold_name(name: ColumnElement[str]) -> ColumnElement[str]:
-    decomposed_name = func.normalize(name, literal_column("NFD"))
-    return func.lower(func.regexp_replace(decomposed_name, ACCENTS_AND_SEPARATORS_PATTERN, "", "g"))
-
-
-def build_name_conditions(name: str) -> Iterator[ColumnElement[bool]]:
-    name_arrays = [
-        func.jsonb_path_query_array(Booking.travellers, cast(path, JSONPATH))
-        for path in ("$[*].first_name", "$[*].last_name")
-    ]
-    for word in name.split():
-        yield func.strpos(fold_name(func.concat(*name_arrays)), fold_name(literal(word))) > 0
+NEWEST_FIRST = (Booking.created_at.desc(), Booking.id.desc())
 
 
 def build_conditions(filters: StaffBookingFilter, today: date) -> Iterator[ColumnElement[bool]]:
     if filters.code:
         yield Booking.code == normalize_booking_code(filters.code)
     if filters.email:
-        yield User.email == normalize_email(filters.email)
+        user_id = select(User.id).where(User.email == normalize_email(filters.email))
+        yield Booking.user_id == user_id.scalar_subquery()
     if filters.name:
-        yield from build_name_conditions(filters.name)
+        yield build_name_condition(filters.name)
     if filters.departure_id:
         yield Booking.departure_id == filters.departure_id
     if filters.status:
@@ -62,7 +50,7 @@ def build_conditions(filters: StaffBookingFilter, today: date) -> Iterator[Colum
 
 def select_bookings(*conditions: ColumnElement[bool]) -> Select[Booking, str | None]:
     statement = select(Booking, User.email).join(User, User.id == Booking.user_id)
-    return statement.where(*conditions).order_by(Booking.created_at.desc(), Booking.id)
+    return statement.where(*conditions).order_by(*NEWEST_FIRST)
 
 
 async def load_staff_bookings(
@@ -87,10 +75,11 @@ async def load_staff_bookings(
 async def load_staff_booking_page(
     context: ServerContext, session: AsyncSession, filters: StaffBookingFilter, language: Language
 ) -> StaffBookingPage:
-    matches = select_bookings(*build_conditions(filters, context.get_today()))
-    page = matches.limit(filters.limit).offset(filters.offset)
+    matches = select(Booking.id).where(*build_conditions(filters, context.get_today()))
+    page_ids = matches.order_by(*NEWEST_FIRST).limit(filters.limit).offset(filters.offset)
+    page = select_bookings(match_any(Booking.id, list(await session.scalars(page_ids))))
     return StaffBookingPage(
-        total_count=await session.scalar(matches.with_only_columns(func.count()).order_by(None)),
+        total_count=await session.scalar(select(func.count()).select_from(matches.subquery())),
         items=await load_staff_bookings(context, session, page, language),
     )
 

@@ -18,6 +18,7 @@ from salpa.bookings.ledger import (
     find_next_due_entry,
 )
 from salpa.bookings.models import Booking, BookingEvent
+from salpa.bookings.name_search import fold_traveller_names
 from salpa.context import ServerContext
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.notifications.events import BookingChangedEvent, publish_event
@@ -99,4 +100,5 @@ async def record_change(
     next_entry = find_next_due_entry(allocate_payments(booking, transaction.context.get_today()))
     booking.next_due_date = next_entry.due_date if next_entry else None
     booking.has_refund_due = compute_balance(booking).refund_due_cents > 0
+    booking.folded_names = fold_traveller_names(booking)
     await record_event(transaction, action, details)

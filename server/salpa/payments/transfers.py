@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, literal, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -35,13 +35,16 @@ def build_staff_transfer(payment: Payment, booking_code: str) -> StaffTransfer:
 
 
 async def load_transfer_page(session: AsyncSession, filters: TransferFilter) -> StaffTransferPage:
-    matches = select(Payment, Booking.code).join_from(Payment, Booking)
+    # PostgreSQL omits an outer join whose columns are unused, as they are in the count.
+    matches = select(Payment, Booking.code).outerjoin_from(Payment, Booking)
     matches = matches.where(Payment.method == PaymentMethod.TRANSFER)
     if filters.status:
-        matches = matches.where(Payment.status == filters.status)
+        # With a bound parameter, a generic plan cannot use the partial index of pending payments.
+        status = literal(filters.status, Payment.status.type, literal_execute=True)
+        matches = matches.where(Payment.status == status)
     if filters.reference:
         matches = matches.where(Booking.code == normalize_booking_code(filters.reference))
-    ordered_matches = matches.order_by(Payment.created_at.desc(), Payment.id)
+    ordered_matches = matches.order_by(Payment.created_at.desc(), Payment.id.desc())
     rows = await session.execute(ordered_matches.limit(filters.limit).offset(filters.offset))
     return StaffTransferPage(
         total_count=await session.scalar(matches.with_only_columns(func.count())),

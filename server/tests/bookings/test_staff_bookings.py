@@ -1,7 +1,12 @@
+import asyncio
 from datetime import timedelta
+from random import Random
 
 import pytest
+from alembic import command
 
+from salpa.accounts.names import MAX_NAME_LENGTH
+from salpa.core.migrations import create_alembic_config, upgrade_database
 from tests.fixtures.catalogue import (
     get_error_fields,
 )
@@ -41,6 +46,42 @@ async def test_name_search_ignores_order_case_accents_and_separators(
     booking = await create_booking(travellers=travellers)
 
     assert await find_codes(name=name) == [booking.code]
+
+
+async def test_booking_is_found_by_a_corrected_name(booking, staff_client, find_codes):
+    name = {"firstName": "Nicola", "lastName": "Bianchi"}
+
+    await staff_client.put(f"/staff{booking.path}/travellers/1/name", json=name)
+
+    assert await find_codes(name="bianchi") == [booking.code]
+
+
+async def test_booking_stored_at_revision_0007_is_found_by_name(booking, find_codes, database_url):
+    await asyncio.to_thread(command.downgrade, create_alembic_config(database_url), "0007")
+
+    await asyncio.to_thread(upgrade_database, database_url)
+
+    assert await find_codes(name="dangelo niccolo") == [booking.code]
+
+
+async def test_booking_with_the_longest_names_is_found(create_booking, find_codes):
+    random = Random(0)
+    four_byte_letters = [chr(code_point) for code_point in range(0x20000, 0x2A000)]
+    names = ["".join(random.sample(four_byte_letters, MAX_NAME_LENGTH)) for _ in range(10)]
+    travellers = [ADULTS[0] | {"firstName": names.pop(), "lastName": names.pop()} for _ in range(5)]
+
+    booking = await create_booking(travellers=travellers, roomCode="family")
+
+    assert await find_codes(name=travellers[0]["lastName"]) == [booking.code]
+
+
+async def test_bookings_are_paged_newest_first(create_booking, staff_client):
+    oldest, middle, _ = [await create_booking() for _ in range(3)]
+
+    page = get_body(await staff_client.get("/staff/bookings", params={"limit": 2, "offset": 1}))
+
+    assert page["totalCount"] == 3
+    assert [item["code"] for item in page["items"]] == [middle.code, oldest.code]
 
 
 async def test_search_without_filters_lists_every_booking(booking, find_codes):
