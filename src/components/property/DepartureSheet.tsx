@@ -56,12 +56,14 @@ export function DepartureSheet({ trip, party, preferredSelection, ...sheet }: Pr
         <Chip
           role="checkbox"
           label={t('property.dates.sameAirport', { airport: trip.airportShortName })}
+          icon={draft.isSameAirportOnly ? 'close' : undefined}
           isSelected={draft.isSameAirportOnly}
           onPress={() => updateDraft({ isSameAirportOnly: !draft.isSameAirportOnly })}
         />
         <Chip
           role="checkbox"
           label={t('property.dates.sameNights', { nights })}
+          icon={draft.isSameNightsOnly ? 'close' : undefined}
           isSelected={draft.isSameNightsOnly}
           onPress={() => updateDraft({ isSameNightsOnly: !draft.isSameNightsOnly })}
         />
@@ -76,7 +78,7 @@ function DepartureCalendar({ picker, party }: CalendarProps): ReactNode {
   const { calendarQuery, selectedDate, updateDraft } = picker;
 
   if (!calendarQuery.data || (calendarQuery.isPlaceholderData && calendarQuery.isPaused)) {
-    return <QueryFallback isCompact query={calendarQuery} skeleton={<CalendarSkeleton />} />;
+    return <QueryFallback query={calendarQuery} skeleton={<CalendarSkeleton />} />;
   }
 
   const { items, emptyReason } = calendarQuery.data;
@@ -101,7 +103,6 @@ function DepartureCalendar({ picker, party }: CalendarProps): ReactNode {
         )}
         onSelectDate={(date) => updateDraft({ date })}
       />
-
       <DayOffers picker={picker} party={party} />
     </>
   );

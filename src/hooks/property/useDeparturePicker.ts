@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { usePropertyOffers } from './useProperty';
 import type { Offer, OfferList, PriceCalendar } from '../../../api/generated';
 import type { IsoDate } from '../../utils/dates';
-import { sortClosestOfferFirst, type Trip } from '../../utils/offers/departureOffers';
+import type { Trip } from '../../utils/offers/departureOffers';
 import type { Party } from '../../utils/party';
 import { useSheetDraft } from '../common/useSheetDraft';
 import { usePriceCalendar } from '../search/usePriceCalendar';
@@ -30,7 +30,7 @@ export type DeparturePicker = {
 export function useDeparturePicker(trip: Trip, party: Party, isOpen: boolean): DeparturePicker {
   const { date, departureId, airportIata, nights, property } = trip;
   const [draft, setDraft] = useSheetDraft<Draft>(
-    { date, departureId, isSameAirportOnly: false, isSameNightsOnly: false },
+    { date, departureId, isSameAirportOnly: true, isSameNightsOnly: true },
     isOpen,
   );
   const criteria = {
@@ -44,10 +44,9 @@ export function useDeparturePicker(trip: Trip, party: Party, isOpen: boolean): D
   const selectedDate = isDateBookable ? draft.date : null;
 
   const offersQuery = usePropertyOffers(property.id, selectedDate, party, isOpen);
-  const matchingOffers = offersQuery.data?.items
+  const offers = offersQuery.data?.items
     .filter((offer) => !draft.isSameAirportOnly || offer.airportIata === airportIata)
     .filter((offer) => !draft.isSameNightsOnly || offer.nights === nights);
-  const offers = matchingOffers && sortClosestOfferFirst(matchingOffers, trip);
   const draftOffer = offers?.find((offer) => offer.departureId === draft.departureId);
 
   return {
@@ -57,6 +56,7 @@ export function useDeparturePicker(trip: Trip, party: Party, isOpen: boolean): D
     selectedDate,
     offersQuery,
     offers,
+    // The first offer is the cheapest, whose price the calendar shows.
     selectedOffer: draftOffer ?? offers?.[0],
   };
 }

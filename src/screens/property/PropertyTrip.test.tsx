@@ -71,18 +71,6 @@ describe('dates', () => {
     expect(screen.getByText(/Il trattamento .* selezionato All inclusive/)).toBeOnTheScreen();
   });
 
-  test('another airport of the day can be selected', async () => {
-    const airport = { iata: 'BGY', name: 'Orio al Serio', shortName: 'Bergamo', city: 'Bergamo' };
-    mockDeparture(3).reply(200, createDeparture({ id: 3, date: OTHER_DATE, airport }));
-    const user = await renderProperty();
-    await selectOtherDate(user);
-
-    await user.press(screen.getByText('Bergamo · 7 notti'));
-    await user.press(await screen.findByText(/^Conferma · /));
-
-    expect(screen.getByText('Partenza da Bergamo')).toBeOnTheScreen();
-  });
-
   test('closing the sheet keeps the departure', async () => {
     const user = await renderProperty();
     await selectOtherDate(user);
@@ -92,14 +80,29 @@ describe('dates', () => {
     expect(screen.getByText('12 – 19 giugno · 7 notti')).toBeOnTheScreen();
   });
 
-  test('the airport chip narrows the calendar and the departures of the day', async () => {
-    const user = await renderProperty();
-    await selectOtherDate(user);
+  test('the calendar starts with the airport and the night count of the trip', async () => {
+    await selectOtherDate(await renderProperty());
 
-    await user.press(screen.getByText('Solo da Malpensa'));
+    expect(getLastRequestUrl('/departures/calendar')).toContain('airports=MXP&nights=7');
+  });
 
-    expect(getLastRequestUrl('/departures/calendar')).toContain('airports=MXP');
-    expect(screen.queryByText('Bergamo · 7 notti')).not.toBeOnTheScreen();
+  describe('without the airport filter', () => {
+    let user: User;
+    beforeEach(async () => {
+      user = await renderProperty();
+      await selectOtherDate(user);
+      await user.press(screen.getByText('Solo da Malpensa'));
+    });
+
+    test('a day selects its cheapest departure, whose price the calendar shows', () => {
+      expect(screen.getByRole('radio', { name: /Bergamo/ })).toBeChecked();
+    });
+
+    test('another airport of the day can be selected', async () => {
+      await user.press(screen.getByText('Malpensa · 7 notti'));
+
+      expect(screen.getByText('19 – 26 giugno · 7 notti · Malpensa')).toBeOnTheScreen();
+    });
   });
 
   test('shouldOpenDates opens the sheet after the screen transition', async () => {

@@ -43,16 +43,3 @@ export function isOfferOutdated(
   const pricedSelection = resolveSelection(departure, { roomCode, board, extraIds: [] });
   return departure.unbookableReason !== null || pricedSelection?.totalCents !== totalCents;
 }
-
-/** Moves the offer that is most like `trip` to the front. The others keep their order. */
-export function sortClosestOfferFirst(offers: Offer[], trip: Trip): Offer[] {
-  const closestOffer = findClosestOffer(offers, trip);
-  return closestOffer ? [closestOffer, ...offers.filter((offer) => offer !== closestOffer)] : [];
-}
-
-/** Prefers the airport of `trip`, then its night count, then the order of `offers`. */
-function findClosestOffer(offers: Offer[], trip: Trip): Offer | undefined {
-  const sameAirportOffers = offers.filter(({ airportIata }) => airportIata === trip.airportIata);
-  const candidates = sameAirportOffers.length > 0 ? sameAirportOffers : offers;
-  return candidates.find(({ nights }) => nights === trip.nights) ?? candidates[0];
-}
