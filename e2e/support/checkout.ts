@@ -68,9 +68,7 @@ export function getBirthDateForAge(offer: Offer, age: number): string {
 }
 
 export function getTravellerField(page: Page, slotTitle: string, label: string): Locator {
-  return page
-    .getByRole('group', { name: slotTitle })
-    .getByRole('textbox', { name: label, exact: true });
+  return page.getByRole('textbox', { name: `${label}, ${slotTitle}`, exact: true });
 }
 
 export async function fillTraveller(

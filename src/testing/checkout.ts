@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createBooking, createCardPayment, createUnpaidBooking } from './fixtures/bookings';
 import { createDeparture } from './fixtures/departures';
@@ -78,7 +78,7 @@ export async function openCheckout(step: CheckoutStep, options: Options = {}) {
 }
 
 export function getTravellerField(slotTitle: string, label: string) {
-  return within(screen.getByLabelText(slotTitle)).getByLabelText(label);
+  return screen.getByLabelText(`${label}, ${slotTitle}`);
 }
 
 export function getCurrentRouteName() {

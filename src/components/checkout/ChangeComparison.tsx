@@ -22,13 +22,13 @@ export function ChangeComparison<Value>({
     <Column gap="md">
       <Text color="textSecondary">{reason}</Text>
       <Row wrap align="stretch">
-        <Column gap="xs" style={styles.panel} testID="old-value">
+        <Column accessible gap="xs" style={styles.panel} testID="old-value">
           <Text variant="caption" weight="semibold" color="textSecondary">
             {t('checkout.change.oldValue')}
           </Text>
           {renderValue(difference.oldValue)}
         </Column>
-        <Column gap="xs" style={[styles.panel, styles.newPanel]} testID="new-value">
+        <Column accessible gap="xs" style={[styles.panel, styles.newPanel]} testID="new-value">
           <Text variant="caption" weight="bold" color="primary">
             {t('checkout.change.newValue')}
           </Text>

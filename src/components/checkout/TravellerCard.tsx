@@ -40,6 +40,7 @@ export const TravellerCard = memo(function TravellerCard({
       <TravellerFields
         form={form}
         travellerIndex={slotIndex}
+        slotTitle={title}
         nextPath={isLastSlot ? 'contactPhone' : `travellers.${slotIndex + 1}.firstName`}
       />
     </Card>

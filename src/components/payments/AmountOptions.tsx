@@ -23,7 +23,9 @@ export function AmountOptions({ booking, isPayingAll, onChange }: Props): ReactN
 
   return (
     <Column role="radiogroup" aria-label={t('payments.sheet.amount')} gap="sm">
-      <Text variant="heading">{t('payments.sheet.amount')}</Text>
+      <Text role="heading" variant="heading">
+        {t('payments.sheet.amount')}
+      </Text>
       <OptionCard
         role="radio"
         title={nextEntry.title}

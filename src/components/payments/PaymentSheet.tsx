@@ -83,7 +83,9 @@ export function PaymentSheet({
       )}
       <AmountOptions booking={booking} isPayingAll={isPayingAll} onChange={setIsPayingAll} />
       <Column gap="sm">
-        <Text variant="heading">{t('payments.method')}</Text>
+        <Text role="heading" variant="heading">
+          {t('payments.method')}
+        </Text>
         <PaymentMethodOptions
           methods={methods}
           selectedMethod={method}

@@ -9,6 +9,7 @@ import { QueryFallback } from '../common';
 import { CardsSkeleton, Column, Notice, OptionCard, Text } from '../ui';
 
 type Props = { picker: DeparturePicker; party: Party };
+type OptionsProps = { picker: DeparturePicker; label: string };
 
 /** The airports and night counts of the selected day. */
 export function DayOffers({ picker, party }: Props): ReactNode {
@@ -19,12 +20,13 @@ export function DayOffers({ picker, party }: Props): ReactNode {
     return <Notice tone="info" message={t('property.dates.selectDay')} />;
   }
   const date = formatDate(picker.selectedDate, 'longWithWeekday');
+  const title = t('property.dates.dayDepartures', { date });
   return (
     <Column gap="sm">
       <Text role="heading" variant="heading">
-        {t('property.dates.dayDepartures', { date })}
+        {title}
       </Text>
-      <OfferOptions picker={picker} />
+      <OfferOptions picker={picker} label={title} />
       <Text variant="caption" color="textSecondary">
         {t('property.dates.dayNote', { party: formatParty(party) })}
       </Text>
@@ -32,7 +34,7 @@ export function DayOffers({ picker, party }: Props): ReactNode {
   );
 }
 
-function OfferOptions({ picker }: Pick<Props, 'picker'>): ReactNode {
+function OfferOptions({ picker, label }: OptionsProps): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const { offersQuery, offers, selectedOffer, updateDraft } = picker;
@@ -45,7 +47,7 @@ function OfferOptions({ picker }: Pick<Props, 'picker'>): ReactNode {
     return <Notice tone="info" message={t('property.dates.dayEmpty')} />;
   }
   return (
-    <Column role="radiogroup" gap="sm">
+    <Column role="radiogroup" aria-label={label} gap="sm">
       {offers.map(({ departureId, airportShortName, nights, pricePerPersonCents, totalCents }) => (
         <OptionCard
           key={departureId}

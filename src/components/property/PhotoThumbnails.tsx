@@ -30,6 +30,7 @@ export function PhotoThumbnails({ photos, currentIndex, onSelect }: Props): Reac
       ref={scrollRef}
       horizontal
       role="radiogroup"
+      aria-label={t('property.gallery.title')}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={[styles.content, contentPadding]}

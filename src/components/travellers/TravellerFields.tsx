@@ -15,21 +15,30 @@ import { Column } from '../ui';
 type Props = {
   form: TravellerForm;
   travellerIndex?: number;
+  /** Added to each label for screen readers, where the form has several travellers. */
+  slotTitle?: string;
   /** The field that follows this traveller's last one. */
   nextPath?: TravellerFieldPath;
 };
 
-export function TravellerFields({ form, travellerIndex = 0, nextPath }: Props): ReactNode {
+export function TravellerFields({
+  form,
+  travellerIndex = 0,
+  slotTitle,
+  nextPath,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatters();
   // Autofill knows only the phone's owner, and Android would fill every traveller with them.
   const canAutofill = travellerIndex === 0;
 
   function getFieldProps(fieldName: keyof TravellerValues): TravellerFormFieldProps {
+    const label = t(`travellers.${fieldName}`);
     return {
       form,
       path: `travellers.${travellerIndex}.${fieldName}`,
-      label: t(`travellers.${fieldName}`),
+      label,
+      'aria-label': slotTitle ? `${label}, ${slotTitle}` : label,
       findError: ({ travellers }) => findTravellerError(travellers, travellerIndex, fieldName),
     };
   }

@@ -104,7 +104,7 @@ describe('the form', () => {
     expect(within(screen.getByLabelText('Adulto 2')).getByRole('alert')).toHaveTextContent(
       /Data non valida/,
     );
-    expect(getFocusedFieldLabel()).toBe('Cognome');
+    expect(getFocusedFieldLabel()).toBe('Cognome, Adulto 1');
   });
 
   test('shows and focuses a field that the server refused on submission', async () => {
@@ -134,7 +134,7 @@ describe('the form', () => {
     fireEvent(getTravellerField('Adulto 1', 'Cognome'), 'submitEditing');
     await flushResponses();
 
-    expect(getFocusedFieldLabel()).toBe('Data di nascita');
+    expect(getFocusedFieldLabel()).toBe('Data di nascita, Adulto 1');
   });
 
   test('re-renders only the field that is typed in', async () => {
