@@ -27,6 +27,7 @@ export const checkout: Translations['checkout'] = {
     chooseFor: 'Choose a saved traveller for {{slotTitle}}',
     saved: 'Saved travellers',
     someoneElse: 'Someone else',
+    checkBirthDates: 'Check the dates of birth',
     contacts: 'Contact details',
     emailNote: 'We will write to {{email}}',
     phone: 'Phone (optional)',

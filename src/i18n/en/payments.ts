@@ -55,7 +55,7 @@ export const payments: Translations['payments'] = {
     },
     notStarted: {
       title: 'Just the payment to go',
-      message: 'Your booking is saved, but the payment hasn’t started yet.',
+      message: 'Your booking is saved. To confirm it, choose how to pay.',
     },
     incomplete: {
       title: 'Payment not completed',

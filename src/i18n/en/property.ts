@@ -22,7 +22,7 @@ export const property: Translations['property'] = {
     dayEmpty: 'No departures on this day. Choose another one.',
     noDepartures: 'This property has no other departures at the moment.',
     noFilteredDepartures: 'No departures match these filters. Remove them to see every date.',
-    selectionSupplement: 'With {{amount}} for the options you chose',
+    selectionSupplement: 'Includes {{amount}} for the options you chose',
   },
   rooms: {
     title: 'Room',
@@ -97,7 +97,7 @@ export const property: Translations['property'] = {
     totalFor: 'Total for {{party}}',
     perPerson: '{{price}} per person, without extras',
     increased:
-      'The price has changed: the total without extras goes from {{oldTotal}} to {{newTotal}}.',
+      'The price has gone up: the total without extras goes from {{oldTotal}} to {{newTotal}}.',
     decreased:
       'The price has dropped: the total without extras goes from {{oldTotal}} to {{newTotal}}.',
     totalWithTaxes: 'Total, taxes included',
@@ -109,7 +109,7 @@ export const property: Translations['property'] = {
     rates: {
       adult: 'Adult rate (age 12 and over)',
       child: 'Child rate (ages 2–11)',
-      infant: 'Infant rate (ages 0–1)',
+      infant: 'Infant rate (under 2)',
     },
     per: { person: '{{price}} per person', booking: 'Per booking' },
   },

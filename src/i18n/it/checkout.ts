@@ -26,10 +26,11 @@ export const checkout = {
     chooseFor: 'Scegli un viaggiatore salvato per {{slotTitle}}',
     saved: 'Viaggiatori salvati',
     someoneElse: 'Un’altra persona',
+    checkBirthDates: 'Controlla le date di nascita',
     contacts: 'Contatti',
     emailNote: 'Ti scriviamo a {{email}}',
     phone: 'Telefono (facoltativo)',
-    phoneHint: 'Per raggiungerti se il viaggio cambia.',
+    phoneHint: 'Per avvisarti in caso di variazioni.',
   },
   extras: {
     introduction:

@@ -40,7 +40,7 @@ export const payments = {
     title: 'Come vuoi pagare?',
     amount: 'Importo',
     everything: 'Tutto il residuo',
-    everythingSubtitle: 'Saldi la vacanza in una volta',
+    everythingSubtitle: 'In un’unica soluzione',
     submit: { card: 'Paga {{amount}} con carta', transfer: 'Paga {{amount}} con bonifico' },
     transferPending:
       'Se hai già inviato il bonifico, non pagare di nuovo: lo registriamo appena arriva.',
@@ -53,7 +53,7 @@ export const payments = {
     },
     notStarted: {
       title: 'Manca solo il pagamento',
-      message: 'La prenotazione è salva, ma il pagamento non è ancora partito.',
+      message: 'La prenotazione è registrata. Per confermarla, scegli come pagare.',
     },
     incomplete: {
       title: 'Pagamento non completato',
@@ -68,13 +68,13 @@ export const payments = {
       message: 'Il bonifico è arrivato, ma non copre tutto. Versa la differenza per confermare.',
     },
     gatewayDown: {
-      title: 'Il servizio carte non risponde',
+      title: 'Il circuito delle carte non risponde',
       message:
-        'La prenotazione è salva e non c’è stato nessun addebito. Riprova o scegli il bonifico.',
+        'La prenotazione è registrata e non c’è stato nessun addebito. Riprova o scegli il bonifico.',
     },
   },
   heldUntil: 'Scade {{date}}',
-  heldUntilMessage: 'Se non riceviamo {{amount}} in tempo, la prenotazione si annulla.',
+  heldUntilMessage: 'Se non riceviamo {{amount}} in tempo, la prenotazione viene annullata.',
   checkAgain: 'Verifica di nuovo',
   checking: 'Verifica in corso…',
   received: 'Abbiamo ricevuto {{amount}}. Grazie!',
@@ -112,7 +112,7 @@ export const payments = {
     reference: 'Causale',
     referenceHint: 'Scrivi solo questo codice',
     deadline: 'Deve arrivare entro',
-    expiryHint: 'Poi la prenotazione si annulla',
+    expiryHint: 'Altrimenti la prenotazione scade',
     copy: 'Copia: {{label}}',
     copied: 'Copiato: {{value}}',
     instantTitle: 'Serve un bonifico istantaneo',

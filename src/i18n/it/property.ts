@@ -20,7 +20,7 @@ export const property = {
     dayEmpty: 'Nessuna partenza in questo giorno. Scegline un altro.',
     noDepartures: 'Al momento non ci sono altre partenze per questa struttura.',
     noFilteredDepartures: 'Nessuna partenza con questi filtri. Toglili per vedere tutte le date.',
-    selectionSupplement: 'Con {{amount}} per le opzioni che hai scelto',
+    selectionSupplement: 'Include {{amount}} per le opzioni scelte',
   },
   rooms: {
     title: 'Camera',
@@ -32,7 +32,7 @@ export const property = {
   },
   boards: {
     title: 'Trattamento',
-    subtitle: 'Supplementi per tutti, per l’intero soggiorno.',
+    subtitle: 'Prezzi per tutto il gruppo e l’intero soggiorno.',
     included: 'Incluso',
     descriptions: {
       RO: 'Pasti esclusi',
@@ -61,9 +61,9 @@ export const property = {
     largestRoom_other:
       'La camera più grande ospita {{count}} persone. Puoi dividere il gruppo in due prenotazioni sulla stessa partenza.',
     remainingSeats_one:
-      'Sul volo resta un solo posto, non abbastanza per tutti. Prova un’altra data.',
+      'Sul volo resta un solo posto, che non basta per tutti. Prova un’altra data.',
     remainingSeats_other:
-      'Sul volo restano {{count}} posti, non abbastanza per tutti. Prova un’altra data.',
+      'Sul volo restano {{count}} posti, che non bastano per tutti. Prova un’altra data.',
   },
   overview: {
     title: 'La struttura',
@@ -97,7 +97,7 @@ export const property = {
     total: 'Totale',
     totalFor: 'Totale per {{party}}',
     perPerson: '{{price}} a persona, extra esclusi',
-    increased: 'Il prezzo è cambiato: il totale senza extra passa da {{oldTotal}} a {{newTotal}}.',
+    increased: 'Il prezzo è aumentato: il totale senza extra passa da {{oldTotal}} a {{newTotal}}.',
     decreased: 'Il prezzo è sceso: il totale senza extra passa da {{oldTotal}} a {{newTotal}}.',
     totalWithTaxes: 'Totale, tasse incluse',
     newTotal: 'Nuovo totale: {{total}}',
@@ -108,9 +108,9 @@ export const property = {
     rates: {
       adult: 'Quota adulto (dai 12 anni)',
       child: 'Quota bambino (2–11 anni)',
-      infant: 'Quota neonato (0–1 anni)',
+      infant: 'Quota neonato (sotto i 2 anni)',
     },
-    per: { person: '{{price}} a persona', booking: 'A prenotazione' },
+    per: { person: '{{price}} a persona', booking: 'Per prenotazione' },
   },
   flights: {
     localTimes: 'Gli orari sono quelli locali di ogni aeroporto.',

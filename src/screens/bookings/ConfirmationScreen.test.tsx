@@ -146,7 +146,7 @@ test('a gateway that is down leaves both methods available', async () => {
   mockBooking(createUnpaidBooking({ pendingPayment: createCardPayment({ paymentUrl: null }) }));
   await renderConfirmation();
 
-  expect(await screen.findByText('Il servizio carte non risponde')).toBeOnTheScreen();
+  expect(await screen.findByText('Il circuito delle carte non risponde')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Paga con carta' })).toBeEnabled();
   expect(screen.getByRole('button', { name: 'Paga con bonifico' })).toBeEnabled();
 });

@@ -232,6 +232,7 @@ describe('the quote after the birth dates', () => {
 
     await pressButton('Continua');
 
+    expect(screen.getByText('Controlla le date di nascita')).toBeOnTheScreen();
     expect(screen.getByText(/con almeno un adulto/)).toBeOnTheScreen();
   });
 });

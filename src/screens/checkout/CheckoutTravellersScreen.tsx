@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorCode } from '../../../api/errors';
 import { CheckoutFrame } from '../../components/checkout/CheckoutFrame';
 import { ContactCard } from '../../components/checkout/ContactCard';
 import { DraftGate } from '../../components/checkout/DraftGate';
@@ -30,6 +31,7 @@ function TravellersStep({ draft, invalidFields }: StepProps): ReactNode {
   const review = useQuoteReview(draft);
   const submission = useTravellersSubmission(draft, () => review.quote.refetch());
   const errorMessage = useErrorMessage(submission.error);
+  const isPartyInvalid = getErrorCode(submission.error) === 'invalid_party';
   const offerAction = useOfferAction(draft, findUnbookableReason(submission.error));
   const scrollRef = useScrollToError(submission.error);
   usePrefill(draft, form);
@@ -49,7 +51,12 @@ function TravellersStep({ draft, invalidFields }: StepProps): ReactNode {
       }}
     >
       {errorMessage ? (
-        <Notice tone="error" message={errorMessage} action={offerAction} />
+        <Notice
+          tone="error"
+          title={isPartyInvalid ? t('checkout.travellers.checkBirthDates') : undefined}
+          message={errorMessage}
+          action={offerAction}
+        />
       ) : (
         <Notice tone="info" message={t('checkout.travellers.introduction')} />
       )}
