@@ -20,6 +20,7 @@ export function PaymentsSection({ booking }: Props): ReactNode {
   const entries = useTimelineEntries(booking);
   const cancellationText = useCancellationText(booking);
   const instructions = booking.pendingPayment?.bankTransferInstructions;
+  const hasAmounts = booking.paidCents > 0 || booking.remainingCents > 0;
   useReceiptFeedback(booking);
 
   return (
@@ -38,14 +39,16 @@ export function PaymentsSection({ booking }: Props): ReactNode {
           />
         </Section>
       )}
-      <Card gap="lg">
-        {cancellationText ? (
-          <SettlementSummary booking={booking} />
-        ) : (
-          <BalanceSummary booking={booking} variant="title" />
-        )}
-        {entries.length > 0 && <PaymentTimeline entries={entries} />}
-      </Card>
+      {hasAmounts && (
+        <Card gap="lg">
+          {cancellationText ? (
+            <SettlementSummary booking={booking} />
+          ) : (
+            <BalanceSummary booking={booking} variant="title" />
+          )}
+          {entries.length > 0 && <PaymentTimeline entries={entries} />}
+        </Card>
+      )}
     </>
   );
 }

@@ -7,7 +7,7 @@ import { TotalSummary } from './TotalSummary';
 import type { PriceLine } from '../../../api/generated';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { useTotalAnnouncement } from '../../hooks/price/useTotalAnnouncement';
-import { useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { Button, Column, Row, Sheet, Text, Touchable, type Action } from '../ui';
 
 type Props = {
@@ -57,7 +57,7 @@ export function TotalBar({
             isFullWidth={isStacked}
           />
         </Touchable>
-        <Button {...action} style={styles.action} />
+        <Button {...action} style={isStacked ? styles.stackedAction : styles.action} />
       </Layout>
       <Sheet {...breakdown} title={t('property.price.breakdown')}>
         {children}
@@ -73,4 +73,5 @@ export function TotalBar({
 const styles = StyleSheet.create({
   total: { flexShrink: 1, justifyContent: 'center' },
   action: { minWidth: 120 },
+  stackedAction: { paddingHorizontal: spacing.sm },
 });

@@ -35,10 +35,11 @@ function renderConfirmation(services = createTestServices()) {
 describe('a confirmed booking', () => {
   beforeEach(() => mockBooking(createBooking()));
 
-  test('shows its code, the amount paid and what is due next', async () => {
+  test('shows its code, its total, the amount paid and what is due next', async () => {
     await renderConfirmation();
 
     expect(await screen.findByText('SLP-7K4M2Q')).toBeOnTheScreen();
+    expect(screen.getByText('1.600,00 €')).toBeOnTheScreen();
     expect(screen.getByLabelText('Pagato: 400,00 €')).toBeOnTheScreen();
     expect(screen.getByText('Saldo: 1.200,00 € entro il 13 maggio 2027')).toBeOnTheScreen();
   });

@@ -6,7 +6,8 @@ import { CheckoutFrame } from '../../components/checkout/CheckoutFrame';
 import { ContactCard } from '../../components/checkout/ContactCard';
 import { DraftGate } from '../../components/checkout/DraftGate';
 import { TravellerCard } from '../../components/checkout/TravellerCard';
-import { CardsSkeleton, Notice } from '../../components/ui';
+import { TravellersSkeleton } from '../../components/checkout/TravellersSkeleton';
+import { Notice } from '../../components/ui';
 import { useDraftForm } from '../../hooks/checkout/useDraftForm';
 import { useOfferAction } from '../../hooks/checkout/useOfferAction';
 import { usePrefill } from '../../hooks/checkout/usePrefill';
@@ -68,7 +69,7 @@ function TravellersStep({ draft, invalidFields }: StepProps): ReactNode {
           <ContactCard form={form} />
         </>
       ) : (
-        <CardsSkeleton cardHeights={[400, 400]} />
+        <TravellersSkeleton travellerCount={draft.slots.length} />
       )}
     </CheckoutFrame>
   );

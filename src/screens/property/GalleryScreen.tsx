@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { QueryFallback, Screen, ScrollContent } from '../../components/common';
 import { PhotoViewer } from '../../components/property/PhotoViewer';
@@ -21,7 +22,7 @@ export function GalleryScreen({ route }: ScreenProps<'Gallery'>): ReactNode {
         {query.data ? (
           <PhotoViewer photos={query.data.photos} initialIndex={initialIndex} />
         ) : (
-          <ScrollContent>
+          <ScrollContent contentContainerStyle={styles.fallback}>
             <QueryFallback query={query} skeleton={<CardsSkeleton cardHeights={[260]} />} />
           </ScrollContent>
         )}
@@ -29,3 +30,5 @@ export function GalleryScreen({ route }: ScreenProps<'Gallery'>): ReactNode {
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({ fallback: { justifyContent: 'center' } });

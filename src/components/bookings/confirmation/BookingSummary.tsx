@@ -15,7 +15,7 @@ type Props = { booking: BookingDetail };
 export function BookingSummary({ booking }: Props): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const { formatDateRange, formatParty } = useFormatters();
+  const { formatDateRange, formatParty, formatPrice } = useFormatters();
   const { property, date, returnDate } = booking;
   const detailLines = [
     joinDetails(formatDateRange(date, returnDate), formatParty(booking)),
@@ -31,6 +31,7 @@ export function BookingSummary({ booking }: Props): ReactNode {
         subtitle={detailLines.join('\n')}
       />
       <CopyRow label={t('bookings.code')} value={booking.code} />
+      <ListRow label={t('property.price.totalWithTaxes')} title={formatPrice(booking.totalCents)} />
     </ListCard>
   );
 }
