@@ -31,6 +31,13 @@ async function listAccountBookings({ client }: Account) {
   return (await listBookings({ client })).data.items;
 }
 
+async function openPlanStep(page: Page, backend: Backend, daysUntilDeparture: 20 | 90) {
+  await openOffer(page, backend, await findReferenceOffer(backend, daysUntilDeparture));
+  await pressButton(page, 'Prenota');
+  await fillAdults(page);
+  await continueToPlan(page);
+}
+
 async function payByCard(page: Page) {
   await pressButton(page, SUBMIT_LABEL);
   await submitCardPage(page, 'approve');
@@ -81,23 +88,17 @@ test('acceptance 8: a second booking is prefilled from the first', async ({ page
   await expect(getTravellerField(page, 'Adulto 2', 'Data di nascita')).toHaveValue('01/02/1988');
 });
 
-test('acceptance 9: 1,600.00 has instalments 90 days out and only full payment 20 days out', async ({
-  page,
-  backend,
-}) => {
-  await openOffer(page, backend);
-  await pressButton(page, 'Prenota');
-  await fillAdults(page);
-  await continueToPlan(page);
+test('acceptance 9: 1,600.00 has instalments 90 days out', async ({ page, backend }) => {
+  await openPlanStep(page, backend, 90);
+
   await expect(getLiveTotal(page)).toHaveText('1.600,00 €');
   await expect(page.getByRole('radio')).toHaveText([/Tutto subito/, /Acconto e saldo/, /3 rate/]);
+});
 
-  await page.goto(`/departures/${(await findReferenceOffer(backend, 20)).departureId}`);
-  await pressButton(page, 'Prenota');
-  await continueToPlan(page);
+test('acceptance 9: 1,600.00 has only full payment 20 days out', async ({ page, backend }) => {
+  await openPlanStep(page, backend, 20);
 
-  await expect(getLiveTotal(page)).toHaveText('1.600,00 €');
-  await expect(page.getByRole('radio')).toHaveText([/Tutto subito/]);
+  await expect(page.getByRole('radio')).toHaveText([/Tutto subito.*1\.600,00/]);
   await expect(page.getByText(/almeno 30 giorni alla partenza, ne mancano 20/)).toBeVisible();
 });
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { startSession } from '../../store/session';
 import { setAppState } from '../../testing/appState';
+import { PAYMENTS_PATH } from '../../testing/bookings';
 import {
   getCurrentRouteName,
   GIULIA,
@@ -16,8 +17,6 @@ import { pressButton, pressControl } from '../../testing/pressControl';
 import { flushResponses, mockApi, navigationRef, TEST_USER } from '../../testing/renderApp';
 import { listPostRequests } from '../../testing/requests';
 import { createTestServices } from '../../testing/services';
-
-const PAYMENTS_PATH = '/bookings/booking-1/payments';
 
 let catalogue: ReturnType<typeof mockCheckoutApi>;
 beforeEach(() => {
@@ -201,11 +200,19 @@ describe('a refusal', () => {
     expect(screen.getByText(/Scegli un piano di pagamento/)).toBeOnTheScreen();
   });
 
+  test('for changed terms shows the new version', async () => {
+    await openCheckout('CheckoutMethod');
+    catalogue.quoteOverrides = { termsVersion: 2 };
+
+    await submitWithRefusal('terms_changed');
+
+    expect(screen.getByTestId('new-value')).toHaveTextContent(/Versione 2/);
+  });
+
   test('for changed terms needs a new acceptance', async () => {
     await openCheckout('CheckoutMethod');
     catalogue.quoteOverrides = { termsVersion: 2 };
     await submitWithRefusal('terms_changed');
-    expect(screen.getByTestId('new-value')).toHaveTextContent(/Versione 2/);
 
     await pressButton('Rivedi piano e condizioni');
 
@@ -230,10 +237,17 @@ describe('a refusal', () => {
     expect(getCurrentRouteName()).toBe('PersonalArea');
   });
 
-  test('for an expired token asks for sign-in and keeps the draft', async () => {
+  test('for an expired token asks for sign-in', async () => {
+    await openCheckout('CheckoutMethod');
+
+    await submitWithRefusal('unauthorized');
+
+    expect(getCurrentRouteName()).toBe('SignIn');
+  });
+
+  test('for an expired token keeps the draft through sign-in', async () => {
     await openCheckout('CheckoutMethod');
     await submitWithRefusal('unauthorized');
-    expect(getCurrentRouteName()).toBe('SignIn');
 
     await completeSignIn();
 

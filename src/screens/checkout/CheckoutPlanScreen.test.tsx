@@ -105,16 +105,21 @@ test('offers no acceptance of conditions that failed to load', async () => {
   expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
 });
 
-test('opens every published section of the terms, for the destination’s country', async () => {
-  const { version, publishedAt, ...sections } = createTerms();
-  await openCheckout('CheckoutPlan');
+describe('the full terms', () => {
+  beforeEach(async () => {
+    await openCheckout('CheckoutPlan');
+    await pressButton('Leggi tutte le condizioni');
+  });
 
-  await pressButton('Leggi tutte le condizioni');
+  test('are those of the quoted version and the destination’s country', () => {
+    expect(mockApi.history.get.map(({ url }) => url)).toContain('/terms?version=1&countryCode=EG');
+  });
 
-  expect(mockApi.history.get.map(({ url }) => url)).toContain(
-    `/terms?version=${version}&countryCode=EG`,
-  );
-  for (const text of Object.values(sections)) {
-    expect(screen.getByText(text!)).toBeOnTheScreen();
-  }
+  test('show every published section', () => {
+    const { version, publishedAt, ...sections } = createTerms();
+
+    for (const text of Object.values(sections)) {
+      expect(screen.getByText(text!)).toBeOnTheScreen();
+    }
+  });
 });
