@@ -10,17 +10,23 @@ import type { AgeChange, Difference, QuoteChange } from '../../utils/checkout/qu
 import { Badge, Button, Column, Sheet, Text } from '../ui';
 
 type Props = ChangePrompt & { plan: PaymentPlan };
+type ChangeKind = 'increase' | 'decrease' | 'plan' | 'schedule' | 'terms';
 type TotalProps = { totalCents: Difference<number>; ageChanges: AgeChange[] };
 type ScheduleProps = { schedule: Difference<ScheduleEntry[]>; reason: string };
 
-function getChangeKind({
-  totalCents,
-  schedule,
-}: QuoteChange): 'increase' | 'decrease' | 'schedule' | 'terms' {
+function isPlanRemoved({ schedule }: QuoteChange): boolean {
+  return schedule?.newValue.length === 0;
+}
+
+function getChangeKind(change: QuoteChange): ChangeKind {
+  const { totalCents, schedule } = change;
   if (totalCents) {
     return totalCents.newValue > totalCents.oldValue ? 'increase' : 'decrease';
   }
-  return schedule ? 'schedule' : 'terms';
+  if (schedule) {
+    return isPlanRemoved(change) ? 'plan' : 'schedule';
+  }
+  return 'terms';
 }
 
 /** Shows what a re-quote changed, old beside new, and asks for confirmation. */
@@ -31,7 +37,7 @@ export function QuoteChangeSheet({ change, plan, onConfirm, onClose }: Props): R
   const isScheduleRedundant = plan === 'full' && totalCents !== undefined;
 
   function getScheduleReason(): string {
-    if (schedule?.newValue.length === 0) {
+    if (isPlanRemoved(change)) {
       return t('checkout.change.planRemoved', { plan: t(`checkout.plan.names.${plan}`) });
     }
     return t(

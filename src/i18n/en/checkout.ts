@@ -88,6 +88,7 @@ export const checkout: Translations['checkout'] = {
     titles: {
       increase: 'The price has gone up',
       decrease: 'The price has gone down',
+      plan: 'Plan no longer available',
       schedule: 'The due dates have changed',
       terms: 'The terms have changed',
     },

@@ -85,6 +85,7 @@ export const checkout = {
     titles: {
       increase: 'Il prezzo è aumentato',
       decrease: 'Il prezzo è sceso',
+      plan: 'Piano non più disponibile',
       schedule: 'Le scadenze sono cambiate',
       terms: 'Le condizioni sono cambiate',
     },
