@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 import moment from 'moment';
 
 import { REQUEST_TIMEOUT_MS } from '../../api/client';
-import { bookOffer } from '../support/bookings';
+import { cancelBooking } from '../../api/generated';
+import { addDays } from '../../src/utils/dates';
+import { bookOffer, captureWhenShown, getCardPage } from '../support/bookings';
 import { captureContent, captureState, scrollToHeading } from '../support/capture';
 import { findReferenceOffer } from '../support/catalogue';
 import {
@@ -15,6 +17,7 @@ import {
   findRegularOffer,
   getBirthDateForAge,
   openOffer,
+  publishNewTerms,
   sellOutFlight,
   setAdultRate,
   SUBMIT_LABEL,
@@ -34,10 +37,11 @@ async function captureFallbacks(
   apiPathPrefix: string,
   { path, buttonName }: Opener = { path: '/', buttonName: /^Completa la prenotazione/ },
 ) {
+  // Loading is last: ending its fault releases the stalled request, whose response is then cached.
   const faults = {
-    loading: () => stallRequests(page, apiPathPrefix),
     error: () => failRequests(page, apiPathPrefix),
     offline: () => setOffline(page, true),
+    loading: () => stallRequests(page, apiPathPrefix),
   };
   for (const [stateName, startFault] of Object.entries(faults)) {
     await page.goto(path);
@@ -45,9 +49,13 @@ async function captureFallbacks(
     await startFault();
     await pressButton(page, buttonName);
     await captureState(page, `${screenName}-${stateName}`);
+    if (stateName === 'offline') {
+      // Reconnecting would load the open screen.
+      await page.goto(path);
+      await setOffline(page, false);
+    }
     await page.unrouteAll();
   }
-  await setOffline(page, false);
 }
 
 test('checkout steps', async ({ page, backend }) => {
@@ -64,6 +72,9 @@ test('checkout steps', async ({ page, backend }) => {
   await pressButton(page, 'Continua');
   await page.getByRole('checkbox', { name: 'Assicurazione' }).click();
   await captureContent(page, 'checkout-extras');
+  await pressButton(page, /Dettaglio prezzo/);
+  await captureState(page, 'checkout-breakdown');
+  await pressButton(page, 'Chiudi');
 
   await pressButton(page, 'Continua');
   await page.getByRole('radio', { name: '3 rate' }).click();
@@ -84,6 +95,12 @@ test('checkout steps', async ({ page, backend }) => {
   await page.goto('/');
   await expect(page.getByText('Completa la prenotazione')).toBeVisible();
   await captureContent(page, 'checkout-resume');
+
+  await pressButton(page, /^Completa la prenotazione/);
+  await pressButton(page, SUBMIT_LABEL);
+  await getCardPage(page).getByTestId('card-amount').waitFor();
+  await page.goto('/');
+  await captureWhenShown(page, 'Completa il pagamento', 'checkout-resume-payment');
 });
 
 test('checkout travellers with errors and a changed age', async ({ page, backend }) => {
@@ -166,6 +183,38 @@ test('checkout with a changed price, then sold out', async ({ page, backend }) =
   await pressButton(page, 'Accetta il nuovo totale');
   await waitForHeading(page, 'Volo al completo');
   await captureContent(page, 'checkout-sold-out');
+});
+
+test('checkout with a removed plan, then changed terms', async ({ page, backend }) => {
+  const offer = await findReferenceOffer(backend, 90);
+  await backend.setClock(`${addDays(offer.date, -61)}T10:00:00Z`);
+  await openOffer(page, backend, offer);
+  await continueToMethod(page, '3 rate');
+  await backend.setClock(`${addDays(offer.date, -60)}T10:00:00Z`);
+  await pressButton(page, SUBMIT_LABEL);
+  await waitForHeading(page, 'Piano non più disponibile');
+  await captureState(page, 'checkout-plan-removed');
+
+  await pressButton(page, 'Rivedi piano e condizioni');
+  await pressButton(page, 'Continua');
+  await captureWhenShown(page, 'Scegli un piano', 'checkout-plan-missing');
+
+  await acceptPlan(page, 'Acconto e saldo');
+  await publishNewTerms(backend);
+  await pressButton(page, SUBMIT_LABEL);
+  await waitForHeading(page, 'Le condizioni sono cambiate');
+  await captureState(page, 'checkout-terms-changed');
+});
+
+test('booking again with another draft open', async ({ page, backend }) => {
+  const account = await openOffer(page, backend, await findRegularOffer(backend, 1));
+  const { id } = await bookOffer(backend, account);
+  await cancelBooking({ client: account.client, path: { id } });
+  await pressButton(page, 'Prenota');
+  await waitForHeading(page, 'Adulto 1');
+  await page.goto(`/bookings/${id}`);
+  await pressButton(page, 'Prenota di nuovo');
+  await captureContent(page, 'checkout-replace-draft');
 });
 
 test('checkout submission states', async ({ page, backend }) => {

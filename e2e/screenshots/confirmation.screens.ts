@@ -3,11 +3,17 @@ import type { Page } from '@playwright/test';
 import type { BookingDetail } from '../../api/generated';
 import { addDays } from '../../src/utils/dates';
 import type { Backend } from '../support/backend';
-import { bookOffer, captureWhenShown, openNewBooking, submitCardPage } from '../support/bookings';
+import {
+  bookOffer,
+  captureWhenShown,
+  openNewBooking,
+  receiveTransfer,
+  submitCardPage,
+} from '../support/bookings';
 import { captureContent } from '../support/capture';
 import { findReferenceOffer } from '../support/catalogue';
 import { test } from '../support/fixtures';
-import { failRequests, openSignedIn } from '../support/phone';
+import { failRequests, openSignedIn, setOffline } from '../support/phone';
 
 async function openConfirmation(page: Page, backend: Backend): Promise<BookingDetail> {
   const booking = await openNewBooking(page, backend);
@@ -48,10 +54,14 @@ test('confirmation after a card failure', async ({ page, backend }) => {
 });
 
 test('confirmation by transfer', async ({ page, backend }) => {
-  await openConfirmation(page, backend);
+  const booking = await openConfirmation(page, backend);
   await page.getByRole('button', { name: 'Paga con bonifico' }).click();
   await page.getByText('Manca solo il bonifico').waitFor();
   await captureContent(page, 'confirmation-transfer');
+  await receiveTransfer(backend, booking, 35_000);
+  await captureWhenShown(page, 'Manca una parte', 'confirmation-shortfall');
+  await setOffline(page, true);
+  await captureWhenShown(page, 'Sei offline', 'confirmation-offline');
 });
 
 test('confirmation close to departure', async ({ page, backend }) => {

@@ -2,8 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { searchDepartures } from '../../api/generated';
 import type { Backend } from '../support/backend';
-import { captureContent, captureState } from '../support/capture';
+import { captureWhenShown } from '../support/bookings';
+import { captureContent, captureState, scrollToHeading } from '../support/capture';
 import { findReferenceOffer } from '../support/catalogue';
+import { findRegularOffer, setAdultRate } from '../support/checkout';
 import { expect, test } from '../support/fixtures';
 import { failRequests, setOffline, stallRequests } from '../support/phone';
 import { findDeparture, isFlightSoldOut, openProperty } from '../support/property';
@@ -72,7 +74,7 @@ test('property sheets', async ({ page, backend }) => {
 
   await failRequests(page, '/departures/calendar');
   await pressButton(page, /Partenza da/);
-  await captureState(page, 'property-dates-error');
+  await captureWhenShown(page, 'Riprova', 'property-dates-error');
   await page.unrouteAll();
   await pressButton(page, 'Riprova');
   await page
@@ -82,6 +84,7 @@ test('property sheets', async ({ page, backend }) => {
   await expect(page.getByRole('button', { name: /^Conferma · / })).toBeVisible();
   await captureContent(page, 'property-dates');
 
+  await page.getByRole('checkbox', { name: /^Solo da/ }).click();
   await page.getByText(/^Totali per/).scrollIntoViewIfNeeded();
   await captureState(page, 'property-dates-airports');
   await stallRequests(page, '/properties');
@@ -106,6 +109,23 @@ test('property availability', async ({ page, backend }) => {
   await captureState(page, 'property-sold-out');
 });
 
+for (const [stateName, differenceCents] of [
+  ['property-price-decreased', -4_000],
+  ['property-price-increased', 4_000],
+] as const) {
+  test(stateName, async ({ page, backend }) => {
+    const offer = await findRegularOffer(backend, 1);
+    await page.goto(`/destinations/${offer.property.region}/${offer.property.localityId}`);
+    const card = page
+      .getByTestId('offer-card')
+      .filter({ hasText: offer.property.name, visible: true });
+    await card.waitFor();
+    await setAdultRate(backend, offer, offer.pricePerPersonCents + differenceCents);
+    await card.click();
+    await captureWhenShown(page, 'il totale senza extra passa', stateName);
+  });
+}
+
 test('property fallbacks', async ({ page, backend }) => {
   const { departureId } = await findReferenceOffer(backend, 90);
   await stallRequests(page, '/departures/');
@@ -116,6 +136,10 @@ test('property fallbacks', async ({ page, backend }) => {
   await pressButton(page, 'Indietro');
   await page.getByTestId('offer-card').first().click();
   await captureState(page, 'property-offline-from-card');
+  const propertyName = await page.getByRole('heading').first().innerText();
+  await page.getByRole('img', { name: propertyName }).waitFor({ state: 'hidden' });
+  await scrollToHeading(page, 'Dove si trova', 'center');
+  await captureState(page, 'property-map-unavailable');
 
   await page.goto(`/departures/${departureId}`);
   await expect(page.getByRole('heading', { name: 'Sei offline' })).toBeVisible();
@@ -140,6 +164,22 @@ test('gallery', async ({ page, backend }) => {
   await captureContent(page, 'gallery');
   await page.getByRole('radio', { name: 'Foto 4 di 5' }).click();
   await captureState(page, 'gallery-fourth-photo');
+});
+
+test('gallery without data', async ({ page, backend }) => {
+  const { departureId } = await findReferenceOffer(backend, 90);
+  await failRequests(page, '/properties');
+  await page.goto(`/departures/${departureId}`);
+  await pressButton(page, /foto 1 di/);
+  await captureWhenShown(page, 'Riprova', 'gallery-error');
+
+  await setOffline(page, true);
+  await pressButton(page, 'Riprova');
+  await captureState(page, 'gallery-offline');
+
+  await stallRequests(page, '/properties');
+  await setOffline(page, false);
+  await captureState(page, 'gallery-loading');
 });
 
 test('reviews', async ({ page, backend }) => {

@@ -8,10 +8,13 @@ import { pressButton } from './search';
 import {
   changeDeparturePrices,
   getStaffDeparture,
+  getTerms,
   publishDepartures,
+  publishTermsVersion,
   searchDepartures,
   type DepartureInput,
   type Offer,
+  type TermsInput,
 } from '../../api/generated';
 
 type TypedTraveller = [firstName: string, lastName: string, birthDate: string];
@@ -41,6 +44,24 @@ export async function sellOutFlight(backend: Backend, { departureId }: Offer): P
   const rooms = departure.rooms.map(({ soldCount, ...room }) => room);
   const items = [{ ...departure, rooms, seatAllotment: soldSeatCount } as DepartureInput];
   await publishDepartures({ client, body: { items } });
+}
+
+/** Publishes the current terms again, with one more line in the organiser's contacts. */
+export async function publishNewTerms(backend: Backend): Promise<void> {
+  const client = await backend.getStaffClient();
+  const { data: it } = await getTerms({ client, headers: { 'Accept-Language': 'it' } });
+  const { data: en } = await getTerms({ client, headers: { 'Accept-Language': 'en' } });
+  const getSection = (name: keyof TermsInput, suffix = '') => ({
+    it: it[name] + suffix,
+    en: en[name] + suffix,
+  });
+  const body = {
+    paymentConditions: getSection('paymentConditions'),
+    cancellationFees: getSection('cancellationFees'),
+    packageTravelRights: getSection('packageTravelRights'),
+    organiserContacts: getSection('organiserContacts', '\nPEC: salpa@example.com'),
+  };
+  await publishTermsVersion({ client, body });
 }
 
 /** Opens the Property page of `offer`, by default 1,600.00 and 90 days out, with a new account. */
@@ -98,8 +119,10 @@ export async function continueToPlan(page: Page): Promise<void> {
 export async function acceptPlan(page: Page, planName: string): Promise<void> {
   await page.getByRole('radio', { name: planName }).click();
   await page.getByRole('checkbox', { name: 'Ho letto e accetto' }).click();
+  const quoteResponse = page.waitForResponse('**/quotes');
   await pressButton(page, 'Continua');
   await waitForHeading(page, 'Controlla e prenota');
+  await quoteResponse;
 }
 
 /** Goes from Property to the last step, for two adults. */
@@ -107,9 +130,7 @@ export async function continueToMethod(page: Page, planName: string): Promise<vo
   await pressButton(page, 'Prenota');
   await fillAdults(page);
   await continueToPlan(page);
-  const quoteResponse = page.waitForResponse('**/quotes');
   await acceptPlan(page, planName);
-  await quoteResponse;
 }
 
 /** Lets the next booking request reach the server, and drops its response. */
