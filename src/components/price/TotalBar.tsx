@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { PriceLines } from './PriceLines';
 import { TotalSummary } from './TotalSummary';
+import { useTotalAnnouncement } from './useTotalAnnouncement';
 import type { PriceLine } from '../../../api/generated';
 import { useDisclosure } from '../../hooks/common/useDisclosure';
-import { useTotalAnnouncement } from '../../hooks/price/useTotalAnnouncement';
 import { spacing, useTheme } from '../../theme';
 import { Button, Column, Row, Sheet, Text, Touchable, type Action } from '../ui';
 

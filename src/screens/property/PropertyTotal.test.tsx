@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { invalidateDeparture } from '../../hooks/property/useDeparture';
 import { useBookingDraftStore } from '../../store/bookingDraft';
 import { useFavouritesStore } from '../../store/favourites';
+import { listAnnouncements } from '../../testing/announcements';
 import { createBoards, createDeparture } from '../../testing/fixtures/departures';
 import {
   createCardParams,
@@ -76,9 +76,7 @@ test('announces a changed total, but not the first one', async () => {
 
   await user.press(screen.getByText(INSURANCE));
 
-  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
-    ['Nuovo totale: 1.680,00\u00A0€'],
-  ]);
+  expect(listAnnouncements()).toEqual(['Nuovo totale: 1.680,00\u00A0€']);
 });
 
 test('the breakdown lists each amount of the total', async () => {

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
+import { announceMessage } from '../ui';
 
 /** Announces each change of `totalCents`, but not on the screens lower in the stack. */
 export function useTotalAnnouncement(totalCents: number | undefined): void {
@@ -19,8 +19,7 @@ export function useTotalAnnouncement(totalCents: number | undefined): void {
     const hasChanged = totalCents !== (previousCentsRef.current ?? totalCents);
     previousCentsRef.current = totalCents;
     if (hasChanged && isFocused) {
-      const message = t('property.price.newTotal', { total: formatPrice(totalCents) });
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(t('property.price.newTotal', { total: formatPrice(totalCents) }));
     }
   }, [totalCents, isFocused, formatPrice, t]);
 }
