@@ -11,6 +11,7 @@ import type { BookingDetail } from '../../../api/generated';
 import { useCancellationText } from '../../hooks/bookings/useCancellationText';
 import { useReceiptFeedback } from '../../hooks/payments/useReceiptFeedback';
 import { useTimelineEntries } from '../../hooks/payments/useTimelineEntries';
+import { hasAmounts } from '../../utils/bookings/payments';
 import { Card, Notice, Section } from '../ui';
 
 type Props = { booking: BookingDetail };
@@ -20,7 +21,6 @@ export function PaymentsSection({ booking }: Props): ReactNode {
   const entries = useTimelineEntries(booking);
   const cancellationText = useCancellationText(booking);
   const instructions = booking.pendingPayment?.bankTransferInstructions;
-  const hasAmounts = booking.paidCents > 0 || booking.remainingCents > 0;
   useReceiptFeedback(booking);
 
   return (
@@ -39,7 +39,7 @@ export function PaymentsSection({ booking }: Props): ReactNode {
           />
         </Section>
       )}
-      {hasAmounts && (
+      {hasAmounts(booking) && (
         <Card gap="lg">
           {cancellationText ? (
             <SettlementSummary booking={booking} />

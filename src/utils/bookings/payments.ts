@@ -38,6 +38,13 @@ export function hasShortfall({ schedule, payments, nextDueCents }: BookingDetail
   return lastPayment.amountCents <= nextEntry.paidCents;
 }
 
+/** False for a booking that was cancelled with no payment and no fee. */
+export function hasAmounts(booking: BookingDetail): boolean {
+  const { paidCents, remainingCents, cancellationFeeCents, refundDueCents, refundedCents } =
+    booking;
+  return paidCents + remainingCents + cancellationFeeCents + refundDueCents + refundedCents > 0;
+}
+
 /** Splits an IBAN or an ISO 11649 reference into groups of four, as banks print them. */
 export function formatBankCode(code: string): string {
   return code.replace(/.{4}(?=.)/g, '$& ');
