@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FavouritePrice, UnbookableNotice } from './FavouriteAvailability';
+import { FavouritePicture } from './FavouritePicture';
 import { useFavouriteActions } from '../../hooks/favourites/useFavouriteActions';
 import { useOpenFavourite } from '../../hooks/favourites/useOpenFavourite';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -13,7 +14,6 @@ import {
   type FavouriteEntry,
 } from '../../utils/favourites/favouriteEntries';
 import { joinDetails } from '../../utils/lists';
-import { RemotePicture } from '../common';
 import { Card, Column, Icon, IconButton, SkeletonBlock, Text, Touchable } from '../ui';
 
 type Props = Pick<FavouriteEntry, 'favourite' | 'offer'> & {
@@ -50,16 +50,13 @@ export const FavouriteCard = memo(function FavouriteCard({
         }
       >
         <Card gap="none" padding="none" style={[styles.card, isSelected && styles.selectedCard]}>
-          <RemotePicture
-            picture={offer.property.picture}
-            style={[styles.picture, reason && styles.unbookablePicture]}
-          >
+          <FavouritePicture offer={offer} style={styles.picture}>
             {isCheckbox && (
               <View style={[styles.checkbox, isSelected && styles.checkedBox]}>
                 {isSelected && <Icon name="checkmark" size={18} color="onPrimary" />}
               </View>
             )}
-          </RemotePicture>
+          </FavouritePicture>
           <Column style={styles.body}>
             <TripDescription offer={offer} />
             {bookableOffer && <FavouritePrice favourite={favourite} offer={bookableOffer} />}
@@ -124,8 +121,6 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
     minHeight: 128,
     backgroundColor: colors.surfaceMuted,
   },
-  // iOS ignores the grayscale filter, so the opacity carries the state there.
-  unbookablePicture: { filter: 'grayscale(1)', opacity: 0.6 },
   body: { flex: isLargeText ? undefined : 1, gap: 6, padding: spacing.md },
   skeletonBody: { gap: spacing.md },
   name: { marginRight: isLargeText ? 0 : spacing.xxl, marginBottom: 2 },

@@ -87,6 +87,7 @@ export const favourites = {
       beach: 'Privata',
       amenities: 'Più servizi',
     },
+    noPrice: 'Non disponibile',
     noDeposit: 'Non previsto',
     fullPayment: 'Si paga tutto subito',
     noBeach: 'Nessuna spiaggia',

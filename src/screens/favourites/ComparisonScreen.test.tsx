@@ -104,12 +104,13 @@ test.each([
   [320, 1],
   [390, 2],
 ])(
-  'at width %d and font scale %d booking goes through a sheet of names',
+  'at width %d and font scale %d booking goes through a sheet of names and totals',
   async (width, fontScale) => {
+    mockPrices({ 3: { totalCents: 148_000 } });
     const user = await renderComparison({ services: createTestServices({ fontScale }) }, width);
 
     await user.press(screen.getByLabelText('Scegli e prenota'));
-    await user.press(await screen.findByText('Prenota: Hotel 3'));
+    await user.press(await screen.findByRole('button', { name: /1\.480,00\s€ per 2 adulti/ }));
 
     expect(useBookingDraftStore.getState().draft).toMatchObject({ departure: { id: 3 } });
   },

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/common';
-import { BookingBar } from '../../components/favourites/comparison/BookingBar';
+import { BookButtons } from '../../components/favourites/comparison/BookButtons';
+import { BookingPicker } from '../../components/favourites/comparison/BookingPicker';
 import { ComparisonFallback } from '../../components/favourites/comparison/ComparisonFallback';
 import { ComparisonTable } from '../../components/favourites/comparison/ComparisonTable';
 import { useComparison } from '../../hooks/favourites/useComparison';
@@ -16,7 +17,10 @@ export function ComparisonScreen({ route }: ScreenProps<'Comparison'>): ReactNod
   return (
     <Screen
       title={t('favourites.comparison.title')}
-      footer={entries && <BookingBar entries={entries} isStacked={isStacked} />}
+      footer={
+        entries &&
+        (isStacked ? <BookingPicker entries={entries} /> : <BookButtons entries={entries} />)
+      }
     >
       {entries ? (
         <ComparisonTable entries={entries} isStacked={isStacked} pricesQuery={pricesQuery} />

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EntryColumns, type ColumnsProps } from './EntryColumns';
+import { EntryThumbnail } from './EntryThumbnail';
 import { useOfferNameFormatter } from '../../../hooks/favourites/useOfferNameFormatter';
 import { useOpenFavourite } from '../../../hooks/favourites/useOpenFavourite';
 import { createThemedStyles, radii, spacing } from '../../../theme';
-import { RemotePicture } from '../../common';
-import { Column, Icon, Text, Touchable } from '../../ui';
+import { ListRow, Text, Touchable } from '../../ui';
+import { FavouritePicture } from '../FavouritePicture';
 
 /** The picture of each entry, which opens its Property screen. */
 export function EntryLinks({ entries, isStacked }: ColumnsProps): ReactNode {
@@ -16,30 +17,32 @@ export function EntryLinks({ entries, isStacked }: ColumnsProps): ReactNode {
   const openFavourite = useOpenFavourite();
   const formatOfferName = useOfferNameFormatter(entries);
 
+  if (isStacked) {
+    return (
+      <View>
+        {entries.map((entry) => (
+          <ListRow
+            key={entry.offer.departureId}
+            leading={<EntryThumbnail offer={entry.offer} />}
+            title={formatOfferName(entry.offer)}
+            subtitle={entry.offer.property.localityName}
+            onPress={() => openFavourite(entry)}
+          />
+        ))}
+      </View>
+    );
+  }
   return (
-    <EntryColumns entries={entries} isStacked={isStacked}>
-      {({ favourite, offer }) => (
+    <EntryColumns entries={entries} isStacked={false}>
+      {(entry) => (
         <Touchable
           role="button"
-          aria-label={t('favourites.comparison.openProperty', { name: formatOfferName(offer) })}
-          onPress={() => openFavourite({ favourite, offer })}
-          style={isStacked && styles.stackedLink}
+          aria-label={t('favourites.comparison.openProperty', {
+            name: formatOfferName(entry.offer),
+          })}
+          onPress={() => openFavourite(entry)}
         >
-          <RemotePicture
-            picture={offer.property.picture}
-            style={isStacked ? styles.thumbnail : styles.picture}
-          />
-          {isStacked && (
-            <>
-              <Column flex={1}>
-                <Text weight="bold">{formatOfferName(offer)}</Text>
-                <Text variant="caption" color="textSecondary">
-                  {offer.property.localityName}
-                </Text>
-              </Column>
-              <Icon name="chevron-forward" color="textSecondary" />
-            </>
-          )}
+          <FavouritePicture offer={entry.offer} style={styles.picture} />
         </Touchable>
       )}
     </EntryColumns>
@@ -51,7 +54,7 @@ export function ColumnTitles({ entries }: Pick<ColumnsProps, 'entries'>): ReactN
   const formatOfferName = useOfferNameFormatter(entries);
   return (
     <View style={styles.titles}>
-      <EntryColumns entries={entries} isStacked={false}>
+      <EntryColumns hasDividers entries={entries} isStacked={false}>
         {({ offer }) => (
           <>
             <Text variant="caption" weight="extrabold">
@@ -69,8 +72,6 @@ export function ColumnTitles({ entries }: Pick<ColumnsProps, 'entries'>): ReactN
 
 const useStyles = createThemedStyles(({ colors }) => ({
   picture: { width: '100%', aspectRatio: 4 / 3, borderRadius: radii.button },
-  stackedLink: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  thumbnail: { width: 56, height: 56, borderRadius: radii.button },
   titles: {
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.sm,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CriterionValue } from './CriterionValue';
 import { EntryColumns, type ColumnsProps } from './EntryColumns';
+import { EntryThumbnail } from './EntryThumbnail';
 import { useOfferNameFormatter } from '../../../hooks/favourites/useOfferNameFormatter';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import {
@@ -12,7 +13,6 @@ import {
   listSharedAmenities,
   type Criterion,
 } from '../../../utils/favourites/comparison';
-import { RemotePicture } from '../../common';
 import { Column, Icon, Row, Text } from '../../ui';
 
 type Props = ColumnsProps & { criterion: Criterion };
@@ -39,12 +39,10 @@ export function ComparisonRow({ criterion, entries, isStacked }: Props): ReactNo
           {t('favourites.comparison.sharedAmenities', { amenities: sharedNames.join(', ') })}
         </Text>
       )}
-      <EntryColumns entries={entries} isStacked={isStacked}>
+      <EntryColumns entries={entries} isStacked={isStacked} hasDividers={!isStacked}>
         {(entry) => (
-          <Row accessible testID={`comparison-${criterion}`} align="flex-start" gap="none">
-            {isStacked && (
-              <RemotePicture picture={entry.offer.property.picture} style={styles.thumbnail} />
-            )}
+          <Row accessible testID={`comparison-${criterion}`} align="flex-start" gap="md">
+            {isStacked && <EntryThumbnail offer={entry.offer} />}
             <Column flex={1}>
               <CellName name={formatOfferName(entry.offer)} isVisible={isStacked} />
               <CriterionValue
@@ -99,7 +97,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-  thumbnail: { width: 36, height: 36, marginRight: spacing.md, borderRadius: radii.small },
   // Tighter than a Badge, which does not fit a third of the screen.
   bestMark: {
     alignSelf: 'flex-start',

@@ -27,7 +27,7 @@ export function ComparisonTable({ pricesQuery, ...columns }: Props): ReactNode {
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     >
-      <Column gap="md" style={[styles.section, isStacked && styles.stackedLinks]}>
+      <Column gap="md" style={styles.section}>
         <StalePricesNotice entries={entries} pricesQuery={pricesQuery} />
         {hasDifferentParties(entries) && (
           <Notice
@@ -47,7 +47,6 @@ export function ComparisonTable({ pricesQuery, ...columns }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0, paddingHorizontal: 0 },
+  content: { gap: 0, paddingHorizontal: 0, paddingBottom: 0 },
   section: { paddingHorizontal: spacing.gutter },
-  stackedLinks: { paddingBottom: spacing.lg },
 });

@@ -13,7 +13,7 @@ export function ValueLines({ value, variant = 'caption', details = [] }: Props):
           {value}
         </Text>
       ) : null}
-      {details.filter(Boolean).map((detail) => (
+      {details.map((detail) => (
         <Text key={detail} variant="caption" color="textSecondary">
           {detail}
         </Text>

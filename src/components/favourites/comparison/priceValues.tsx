@@ -9,17 +9,14 @@ import type { PricedEntry } from '../../../utils/favourites/favouriteEntries';
 type Props = { entry: PricedEntry };
 type AmountProps = Props & { cents: number | null; details?: string[] };
 
-/** An entry that cannot be booked shows its reason, because nobody can pay its price. */
+/** An entry that cannot be booked shows no amount, because nobody can pay it. */
 function Amount({ entry, cents, details }: AmountProps): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
-  const reason = entry.offer.unbookableReason;
-  if (reason) {
-    return <ValueLines details={[t(`catalogue.unbookableReasons.${reason}`)]} />;
+  if (entry.offer.unbookableReason || cents === null) {
+    return <ValueLines details={[t('favourites.comparison.noPrice')]} />;
   }
-  return (
-    cents !== null && <ValueLines variant="heading" value={formatPrice(cents)} details={details} />
-  );
+  return <ValueLines variant="heading" value={formatPrice(cents)} details={details} />;
 }
 
 export function TotalValue({ entry }: Props): ReactNode {
@@ -27,6 +24,9 @@ export function TotalValue({ entry }: Props): ReactNode {
   const { formatParty } = useFormatters();
   const { formatAge } = useCriteriaFormatters();
   const { favourite, offer } = entry;
+  if (offer.unbookableReason) {
+    return <ValueLines value={t(`catalogue.unbookableReasons.${offer.unbookableReason}`)} />;
+  }
   const party = t('favourites.forParty', { party: formatParty(favourite) });
   const ages = favourite.childAges.map((age) => formatAge(age)).join(', ');
   // A narrow column would otherwise wrap between a number and its noun.
