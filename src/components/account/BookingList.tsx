@@ -7,7 +7,7 @@ import { getBookingsAgeDays, useBookings } from '../../hooks/bookings/useBooking
 import { useIsSignedIn } from '../../store/session';
 import { spacing } from '../../theme';
 import { groupBookings } from '../../utils/bookings/bookings';
-import { BookingCard, NextTripCard } from '../bookings/BookingCard';
+import { BookingCard, LargeBookingCard } from '../bookings/BookingCard';
 import { QueryFallback, useContentPadding, useRefreshControl } from '../common';
 import { EmptyState, Skeleton, SkeletonBlock, Text } from '../ui';
 
@@ -19,8 +19,10 @@ export function BookingList({ header }: Props): ReactNode {
   const isSignedIn = useIsSignedIn();
   const { data: bookings = [], refetch } = useBookings();
   const refreshControl = useRefreshControl(refetch);
-  const { upcoming, past } = groupBookings(bookings, getBookingsAgeDays());
+  const { current, upcoming, past } = groupBookings(bookings, getBookingsAgeDays());
+  const hasActiveBookings = past.length < bookings.length;
   const sections = [
+    { key: 'current', data: current },
     { key: 'next', data: upcoming.slice(0, 1) },
     { key: 'upcoming', data: upcoming.slice(1) },
     { key: 'past', data: past },
@@ -38,22 +40,27 @@ export function BookingList({ header }: Props): ReactNode {
       )}
       renderItem={({ item, section }) => (
         <View style={styles.item}>
-          {section.key === 'next' ? (
-            <NextTripCard booking={item} />
+          {section.key === 'current' || section.key === 'next' ? (
+            <LargeBookingCard booking={item} />
           ) : (
             <BookingCard booking={item} />
           )}
         </View>
       )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={isSignedIn ? EmptyBookingList : null}
+      ListHeaderComponent={
+        <>
+          {header}
+          {isSignedIn && !hasActiveBookings && <ActiveBookingsFallback />}
+        </>
+      }
+      ListHeaderComponentStyle={hasActiveBookings ? undefined : styles.fullHeight}
       refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, contentPadding]}
+      contentContainerStyle={[styles.fullHeight, contentPadding]}
     />
   );
 }
 
-function EmptyBookingList(): ReactNode {
+function ActiveBookingsFallback(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useBookings();
@@ -78,7 +85,7 @@ function EmptyBookingList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  fullHeight: { flexGrow: 1 },
   section: { marginTop: spacing.xl },
   item: { paddingTop: spacing.md },
 });

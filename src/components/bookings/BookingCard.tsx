@@ -18,7 +18,7 @@ import { Badge, Card, Column, Row, Text, Touchable } from '../ui';
 type Props = { booking: BookingDetail };
 type LinkProps = Props & { header?: ReactNode; children?: ReactNode };
 
-export function NextTripCard({ booking }: Props): ReactNode {
+export function LargeBookingCard({ booking }: Props): ReactNode {
   return <BookingLink booking={booking} header={<TripPicture booking={booking} />} />;
 }
 

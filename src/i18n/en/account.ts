@@ -7,6 +7,7 @@ export const account: Translations['account'] = {
   guestHeading: 'Your trips, in your pocket',
   guestAction: 'Sign in or register',
   bookings: {
+    current: 'Your current trip',
     next: 'Your next trip',
     upcoming: 'Coming up',
     past: 'Past and cancelled',

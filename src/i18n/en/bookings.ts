@@ -8,6 +8,7 @@ export const bookings: Translations['bookings'] = {
     documents_ready: 'Documents ready',
     cancelled: 'Cancelled',
     overdue: 'Payment overdue',
+    completed: 'Trip completed',
   },
   countdown: {
     upcoming: '{{dayCount}} days to go',

@@ -5,6 +5,7 @@ export const account = {
   guestHeading: 'I tuoi viaggi, in tasca',
   guestAction: 'Accedi o registrati',
   bookings: {
+    current: 'Sei in viaggio',
     next: 'Il tuo prossimo viaggio',
     upcoming: 'In programma',
     past: 'Passati e annullati',

@@ -5,7 +5,8 @@ export const bookings = {
     paid: 'Saldata',
     documents_ready: 'Documenti pronti',
     cancelled: 'Annullata',
-    overdue: 'Pagamento scaduto',
+    overdue: 'Pagamento in ritardo',
+    completed: 'Viaggio concluso',
   },
   countdown: {
     upcoming: 'si parte tra {{dayCount}} giorni',

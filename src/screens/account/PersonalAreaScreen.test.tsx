@@ -30,18 +30,21 @@ test.each([
   expect(navigationRef.getCurrentRoute()?.name).toBe(expectedRoute);
 });
 
-test('the soonest trip comes first, then later trips, then past ones', async () => {
+test('trips are listed as current, next, later and past', async () => {
   const items = [
     createNamedBooking('Hotel Estate', { daysUntilDeparture: 200 }),
     createNamedBooking('Hotel Ricordo', { daysUntilDeparture: -60, isPast: true }),
+    createNamedBooking('Hotel Oggi', { daysUntilDeparture: -2 }),
     createNamedBooking('Hotel Pasqua', { daysUntilDeparture: 80 }),
   ];
   mockApi.onGet('/me/bookings').reply(200, { items });
 
   await openPersonalArea();
 
-  const texts = await screen.findAllByText(/^Hotel |prossimo viaggio|^In programma|^Passati/);
+  const texts = await screen.findAllByText(/^Hotel | viaggio$|^In programma|^Passati/);
   expect(texts.map((text) => text.props.children)).toEqual([
+    'Sei in viaggio',
+    'Hotel Oggi',
     'Il tuo prossimo viaggio',
     'Hotel Pasqua',
     'In programma',
@@ -51,8 +54,20 @@ test('the soonest trip comes first, then later trips, then past ones', async () 
   ]);
 });
 
-test('an account without bookings is offered the search', async () => {
-  mockApi.onGet('/me/bookings').reply(200, { items: [] });
+test('a trip that is over is labelled as completed', async () => {
+  const items = [createBooking({ status: 'documents_ready', isPast: true })];
+  mockApi.onGet('/me/bookings').reply(200, { items });
+
+  await openPersonalArea();
+
+  expect(await screen.findByText('Viaggio concluso')).toBeOnTheScreen();
+});
+
+test.each([
+  ['no bookings', []],
+  ['only past trips', [createBooking({ isPast: true })]],
+])('an account with %s is offered the search', async (_description, items) => {
+  mockApi.onGet('/me/bookings').reply(200, { items });
   const user = await openPersonalArea();
 
   await user.press(await screen.findByRole('button', { name: 'Cerca una vacanza' }));

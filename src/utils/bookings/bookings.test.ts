@@ -22,7 +22,7 @@ test('upcoming bookings are ordered by departure', () => {
 test('cancelled and completed bookings are past', () => {
   const bookings = [createCancelledBooking(), createBooking({ isPast: true })];
 
-  expect(groupBookings(bookings, 0)).toEqual({ upcoming: [], past: bookings });
+  expect(groupBookings(bookings, 0)).toEqual({ current: [], upcoming: [], past: bookings });
 });
 
 test('a trip that has ended since the list was stored is past', () => {

@@ -3,7 +3,9 @@ import type { BookingDetail } from '../../../api/generated';
 type TripPhase = 'upcoming' | 'tomorrow' | 'today' | 'inProgress' | 'completed';
 
 type BookingGroups = {
-  /** Not cancelled and not over, soonest first. */
+  /** Departed and not over. */
+  current: BookingDetail[];
+  /** Not cancelled and not departed, soonest first. */
   upcoming: BookingDetail[];
   /** Cancelled or over, in the order given. */
   past: BookingDetail[];
@@ -25,14 +27,15 @@ export function isBookingActive(booking: BookingDetail): boolean {
 
 /** `ageDays` have passed since the server sent `bookings`, so a trip may have ended since. */
 export function groupBookings(bookings: BookingDetail[], ageDays: number): BookingGroups {
-  const isUpcoming = (booking: BookingDetail): boolean =>
-    isBookingActive(booking) &&
-    getTripPhase(booking.daysUntilDeparture - ageDays, booking.nights) !== 'completed';
+  const getPhase = (booking: BookingDetail): TripPhase =>
+    getTripPhase(booking.daysUntilDeparture - ageDays, booking.nights);
+  const active = bookings
+    .filter((booking) => isBookingActive(booking) && getPhase(booking) !== 'completed')
+    .sort((first, second) => first.daysUntilDeparture - second.daysUntilDeparture);
   return {
-    upcoming: bookings
-      .filter(isUpcoming)
-      .sort((first, second) => first.daysUntilDeparture - second.daysUntilDeparture),
-    past: bookings.filter((booking) => !isUpcoming(booking)),
+    current: active.filter((booking) => getPhase(booking) === 'inProgress'),
+    upcoming: active.filter((booking) => getPhase(booking) !== 'inProgress'),
+    past: bookings.filter((booking) => !active.includes(booking)),
   };
 }
 
