@@ -37,12 +37,14 @@ export function AccountLinks({ isGuest = false }: Props): ReactNode {
       badgeCount: unreadCount,
       onPress: () => navigation.navigate('Support'),
     },
-    {
-      icon: isGuest ? 'settings-outline' : 'person-outline',
-      title: t(isGuest ? 'account.settings.title' : 'account.profile.title'),
-      onPress: () => navigation.navigate('Profile'),
-    },
   ];
+  if (!isGuest) {
+    links.push({
+      icon: 'person-outline',
+      title: t('account.profile.title'),
+      onPress: () => navigation.navigate('Profile'),
+    });
+  }
 
   if (isGuest || isLargeText) {
     return (
@@ -88,5 +90,5 @@ function LinkTile({ icon, title, subtitle, badgeCount = 0, onPress }: Link): Rea
 const styles = StyleSheet.create({
   tile: { flex: 1 },
   card: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.lg },
-  badge: { position: 'absolute', top: spacing.sm, left: '50%', marginLeft: spacing.xs },
+  badge: { position: 'absolute', top: spacing.xs, left: '50%', marginLeft: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { AccountGreeting } from '../../components/account/AccountGreeting';
 import { AccountLinks } from '../../components/account/AccountLinks';
 import { BookingList } from '../../components/account/BookingList';
 import { GuestInvitation } from '../../components/account/GuestInvitation';
+import { PreferenceList } from '../../components/account/PreferenceList';
 import { Screen, ScrollContent } from '../../components/common';
 import { Button, Column } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
@@ -26,6 +27,7 @@ export function PersonalAreaScreen({ navigation }: ScreenProps<'PersonalArea'>):
         <ScrollContent>
           <GuestInvitation />
           <AccountLinks isGuest />
+          <PreferenceList />
         </ScrollContent>
       </Screen>
     );

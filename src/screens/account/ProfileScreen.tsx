@@ -23,14 +23,9 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
     showToast({ message });
   }
 
+  // Sign-out removes the user before the screen closes.
   if (!user) {
-    return (
-      <Screen title={t('account.settings.title')}>
-        <ScrollContent>
-          <PreferenceList />
-        </ScrollContent>
-      </Screen>
-    );
+    return null;
   }
   return (
     <Screen title={t('account.profile.title')}>
