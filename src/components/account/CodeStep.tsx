@@ -9,7 +9,7 @@ import { useVerifyCode, type CodeRequest } from '../../hooks/account/useSignIn';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { SIGN_IN_CODE_LENGTH } from '../../utils/account/signIn';
 import { formatEmail } from '../../utils/emails';
-import { Button, Column, Notice, Text, TextButton } from '../ui';
+import { Button, Column, Text, TextButton } from '../ui';
 
 type Props = {
   request: CodeRequest;
@@ -56,11 +56,15 @@ export function CodeStep({ request, onCodeSent, onChangeEmail, onSignedIn }: Pro
   return (
     <SignInLayout
       heading={t('signIn.codeHeading')}
-      message={t('signIn.codeMessage', {
-        email: formatEmail(request.email),
-        minutes: request.lifetimeMinutes,
-      })}
-      footer={
+      message={
+        <>
+          {t('signIn.codeMessage')}
+          {'\n'}
+          <Text weight="bold">{formatEmail(request.email)}</Text>
+        </>
+      }
+      errorMessage={canRetry ? errorMessage : undefined}
+      action={
         <Button
           label={t(canRetry ? 'common.retry' : 'common.continue')}
           isDisabled={!isComplete}
@@ -74,10 +78,9 @@ export function CodeStep({ request, onCodeSent, onChangeEmail, onSignedIn }: Pro
         onChange={changeCode}
         errorMessage={canRetry ? undefined : errorMessage}
       />
-      {canRetry && <Notice tone="error" message={errorMessage} />}
       <Column>
         <Text variant="caption" color="textSecondary">
-          {t('signIn.spamHint')}
+          {t('signIn.codeHint', { minutes: request.lifetimeMinutes })}
         </Text>
         <ResendCodeButton request={request} onCodeSent={restartEntry} />
         <TextButton icon="create-outline" label={t('signIn.changeEmail')} onPress={onChangeEmail} />

@@ -13,7 +13,7 @@ import {
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useAccountStore } from '../../store/session';
 import { isEmailAddress, normalizeEmail } from '../../utils/account/signIn';
-import { Button, Card, Notice, TextField } from '../ui';
+import { Button, Card, TextField } from '../ui';
 
 type Props = {
   purpose: 'booking' | 'account';
@@ -36,6 +36,7 @@ export function EmailStep({ purpose, previousRequest, onCodeSent }: Props): Reac
     name: 'email',
     rules: { validate: isEmailAddress },
   });
+  const fieldError = t(field.value.trim() ? 'errors.invalid_email' : 'signIn.emailMissing');
 
   const submitEmail = handleSubmit((values) => {
     const email = normalizeEmail(values.email);
@@ -57,7 +58,8 @@ export function EmailStep({ purpose, previousRequest, onCodeSent }: Props): Reac
     <SignInLayout
       heading={t(`signIn.purposes.${purpose}.heading`)}
       message={t(`signIn.purposes.${purpose}.message`)}
-      footer={
+      errorMessage={canRetry ? requestError : undefined}
+      action={
         <Button
           label={t(canRetry ? 'common.retry' : 'signIn.sendCode')}
           isPending={codeRequest.isPending}
@@ -74,7 +76,7 @@ export function EmailStep({ purpose, previousRequest, onCodeSent }: Props): Reac
         value={field.value}
         onChangeText={changeEmail}
         onSubmitEditing={() => submitEmail()}
-        errorMessage={fieldState.invalid || isEmailRefused ? t('errors.invalid_email') : undefined}
+        errorMessage={fieldState.invalid || isEmailRefused ? fieldError : undefined}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -82,7 +84,6 @@ export function EmailStep({ purpose, previousRequest, onCodeSent }: Props): Reac
         enterKeyHint="send"
         submitBehavior="submit"
       />
-      {canRetry && <Notice tone="error" message={requestError} />}
       <Card>
         <AccountBenefits />
       </Card>

@@ -44,6 +44,14 @@ describe('the email step', () => {
     expect(screen.getByText(/per mandarti conferma e documenti/)).toBeOnTheScreen();
   });
 
+  test('asks for an address when the field is empty', async () => {
+    await openSignIn();
+
+    await submitEmail('');
+
+    expect(screen.getByHintText('Inserisci il tuo indirizzo email.')).toBeOnTheScreen();
+  });
+
   test('reports a malformed address without a request', async () => {
     await openSignIn();
 
@@ -194,7 +202,7 @@ describe('the code step', () => {
     await user.press(screen.getByRole('button', { name: 'Cambia indirizzo' }));
     await submitEmail('marco@example.com');
 
-    expect(screen.getByText(/a marco\u200B@example.com/)).toBeOnTheScreen();
+    expect(screen.getByText('marco\u200B@example.com')).toBeOnTheScreen();
   });
 
   test('reopens without a request for an unchanged address within the resend delay', async () => {
