@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column, Skeleton, SkeletonBlock } from '../ui';
 
 export function ThreadSkeleton(): ReactNode {
   return (
-    <Skeleton>
+    <Skeleton style={styles.skeleton}>
       <Column align="flex-end">
         <SkeletonBlock height={66} width="70%" radius="card" />
       </Column>
@@ -15,3 +16,5 @@ export function ThreadSkeleton(): ReactNode {
     </Skeleton>
   );
 }
+
+const styles = StyleSheet.create({ skeleton: { marginTop: 'auto' } });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import type { SupportThreadMessage } from '../../../api/generated';
 import { invalidateSupportThread } from '../../hooks/support/useSupportThread';
@@ -73,6 +73,18 @@ describe('the thread', () => {
     expect(mockApi.history.post).toMatchObject([
       { url: '/me/support/read', data: '{"lastMessageId":"reply-2"}' },
     ]);
+  });
+
+  test('announces a reply that arrives while it is open', async () => {
+    await openSupport();
+    mockThread([createStaffReply()], 1);
+
+    await act(invalidateSupportThread);
+    await advanceTime(10);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      '1 risposta da leggere',
+    );
   });
 
   test('is not marked as read in the background', async () => {

@@ -7,13 +7,17 @@ import { ContactsButton } from '../../components/support/ContactsButton';
 import { MessageComposer } from '../../components/support/MessageComposer';
 import { MessageList } from '../../components/support/MessageList';
 import { ThreadSkeleton } from '../../components/support/ThreadSkeleton';
-import { EmptyState } from '../../components/ui';
+import { EmptyState, useAnnouncement } from '../../components/ui';
 import { useSupportChat } from '../../hooks/support/useSupportChat';
+import { useUnreadCount } from '../../hooks/support/useUnreadCount';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SupportScreen({ route }: ScreenProps<'Support'>): ReactNode {
   const { t } = useTranslation();
   const { threadQuery, rows } = useSupportChat(route.params?.bookingId, route.params?.initialText);
+  const unreadCount = useUnreadCount();
+  useAnnouncement(unreadCount > 0 ? t('support.unreadCount', { count: unreadCount }) : undefined);
+
   const hasMessages = rows.length > 0;
   const fallback =
     threadQuery.isEnabled && !threadQuery.data ? (
