@@ -61,7 +61,7 @@ export const bookings: Translations['bookings'] = {
     },
     by_traveller: {
       title: 'You cancelled this booking',
-      message: 'You cancelled it on {{date}}, at no cost.',
+      message: 'We released your places on {{date}}, at no cost.',
     },
     by_staff: {
       title: 'Cancelled by our team',

@@ -98,7 +98,7 @@ export const favourites: Translations['favourites'] = {
     sharedAmenities: 'In common: {{amenities}}',
     openProperty: 'See details: {{name}}',
     choose: 'Choose and book',
-    chooseTitle: 'Which one?',
+    chooseTitle: 'Which one to book?',
     book: 'Book',
     alternatives: 'Options',
     differentPartiesTitle: 'The travellers are not the same',

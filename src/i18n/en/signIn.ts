@@ -33,6 +33,7 @@ export const signIn: Translations['signIn'] = {
   resent: 'New code sent. The previous one no longer works.',
   changeEmail: 'Change address',
   expiredTitle: 'Your session has expired',
-  expiredMessage: 'You can still read what is on your phone. Sign in to update it and to pay.',
+  expiredMessage:
+    'You can still see your bookings and documents. Sign in to update them and to pay.',
   signInAgain: 'Sign in again',
 };

@@ -32,7 +32,7 @@ export const account = {
     saved: 'Viaggiatore salvato',
     remove: 'Rimuovi viaggiatore',
     removeTitle: 'Rimuovere {{name}}?',
-    removeMessage: 'Non lo proporremo più quando prenoti. Le prenotazioni già fatte non cambiano.',
+    removeMessage: 'Non ti proporremo più questo nome. Le prenotazioni già fatte non cambiano.',
     removeConfirm: 'Rimuovi',
     removed: 'Viaggiatore rimosso',
   },
@@ -48,7 +48,7 @@ export const account = {
     languageHint: 'Vale anche per le email che ti mandiamo.',
     appearance: 'Aspetto',
     options: {
-      system: 'Come il telefono',
+      system: 'Come sul telefono',
       it: 'Italiano',
       en: 'English',
       light: 'Chiaro',

@@ -38,7 +38,7 @@ export const bookings = {
   cancel: {
     action: 'Annulla la prenotazione',
     free: 'Gratis, finché non hai pagato',
-    title: 'Vuoi annullare?',
+    title: 'Annullare la prenotazione?',
     message:
       'Liberiamo subito volo e camera, senza costi. Se prenoti di nuovo, prezzo e disponibilità potrebbero cambiare.',
     confirm: 'Sì, annulla',
@@ -59,7 +59,7 @@ export const bookings = {
     },
     by_traveller: {
       title: 'Hai annullato la prenotazione',
-      message: 'L’hai annullata {{date}}, senza costi.',
+      message: 'Abbiamo liberato i posti {{date}}, senza costi.',
     },
     by_staff: {
       title: 'Annullata dall’assistenza',

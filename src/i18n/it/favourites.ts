@@ -13,7 +13,7 @@ export const favourites = {
   priceRise: 'Salito di {{amount}}',
   otherDates: 'Vedi altre date',
   otherOptions: 'Vedi le alternative',
-  checkingPrices: 'Controllo i prezzi…',
+  checkingPrices: 'Aggiorniamo i prezzi…',
   pricesCurrent: 'Prezzi aggiornati',
   pricesChecked: 'Prezzi controllati {{date}} alle {{time}}',
   pricesOutdated: 'Potrebbero essere cambiati: li aggiorniamo appena torni online.',
@@ -40,7 +40,7 @@ export const favourites = {
     action: 'Cerca una vacanza',
   },
   guest: {
-    message: 'Questi preferiti sono solo su questo telefono. Con un account li ritrovi ovunque.',
+    message: 'I tuoi preferiti sono solo su questo telefono. Con un account li ritrovi ovunque.',
     findSaved: 'Ne hai già salvati? Accedi',
   },
   limit: {
@@ -96,7 +96,7 @@ export const favourites = {
     sharedAmenities: 'In comune: {{amenities}}',
     openProperty: 'Vedi i dettagli: {{name}}',
     choose: 'Scegli e prenota',
-    chooseTitle: 'Quale prenoti?',
+    chooseTitle: 'Quale vuoi prenotare?',
     book: 'Prenota',
     alternatives: 'Alternative',
     differentPartiesTitle: 'I viaggiatori non sono gli stessi',

@@ -18,7 +18,7 @@ export const signIn = {
   },
   emailLabel: 'Email',
   emailPlaceholder: 'nome@esempio.it',
-  emailHint: 'È la prima volta? L’account si crea da solo.',
+  emailHint: 'È la prima volta? Creiamo noi il tuo account.',
   emailMissing: 'Inserisci il tuo indirizzo email.',
   sendCode: 'Invia il codice',
   codeHeading: 'Controlla la posta',
@@ -31,6 +31,7 @@ export const signIn = {
   resent: 'Nuovo codice inviato. Il precedente non vale più.',
   changeEmail: 'Cambia indirizzo',
   expiredTitle: 'La sessione è scaduta',
-  expiredMessage: 'Quello che hai sul telefono resta leggibile. Accedi per aggiornarlo e pagare.',
+  expiredMessage:
+    'Puoi ancora consultare prenotazioni e documenti. Accedi per aggiornarli e per pagare.',
   signInAgain: 'Accedi di nuovo',
 };
