@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { cancelBookingWithFee, recordRefund } from '../../api/generated';
+import {
+  cancelBookingWithFee,
+  recordRefund,
+  reverseTransfer,
+  withdrawDocument,
+} from '../../api/generated';
 import { addDays } from '../../src/utils/dates';
 import {
   captureWhenShown,
@@ -53,6 +58,14 @@ test('unpaid booking', async ({ page, backend }) => {
   await captureWhenShown(page, 'Hai annullato', 'booking-cancelled');
 });
 
+test('reversed transfer', async ({ page, backend }) => {
+  const booking = await openNewBooking(page, backend, { paidCents: 40_000 });
+  const { id } = await receiveTransfer(backend, booking, 120_000);
+  await reverseTransfer({ client: await backend.getStaffClient(), path: { id } });
+  await page.reload();
+  await captureWhenShown(page, 'è stato stornato', 'booking-reversed-transfer');
+});
+
 test('overdue and refunded booking', async ({ page, backend }) => {
   const booking = await openNewBooking(page, backend, { plan: 'instalments', paidCents: 53_334 });
   await backend.setClock(`${addDays(booking.schedule[1]!.dueDate, 2)}T10:00:00Z`);
@@ -69,11 +82,14 @@ test('overdue and refunded booking', async ({ page, backend }) => {
 
 test('documents', async ({ page, browser, backend }) => {
   const booking = await openNewBooking(page, backend, { paidCents: 160_000 });
-  await uploadPdf(browser, backend, booking, 'Voucher hotel');
+  const voucher = await uploadPdf(browser, backend, booking, 'Voucher hotel');
   await page.getByText('Disponibile offline').waitFor();
   await failRequests(page, '/documents');
   await uploadPdf(browser, backend, booking, 'Polizza assicurativa');
   await captureWhenShown(page, 'Da scaricare', 'booking-documents');
+  await page.getByRole('button', { name: 'Polizza assicurativa' }).click();
+  await captureWhenShown(page, 'Download non riuscito', 'booking-download-failed');
+  await page.getByText('Download non riuscito').waitFor({ state: 'hidden' });
   await stallRequests(page, '/documents');
   await page.getByRole('button', { name: 'Polizza assicurativa' }).click();
   await captureWhenShown(page, 'Download in corso', 'booking-downloading');
@@ -81,6 +97,8 @@ test('documents', async ({ page, browser, backend }) => {
   await page.getByRole('button', { name: 'Condividi' }).waitFor();
   await page.waitForTimeout(PDF_RENDER_DELAY_MS);
   await captureContent(page, 'document');
+  await withdrawDocument({ client: await backend.getStaffClient(), path: { id: voucher.id } });
+  await captureWhenShown(page, 'Documento non più disponibile', 'document-withdrawn');
 });
 
 test('booking without a connection or a session', async ({ page, backend }) => {

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { Offer } from '../../api/generated';
+import { searchDepartures, type Offer } from '../../api/generated';
 import { MAX_FAVOURITE_COUNT } from '../../src/utils/favourites/favouriteChanges';
 import type { Account, Backend } from '../support/backend';
 import { captureContent, captureState, scrollToHeading } from '../support/capture';
+import { sellOutFlight } from '../support/checkout';
 import {
   findOffer,
   getFavouriteCard,
@@ -58,6 +59,12 @@ test('favourites list', async ({ page, backend }) => {
   await captureContent(page, 'favourites-selecting');
   await pressButton(page, 'Annulla');
 
+  await failRequests(page, '/favourites/prices');
+  await page.reload();
+  await expect(page.getByText(/^Prezzi controllati/)).toBeVisible();
+  await captureState(page, 'favourites-refresh-error');
+  await page.unrouteAll();
+
   await setOffline(page, true);
   await page.reload();
   await captureState(page, 'favourites-offline');
@@ -67,12 +74,9 @@ test('favourites list', async ({ page, backend }) => {
   await backend.setFaults([{ kind: 'unauthorized', pathPrefix: '/me/favourites' }]);
   await setOffline(page, false);
   await expect(page.getByText('La sessione è scaduta')).toBeVisible();
-  await captureState(page, 'favourites-expired');
-
-  await failRequests(page, '/favourites/prices');
   await page.reload();
-  await expect(page.getByText(/^Prezzi controllati/)).toBeVisible();
-  await captureState(page, 'favourites-refresh-error');
+  await expect(page.getByText('Prezzi aggiornati')).toBeVisible();
+  await captureState(page, 'favourites-expired');
 });
 
 test('favourites fallbacks', async ({ page, backend }) => {
@@ -97,9 +101,13 @@ test('favourites fallbacks', async ({ page, backend }) => {
 test('favourites limit', async ({ page, backend }) => {
   const account = await backend.createAccount();
   const offer = await findOffer(backend, 'maldives');
-  const savedOffer = await findOffer(backend, 'baia-dei-coralli-resort');
-  for (let index = MAX_FAVOURITE_COUNT - 1; index >= 0; index--) {
-    await saveToAccount(account, savedOffer, { departureId: savedOffer.departureId + index });
+  const query = { destinationId: 'greece', limit: 4 };
+  const { data } = await searchDepartures({ client: backend.client, query });
+  // The list starts with the latest additions, which are four different properties.
+  for (let offset = MAX_FAVOURITE_COUNT / query.limit - 1; offset >= 0; offset--) {
+    for (const savedOffer of data.items) {
+      await saveToAccount(account, savedOffer, { departureId: savedOffer.departureId + offset });
+    }
   }
   await openList(page, account);
   await captureState(page, 'favourites-limit');
@@ -134,6 +142,18 @@ test('comparison', async ({ page, backend }) => {
   await captureContent(page, 'comparison-parties');
   await setOffline(page, true);
   await captureState(page, 'comparison-offline');
+});
+
+test('comparison with a sold-out column', async ({ page, backend }) => {
+  const { account, offers } = await createShortlist(backend);
+  const soldOutOffer = await findOffer(backend, 'tunisia');
+  await saveToAccount(account, soldOutOffer);
+  await openList(page, account);
+  await selectForComparison(page, [soldOutOffer, ...offers.slice(0, 2)]);
+  await sellOutFlight(backend, soldOutOffer);
+  await pressButton(page, 'Confronta 3 vacanze');
+  await expect(page.getByRole('button', { name: /^Alternative/ })).toBeVisible();
+  await captureContent(page, 'comparison-sold-out');
 });
 
 test('guest list and comparison fallbacks', async ({ page, backend }) => {

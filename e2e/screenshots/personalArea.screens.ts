@@ -51,6 +51,22 @@ test('personal area with bookings', async ({ page, backend }) => {
   await captureState(page, 'profile-expired');
 });
 
+test('personal area during and after a trip', async ({ page, backend }) => {
+  const account = await backend.createAccount();
+  const booking = await bookOffer(backend, account, { plan: 'full' });
+  await receiveTransfer(backend, booking);
+
+  await backend.setClock(`${addDays(booking.date, 2)}T10:00:00Z`);
+  await openSignedIn(page, account, '/account');
+  await expect(page.getByText('Sei in viaggio')).toBeVisible();
+  await captureState(page, 'personal-area-travelling');
+
+  await backend.setClock(`${addDays(booking.returnDate, 2)}T10:00:00Z`);
+  await page.reload();
+  await expect(page.getByText('Viaggio concluso')).toBeVisible();
+  await captureState(page, 'personal-area-completed');
+});
+
 test('personal area without bookings', async ({ page, backend }) => {
   await stallRequests(page, '/me/bookings');
   await openSignedIn(page, await backend.createAccount(), '/account');

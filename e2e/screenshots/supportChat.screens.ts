@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import { sendSupportMessage } from '../../api/generated';
 import type { Account, Backend } from '../support/backend';
-import { bookOffer } from '../support/bookings';
+import { bookOffer, openNewBooking } from '../support/bookings';
 import { captureContent, captureState } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { failRequests, openSignedIn, setOffline, stallRequests } from '../support/phone';
@@ -53,6 +53,13 @@ test('support thread', async ({ page, backend }) => {
 
   await page.getByRole('textbox', { name: 'Messaggio' }).fill('Vorrei sapere anche… '.repeat(195));
   await captureState(page, 'support-too-long');
+});
+
+test('support with a cancellation request', async ({ page, backend }) => {
+  await openNewBooking(page, backend, { paidCents: 40_000 });
+  await pressButton(page, /^Chiedi l’annullamento/);
+  await expect(page.getByText('Come possiamo aiutarti?')).toBeVisible();
+  await captureState(page, 'support-cancellation');
 });
 
 test('support for a guest', async ({ page }) => {

@@ -14,6 +14,7 @@ import {
   type Offer,
   type PaymentMethod,
   type PaymentPlan,
+  type StaffTransfer,
 } from '../../api/generated';
 
 const TRAVELLERS = [
@@ -50,11 +51,12 @@ export async function receiveTransfer(
   backend: Backend,
   booking: BookingDetail,
   amountCents = booking.nextDueCents,
-): Promise<void> {
-  await confirmTransfer({
+): Promise<StaffTransfer> {
+  const { data } = await confirmTransfer({
     client: await backend.getStaffClient(),
     body: { reference: booking.code, amountCents, bankTransactionId: randomUUID() },
   });
+  return data;
 }
 
 /** Books for a new account, optionally settles `paidCents`, and opens Booking detail. */
