@@ -39,21 +39,18 @@ test('a guest changes the language at once', async () => {
   expect(await screen.findByRole('heading', { name: 'Personal area' })).toBeOnTheScreen();
 });
 
-test('trips are listed as current, next, later and past', async () => {
+test('the soonest trip comes first, then later trips, then past ones', async () => {
   const items = [
     createNamedBooking('Hotel Estate', { daysUntilDeparture: 200 }),
     createNamedBooking('Hotel Ricordo', { daysUntilDeparture: -60, isPast: true }),
-    createNamedBooking('Hotel Oggi', { daysUntilDeparture: -2 }),
     createNamedBooking('Hotel Pasqua', { daysUntilDeparture: 80 }),
   ];
   mockApi.onGet('/me/bookings').reply(200, { items });
 
   await openPersonalArea();
 
-  const texts = await screen.findAllByText(/^Hotel | viaggio$|^In programma|^Passati/);
+  const texts = await screen.findAllByText(/^Hotel |prossimo viaggio|^In programma|^Passati/);
   expect(texts.map((text) => text.props.children)).toEqual([
-    'Sei in viaggio',
-    'Hotel Oggi',
     'Il tuo prossimo viaggio',
     'Hotel Pasqua',
     'In programma',
@@ -63,13 +60,16 @@ test('trips are listed as current, next, later and past', async () => {
   ]);
 });
 
-test('a trip that is over is labelled as completed', async () => {
-  const items = [createBooking({ status: 'documents_ready', isPast: true })];
+test.each([
+  ['in progress', 'Sei in viaggio', { daysUntilDeparture: -2 }],
+  ['over', 'Viaggio concluso', { isPast: true }],
+])('a trip that is %s reads "%s"', async (_description, expectedText, overrides) => {
+  const items = [createBooking({ status: 'documents_ready', ...overrides })];
   mockApi.onGet('/me/bookings').reply(200, { items });
 
   await openPersonalArea();
 
-  expect(await screen.findByText('Viaggio concluso')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test.each([
