@@ -21,7 +21,7 @@ test('destination', async ({ page }) => {
   await captureContent(page, 'destination-map');
 
   await setMaxPrice(page, '100');
-  await expect(page.getByText('Nessuna struttura con questi filtri')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Rimuovi i filtri' })).toBeVisible();
   await captureState(page, 'destination-empty');
 });
 
