@@ -78,7 +78,7 @@ const useStyles = createThemedStyles(({ fontScale }) => {
     row: { flex: undefined },
     marker: { position: 'absolute', left: 0, height: titleHeight, justifyContent: 'center' },
     line: {
-      flex: undefined,
+      flex: 0,
       marginTop: titleHeight,
       marginLeft: lineInset,
       marginRight: lineInset + spacing.md,
