@@ -110,7 +110,7 @@ test.each([
     const user = await renderComparison({ services: createTestServices({ fontScale }) }, width);
 
     await user.press(screen.getByLabelText('Scegli e prenota'));
-    await user.press(await screen.findByRole('button', { name: /1\.480,00\s€ per 2 adulti/ }));
+    await user.press(await screen.findByRole('button', { name: /1\.480,00\s€\sper 2 adulti/ }));
 
     expect(useBookingDraftStore.getState().draft).toMatchObject({ departure: { id: 3 } });
   },

@@ -28,7 +28,7 @@ export function BookingPicker({ entries }: Props): ReactNode {
       return t('favourites.otherOptions');
     }
     const party = t('favourites.forParty', { party: formatParty(favourite) });
-    return `${formatPrice(bookableOffer.totalCents)} ${party}`;
+    return `${formatPrice(bookableOffer.totalCents)}\n${party}`;
   }
 
   function selectEntry(entry: PricedEntry): void {

@@ -10,7 +10,7 @@ import { createThemedStyles, radii, spacing } from '../../../theme';
 import { ListRow, Text, Touchable } from '../../ui';
 import { FavouritePicture } from '../FavouritePicture';
 
-/** The picture of each entry, which opens its Property screen. */
+/** A picture, or a row when stacked, that opens each entry's Property screen. */
 export function EntryLinks({ entries, isStacked }: ColumnsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
