@@ -38,7 +38,7 @@ export const bookings = {
   cancel: {
     action: 'Annulla la prenotazione',
     free: 'Gratis, finché non hai pagato',
-    title: 'Annullare la prenotazione?',
+    title: 'Vuoi annullare?',
     message:
       'Liberiamo subito volo e camera, senza costi. Se prenoti di nuovo, prezzo e disponibilità potrebbero cambiare.',
     confirm: 'Sì, annulla',
