@@ -4,12 +4,12 @@ from fastapi import APIRouter
 from sqlalchemy import select
 
 from salpa.context import ReadSession
-from salpa.core.schemas import Schema
+from salpa.core.schemas import ResponseSchema
 
 router = APIRouter(tags=["health"])
 
 
-class Health(Schema):
+class Health(ResponseSchema):
     status: Literal["ok"]
 
 

@@ -10,9 +10,7 @@ from salpa.accounts.users import erase_personal_data, lock_user
 from salpa.bookings.erasure import anonymize_bookings, lock_account_bookings
 from salpa.bookings.ledger import has_open_card_session
 from salpa.bookings.models import Booking
-from salpa.catalogue.flights import has_trip_ended
-from salpa.catalogue.itineraries import load_itineraries
-from salpa.catalogue.models import Departure
+from salpa.catalogue.itineraries import find_current_departure_ids
 from salpa.context import ServerContext
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.documents.service import delete_document_file
@@ -20,18 +18,15 @@ from salpa.favourites.storage import delete_account_favourites
 from salpa.support.erasure import delete_support_messages
 
 
-def is_open_booking(booking: Booking, departure: Departure, today: date) -> bool:
-    """Whether the trip has yet to end, or a card session of the booking may still be charged."""
-    is_current_trip = booking.cancelled_at is None and not has_trip_ended(departure, today)
-    return is_current_trip or has_open_card_session(booking)
-
-
 async def check_bookings_closed(
     session: AsyncSession, bookings: Sequence[Booking], today: date
 ) -> None:
-    departures = await load_itineraries(session, {booking.departure_id for booking in bookings})
+    departure_ids = {booking.departure_id for booking in bookings}
+    current_ids = await find_current_departure_ids(session, departure_ids, today)
     for booking in bookings:
-        if is_open_booking(booking, departures[booking.departure_id], today):
+        is_current_trip = booking.cancelled_at is None and booking.departure_id in current_ids
+        # An open card session may still be charged.
+        if is_current_trip or has_open_card_session(booking):
             raise ApiError(ErrorCode.ACCOUNT_HAS_OPEN_BOOKING, f"Booking {booking.code} is open")
         if booking.has_refund_due:
             message = f"Booking {booking.code} has a refund due"

@@ -7,7 +7,7 @@ from pydantic import BeforeValidator, Field, StringConstraints
 
 from salpa.accounts.names import PersonName
 from salpa.core.language import Language
-from salpa.core.schemas import SINGLE_LINE_PATTERN, BoundedDate, Schema
+from salpa.core.schemas import SINGLE_LINE_PATTERN, BoundedDate, ResponseSchema, Schema
 
 
 def convert_blank_to_none(value: object) -> object:
@@ -30,7 +30,7 @@ class SavedTravellers(Schema):
     items: Annotated[list[Traveller], Field(max_length=100)]
 
 
-class UserProfile(Schema):
+class UserProfile(ResponseSchema):
     id: UUID
     email: str
     name: str | None
@@ -50,7 +50,7 @@ class SignInCodeRequest(Schema):
     email: EmailInput
 
 
-class SignInCodeReceipt(Schema):
+class SignInCodeReceipt(ResponseSchema):
     resend_delay_seconds: int
     expires_in_seconds: int
 
@@ -61,6 +61,6 @@ class SignInCodeVerification(Schema):
     """Characters other than digits are ignored."""
 
 
-class SignInResult(Schema):
+class SignInResult(ResponseSchema):
     token: str
     user: UserProfile

@@ -6,7 +6,7 @@ from typing import Annotated
 from pydantic import StringConstraints
 
 from salpa.catalogue.schemas import AirportSummary
-from salpa.core.schemas import Schema
+from salpa.core.schemas import ResponseSchema, Schema
 from salpa.search.criteria import SearchCriteria
 from salpa.search.schemas import DestinationSummary
 
@@ -53,7 +53,7 @@ class HolidayDescription(Schema):
     text: Annotated[str, StringConstraints(max_length=MAX_TEXT_LENGTH)]
 
 
-class LabelledCriteria(Schema):
+class LabelledCriteria(ResponseSchema):
     """Criteria with the display names of the places that they refer to."""
 
     criteria: SearchCriteria
@@ -73,6 +73,6 @@ class CriteriaSuggestion(LabelledCriteria):
     match_count: int
 
 
-class SuggestionResponse(Schema):
+class SuggestionResponse(ResponseSchema):
     suggestion: CriteriaSuggestion | None
     """None when the criteria already have a match, or no departure fits the party."""

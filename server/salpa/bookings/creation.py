@@ -14,17 +14,17 @@ from salpa.bookings.actors import SYSTEM_ACTOR, Actor
 from salpa.bookings.codes import generate_booking_code
 from salpa.bookings.deadlines import CARD_TIMEOUT, compute_deadline
 from salpa.bookings.enums import ActorRole, BookingAction, BookingStatus
-from salpa.bookings.flight_changes import has_outdated_flights, record_flight_change
+from salpa.bookings.flight_changes import record_flight_change
 from salpa.bookings.idempotency import create_fingerprint, find_resource_id, save_resource_id
 from salpa.bookings.models import Booking
 from salpa.bookings.schemas import BookedTraveller, BookingRequest
 from salpa.bookings.transactions import BookingTransaction, load_booking, record_change
-from salpa.catalogue.departures import load_departure
 from salpa.catalogue.inventory import reserve_inventory
-from salpa.catalogue.models import Departure
+from salpa.catalogue.itineraries import Itinerary, load_itinerary
 from salpa.context import ServerContext
 from salpa.core.clock import get_business_date
 from salpa.core.errors import ApiError, ErrorCode
+from salpa.core.language import Language
 from salpa.pricing.party import MAX_CHILD_AGE, compute_age
 from salpa.pricing.plans import PlanOffer
 from salpa.quotes.schemas import QuoteRequest
@@ -93,18 +93,18 @@ def build_booking(
         departure_date=departure.date,
         return_date=departure.return_date,
         room_code=request.room_code,
-        room_name=quote.room.room_type.name,
+        room_name=quote.room.name,
         board=request.board,
         seat_count=quote.party.seat_count,
         travellers=[
-            build_booked_traveller(traveller, departure.return_date).model_dump(mode="json")
+            build_booked_traveller(traveller, departure.return_date)
             for traveller in request.travellers
         ],
         contact_phone=request.contact_phone,
-        price_lines=[line.model_dump(mode="json") for line in quote.price_lines],
+        price_lines=quote.price_lines,
         total_cents=quote.total_cents,
         plan=request.plan,
-        schedule=[entry.model_dump(mode="json") for entry in request.expected_schedule],
+        schedule=request.expected_schedule,
         terms_version=quote.terms_version,
         created_at=now,
         reserved_at=now,
@@ -117,8 +117,13 @@ def build_booking(
 
 
 async def book_departure(
-    context: ServerContext, session: AsyncSession, user_id: UUID, key: str, request: BookingRequest
-) -> tuple[Booking, Departure]:
+    context: ServerContext,
+    session: AsyncSession,
+    user_id: UUID,
+    key: str,
+    request: BookingRequest,
+    language: Language,
+) -> tuple[Booking, Itinerary]:
     """Create the booking, or return the one that the idempotency `key` already created."""
     actor = Actor(ActorRole.TRAVELLER, user_id)
     fingerprint = create_fingerprint(user_id, "booking", key, request)
@@ -126,7 +131,7 @@ async def book_departure(
     await lock_user(session, user_id)
     if booking_id := await find_resource_id(session, fingerprint):
         booking = await load_booking(session, booking_id, actor)
-        return booking, await load_departure(session, booking.departure_id)
+        return booking, await load_itinerary(session, booking.departure_id, language)
 
     # Read once, so that the quote and the deadline refer to the same day at midnight.
     now = context.get_now()
@@ -135,6 +140,7 @@ async def book_departure(
     await check_unpaid_booking_limit(session, user_id)
     quote = await calculate_quote(session, build_quote_request(request), today)
     check_accepted_quote(request, quote)
+    quoted_itinerary = await load_itinerary(session, request.departure_id, language)
     await merge_saved_travellers(session, user_id, request.travellers)
 
     code = await generate_unused_code(session)
@@ -146,9 +152,8 @@ async def book_departure(
     await session.flush()
     # After the inserts, since every other booking of the departure waits for this lock.
     await reserve_inventory(session, booking.departure_id, booking.room_code, booking.seat_count)
-    departure = quote.departure
-    if await has_outdated_flights(session, departure):
-        departure = await load_departure(session, departure.id)
+    itinerary = await load_itinerary(session, request.departure_id, language)
+    if itinerary.flights != quoted_itinerary.flights:
         await record_flight_change(replace(transaction, actor=SYSTEM_ACTOR))
     await session.commit()
-    return booking, departure
+    return booking, itinerary

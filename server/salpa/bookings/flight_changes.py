@@ -6,7 +6,7 @@ the first committed, and sends the notice.
 
 from collections.abc import Sequence
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.bookings.actors import Actor
@@ -15,20 +15,8 @@ from salpa.bookings.emails.delivery import send_booking_email
 from salpa.bookings.enums import BookingAction
 from salpa.bookings.models import Booking
 from salpa.bookings.transactions import BookingTransaction, record_event
-from salpa.catalogue.flights import has_trip_ended
-from salpa.catalogue.itineraries import load_itineraries
-from salpa.catalogue.models import Departure
+from salpa.catalogue.itineraries import find_current_departure_ids
 from salpa.context import ServerContext
-
-SELECT_FLIGHTS = select(Departure.arrival_airport_iata, Departure.flights).where(
-    Departure.id == bindparam("departure_id")
-)
-
-
-async def has_outdated_flights(session: AsyncSession, departure: Departure) -> bool:
-    """Whether other flights were committed after `departure` was loaded."""
-    result = await session.execute(SELECT_FLIGHTS, {"departure_id": departure.id})
-    return result.one() != (departure.arrival_airport_iata, departure.flights)
 
 
 async def record_flight_change(transaction: BookingTransaction) -> None:
@@ -41,8 +29,7 @@ async def notify_flight_changes(
     context: ServerContext, session: AsyncSession, departure_ids: Sequence[int], actor: Actor
 ) -> int:
     """Email each current booking of `departure_ids`, and return their number."""
-    departures = (await load_itineraries(session, departure_ids)).values()
-    current_ids = [item.id for item in departures if not has_trip_ended(item, context.get_today())]
+    current_ids = await find_current_departure_ids(session, departure_ids, context.get_today())
     # The caller holds departure locks, which a cancellation takes after the booking's lock.
     # Locking the bookings here could deadlock, and is not needed: their rows do not change.
     statement = select(Booking).where(

@@ -12,9 +12,9 @@ from salpa.bookings.enums import (
     ScheduleEntryKind,
     ScheduleEntryState,
 )
-from salpa.bookings.models import Booking, Payment
+from salpa.bookings.models import Booking, Payment, Refund
 from salpa.bookings.schemas import BookingBalance, BookingScheduleEntry
-from salpa.pricing.plans import INSTALMENT_COUNT, PaymentPlan, ScheduleEntry
+from salpa.pricing.plans import INSTALMENT_COUNT, PaymentPlan
 
 ENTRY_KINDS_BY_PLAN = {
     PaymentPlan.FULL: [ScheduleEntryKind.FULL],
@@ -42,9 +42,13 @@ def list_succeeded_payments(booking: Booking) -> list[Payment]:
     return sorted(payments, key=lambda payment: payment.paid_at or payment.created_at)
 
 
+def sum_amount_cents(items: Sequence[Payment | Refund]) -> int:
+    return sum(item.amount_cents for item in items)
+
+
 def compute_balance(booking: Booking) -> BookingBalance:
-    paid_cents = sum(payment.amount_cents for payment in list_succeeded_payments(booking))
-    refunded_cents = sum(refund.amount_cents for refund in booking.refunds)
+    paid_cents = sum_amount_cents(list_succeeded_payments(booking))
+    refunded_cents = sum_amount_cents(booking.refunds)
     owed_cents = booking.cancellation_fee_cents if booking.cancelled_at else booking.total_cents
     surplus_cents = paid_cents - refunded_cents - owed_cents
     return BookingBalance(
@@ -59,8 +63,7 @@ def derive_status(booking: Booking) -> BookingStatus:
     if booking.cancelled_at:
         return BookingStatus.CANCELLED
     remaining_cents = compute_balance(booking).remaining_cents
-    first_amount_cents = ScheduleEntry.model_validate(booking.schedule[0]).amount_cents
-    if booking.total_cents - remaining_cents < first_amount_cents:
+    if booking.total_cents - remaining_cents < booking.schedule[0].amount_cents:
         return BookingStatus.PENDING_PAYMENT
     if remaining_cents > 0:
         return BookingStatus.CONFIRMED
@@ -93,13 +96,12 @@ def derive_uncovered_state(booking: Booking, due_date: date, today: date) -> Sch
 def allocate_payments(booking: Booking, today: date) -> list[BookingScheduleEntry]:
     """Apply the money received, less refunds, to the schedule, oldest entry first."""
     payments = list_succeeded_payments(booking)
-    balance = compute_balance(booking)
-    threshold_cents = balance.refunded_cents
+    paid_cents = sum_amount_cents(payments)
+    threshold_cents = sum_amount_cents(booking.refunds)
     entries = []
-    for kind, stored_entry in zip(ENTRY_KINDS_BY_PLAN[booking.plan], booking.schedule, strict=True):
-        entry = ScheduleEntry.model_validate(stored_entry)
+    for kind, entry in zip(ENTRY_KINDS_BY_PLAN[booking.plan], booking.schedule, strict=True):
         threshold_cents += entry.amount_cents
-        remaining_cents = min(entry.amount_cents, max(0, threshold_cents - balance.paid_cents))
+        remaining_cents = min(entry.amount_cents, max(0, threshold_cents - paid_cents))
         payment = find_covering_payment(payments, threshold_cents)
         uncovered_state = derive_uncovered_state(booking, entry.due_date, today)
         entries.append(

@@ -1,10 +1,8 @@
 """Tables of the bookings domain."""
 
 from datetime import date, datetime
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import JsonValue
 from sqlalchemy import (
     BigInteger,
     CheckConstraint,
@@ -14,7 +12,6 @@ from sqlalchemy import (
     UniqueConstraint,
     text,
 )
-from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, WriteOnlyMapped, mapped_column, relationship
 
 from salpa.bookings.enums import (
@@ -27,12 +24,13 @@ from salpa.bookings.enums import (
     PaymentMethod,
     PaymentStatus,
 )
+from salpa.bookings.schemas import BookedTraveller
 from salpa.catalogue.enums import Board
 from salpa.catalogue.models import Translations
+from salpa.core.column_types import JsonList
 from salpa.core.database import Base
-from salpa.pricing.plans import PaymentPlan
-
-JsonList = Annotated[list[JsonValue], mapped_column(JSONB)]
+from salpa.pricing.plans import PaymentPlan, ScheduleEntry
+from salpa.pricing.price_lines import StoredPriceLine
 
 
 class Booking(Base):
@@ -58,12 +56,12 @@ class Booking(Base):
     room_name: Mapped[Translations]
     board: Mapped[Board]
     seat_count: Mapped[int]
-    travellers: Mapped[JsonList]
+    travellers: Mapped[list[BookedTraveller]] = mapped_column(JsonList(list[BookedTraveller]))
     contact_phone: Mapped[str | None]
-    price_lines: Mapped[JsonList]
+    price_lines: Mapped[list[StoredPriceLine]] = mapped_column(JsonList(list[StoredPriceLine]))
     total_cents: Mapped[int]
     plan: Mapped[PaymentPlan]
-    schedule: Mapped[JsonList]
+    schedule: Mapped[list[ScheduleEntry]] = mapped_column(JsonList(list[ScheduleEntry]))
     terms_version: Mapped[int] = mapped_column(ForeignKey("terms.version"))
     created_at: Mapped[datetime]
     reserved_at: Mapped[datetime]

@@ -6,7 +6,6 @@ import unicodedata
 from sqlalchemy import ColumnElement, and_, func
 
 from salpa.bookings.models import Booking
-from salpa.bookings.schemas import BookedTraveller
 
 ACCENTS_AND_SEPARATORS_PATTERN = re.compile("[\u0300-\u036f'’ -]")
 # An index entry holds at most 2,704 bytes, and a character takes up to 4.
@@ -18,8 +17,7 @@ def fold_name(name: str) -> str:
 
 
 def fold_traveller_names(booking: Booking) -> str:
-    travellers = map(BookedTraveller.model_validate, booking.travellers)
-    names = [name for item in travellers for name in (item.first_name, item.last_name)]
+    names = [name for item in booking.travellers for name in (item.first_name, item.last_name)]
     return " ".join(map(fold_name, names))[:MAX_FOLDED_NAMES_LENGTH]
 
 

@@ -20,9 +20,10 @@ from salpa.core.language import Language
 async def load_booking_details(
     context: ServerContext, session: AsyncSession, bookings: Sequence[Booking], language: Language
 ) -> list[BookingDetail]:
-    departures = await load_itineraries(session, {booking.departure_id for booking in bookings})
+    departure_ids = {booking.departure_id for booking in bookings}
+    itineraries = await load_itineraries(session, departure_ids, language)
     return [
-        build_booking_detail(context, booking, departures[booking.departure_id], language)
+        build_booking_detail(context, booking, itineraries[booking.departure_id], language)
         for booking in bookings
     ]
 

@@ -27,8 +27,10 @@ async def create_booking(
     session: WriteSession,
     language: RequestLanguage,
 ) -> BookingDetail:
-    booking, departure = await book_departure(context, session, user.id, idempotency_key, body)
-    return build_booking_detail(context, booking, departure, language)
+    booking, itinerary = await book_departure(
+        context, session, user.id, idempotency_key, body, language
+    )
+    return build_booking_detail(context, booking, itinerary, language)
 
 
 @router.get("/me/bookings")

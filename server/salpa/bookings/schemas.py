@@ -21,7 +21,7 @@ from salpa.bookings.enums import (
 from salpa.catalogue.enums import Board
 from salpa.catalogue.field_types import RoomCode, ShortList
 from salpa.catalogue.schemas import AirportSummary, FlightLeg, PropertySummary
-from salpa.core.schemas import Cents, IntegerId, Schema, ShortText, Slug
+from salpa.core.schemas import Cents, IntegerId, ResponseSchema, Schema, ShortText, Slug
 from salpa.pricing.party import MAX_PARTY_SIZE
 from salpa.pricing.plans import PaymentPlan, ScheduleEntry
 from salpa.pricing.price_lines import PriceLine
@@ -52,7 +52,7 @@ class BookingRequest(Schema):
     terms_version: IntegerId
 
 
-class BookedTraveller(Schema):
+class BookedTraveller(ResponseSchema):
     first_name: str
     last_name: str
     birth_date: datetime.date
@@ -73,7 +73,7 @@ class BookingScheduleEntry(ScheduleEntry):
     """The method of the payment that covered the entry in full."""
 
 
-class BankTransferInstructions(Schema):
+class BankTransferInstructions(ResponseSchema):
     account_holder: str
     iban: str
     amount_cents: int
@@ -83,7 +83,7 @@ class BankTransferInstructions(Schema):
     requires_instant_transfer: bool
 
 
-class PaymentSummary(Schema):
+class PaymentSummary(ResponseSchema):
     id: UUID
     booking_id: UUID
     method: PaymentMethod
@@ -102,7 +102,7 @@ class PaymentDetail(PaymentSummary):
     """Set for a pending transfer."""
 
 
-class BookingDocument(Schema):
+class BookingDocument(ResponseSchema):
     id: UUID
     """The content of an id never changes: a replacement has a new id."""
     name: str
@@ -114,7 +114,7 @@ class BookingDocument(Schema):
     issued_at: datetime.datetime
 
 
-class BookingBalance(Schema):
+class BookingBalance(ResponseSchema):
     paid_cents: int
     remaining_cents: int
     refund_due_cents: int
@@ -168,7 +168,7 @@ class BookingDetail(BookingBalance):
     documents: list[BookingDocument]
 
 
-class BookingList(Schema):
+class BookingList(ResponseSchema):
     today: datetime.date
     items: list[BookingDetail]
     """Newest first."""

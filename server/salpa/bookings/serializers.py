@@ -9,24 +9,13 @@ from salpa.bookings.ledger import (
     is_unpaid,
 )
 from salpa.bookings.models import Booking, Payment
-from salpa.bookings.schemas import BookedTraveller, BookingDetail, PaymentDetail, PaymentSummary
+from salpa.bookings.schemas import BookingDetail, PaymentDetail, PaymentSummary
 from salpa.bookings.transfer_instructions import build_transfer_instructions
-from salpa.catalogue.flights import build_flight_legs, has_trip_ended
-from salpa.catalogue.models import Departure
-from salpa.catalogue.serializers import build_property_summary
+from salpa.catalogue.itineraries import Itinerary
 from salpa.context import ServerContext
 from salpa.core.language import Language
-from salpa.pricing.price_lines import PriceLine, StoredPriceLine, localize_price_line
+from salpa.pricing.price_lines import localize_price_line
 from salpa.pricing.totals import PriceLineKind
-
-
-def list_travellers(booking: Booking) -> list[BookedTraveller]:
-    return [BookedTraveller.model_validate(traveller) for traveller in booking.travellers]
-
-
-def list_price_lines(booking: Booking, language: Language) -> list[PriceLine]:
-    lines = map(StoredPriceLine.model_validate, booking.price_lines)
-    return [localize_price_line(line, language) for line in lines]
 
 
 def build_payment_detail(
@@ -44,12 +33,11 @@ def build_payment_detail(
 
 
 def build_booking_detail(
-    context: ServerContext, booking: Booking, departure: Departure, language: Language
+    context: ServerContext, booking: Booking, itinerary: Itinerary, language: Language
 ) -> BookingDetail:
     today = context.get_today()
-    flights = build_flight_legs(departure, language)
-    travellers = list_travellers(booking)
-    price_lines = list_price_lines(booking, language)
+    travellers = booking.travellers
+    price_lines = [localize_price_line(line, language) for line in booking.price_lines]
     schedule = allocate_payments(booking, today)
     next_entry = find_next_due_entry(schedule)
     payment = find_pending_payment(booking)
@@ -60,15 +48,15 @@ def build_booking_detail(
         code=booking.code,
         status=booking.status,
         created_at=booking.created_at,
-        property=build_property_summary(departure.property, language),
-        departure_id=departure.id,
+        property=itinerary.property,
+        departure_id=booking.departure_id,
         date=booking.departure_date,
         return_date=booking.return_date,
-        nights=departure.nights,
+        nights=(booking.return_date - booking.departure_date).days,
         days_until_departure=(booking.departure_date - today).days,
-        is_past=has_trip_ended(departure, today),
-        airport=flights[0].from_airport,
-        flights=flights,
+        is_past=itinerary.has_ended(today),
+        airport=itinerary.airport,
+        flights=itinerary.flights,
         room_code=booking.room_code,
         room_name=booking.room_name[language],
         board=booking.board,

@@ -9,7 +9,7 @@ from salpa.bookings.schemas import BookingDetail
 from salpa.catalogue.departure_schemas import StaffDeparture
 from salpa.catalogue.field_types import StaffFilter, StaffInput
 from salpa.catalogue.staff_schemas import DeparturePublication
-from salpa.core.schemas import IntegerId, Schema, ShortText
+from salpa.core.schemas import IntegerId, ResponseSchema, ShortText
 
 
 class StaffBookingFilter(StaffFilter):
@@ -32,13 +32,13 @@ class StaffBooking(BookingDetail):
     transfer_reference: str
 
 
-class StaffBookingPage(Schema):
+class StaffBookingPage(ResponseSchema):
     total_count: int
     items: list[StaffBooking]
     """Newest first."""
 
 
-class BookingHistoryEntry(Schema):
+class BookingHistoryEntry(ResponseSchema):
     action: BookingAction
     status: BookingStatus
     actor_role: ActorRole
@@ -47,7 +47,7 @@ class BookingHistoryEntry(Schema):
     created_at: datetime.datetime
 
 
-class RecordedRefund(Schema):
+class RecordedRefund(ResponseSchema):
     amount_cents: int
     transaction_id: str
     created_at: datetime.datetime
@@ -68,7 +68,7 @@ class DeparturePublicationReport(DeparturePublication):
     """The bookings that were emailed about changed flights."""
 
 
-class DepartureWithdrawalReport(Schema):
+class DepartureWithdrawalReport(ResponseSchema):
     departure: StaffDeparture
     bookings: list[StaffBooking]
     """The bookings that still hold seats on the departure."""

@@ -15,7 +15,7 @@ from salpa.catalogue.field_types import (
     UnitCents,
 )
 from salpa.catalogue.staff_schemas import BoardInput, FlightInput, RoomInput
-from salpa.core.schemas import BoundedDate, Schema, Slug
+from salpa.core.schemas import BoundedDate, ResponseSchema, Slug
 
 
 class RoomPriceInput(StaffInput):
@@ -45,7 +45,7 @@ class StaffDepartureRoom(RoomInput):
     sold_count: int
 
 
-class StaffDeparture(Schema):
+class StaffDeparture(ResponseSchema):
     id: int
     property_id: str
     airport_iata: str
@@ -64,6 +64,6 @@ class StaffDeparture(Schema):
     withdrawal_reason: str | None
 
 
-class StaffDeparturePage(Schema):
+class StaffDeparturePage(ResponseSchema):
     total_count: int
     items: list[StaffDeparture]

@@ -1,4 +1,4 @@
-"""Loads departures together with everything that a quote or an itinerary reads."""
+"""Loads departures with their rooms, as objects that staff read and change."""
 
 from collections.abc import Iterable
 
@@ -7,27 +7,24 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from salpa.catalogue.models import Departure, DepartureRoom, Destination, Property
+from salpa.catalogue.models import Departure, DepartureRoom
 from salpa.core.errors import ApiError, ErrorCode
 
-DESTINATION_COLUMNS = (Destination.name, Destination.region, Destination.country_code)
 HAS_REQUESTED_ID = Departure.id == any_(bindparam("departure_ids", type_=ARRAY(Integer)))
 SELECT_DEPARTURES = (
     select(Departure)
     .where(HAS_REQUESTED_ID)
     .options(
-        joinedload(Departure.property)
-        .joinedload(Property.locality)
-        .load_only(*DESTINATION_COLUMNS)
-        .joinedload(Destination.parent)
-        .load_only(*DESTINATION_COLUMNS),
-        joinedload(Departure.airport),
-        joinedload(Departure.arrival_airport),
+        joinedload(Departure.property),
         joinedload(Departure.rooms).joinedload(DepartureRoom.room_type),
     )
     # Publishing and inventory write with plain SQL, which bypasses the session's identity map.
     .execution_options(populate_existing=True)
 )
+
+
+def create_unknown_departure_error(departure_id: int) -> ApiError:
+    return ApiError(ErrorCode.NOT_FOUND, f"Departure {departure_id} does not exist")
 
 
 async def load_departures(
@@ -42,5 +39,5 @@ async def load_departure(session: AsyncSession, departure_id: int) -> Departure:
     """Return the departure, or raise `not_found`."""
     departures = await load_departures(session, [departure_id])
     if not departures:
-        raise ApiError(ErrorCode.NOT_FOUND, f"Departure {departure_id} does not exist")
+        raise create_unknown_departure_error(departure_id)
     return departures[departure_id]

@@ -16,6 +16,7 @@ from sqlalchemy import (
     text,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from salpa.catalogue.enums import Board, DestinationLevel, Region
@@ -106,28 +107,6 @@ class Property(Base):
     room_types: Mapped[list["RoomType"]] = relationship(
         lazy="raise", order_by="(RoomType.max_occupancy, RoomType.code)"
     )
-
-    # The names of PROPERTY_SUMMARY_COLUMNS, so that one serializer reads an object or a flat row.
-
-    @property
-    def locality_name(self) -> Translations:
-        return self.locality.name
-
-    @property
-    def region(self) -> Region:
-        return self.locality.region
-
-    @property
-    def country_id(self) -> str:
-        return self.locality.parent.id
-
-    @property
-    def country_name(self) -> Translations:
-        return self.locality.parent.name
-
-    @property
-    def country_code(self) -> str:
-        return self.locality.parent.country_code
 
 
 class RoomType(Base):
@@ -304,6 +283,6 @@ class DepartureRoom(Base):
     def code(self) -> str:
         return self.room_type.code
 
-    @property
+    @hybrid_property
     def available_count(self) -> int:
         return self.allotment - self.sold_count

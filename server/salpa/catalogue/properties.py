@@ -7,15 +7,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, undefer_group
 
 from salpa.catalogue.enums import Amenity
-from salpa.catalogue.models import Destination, Property, Review
+from salpa.catalogue.models import Property, Review
+from salpa.catalogue.property_summaries import (
+    PROPERTY_SUMMARY_COLUMNS,
+    build_property_summary,
+    join_locality_and_country,
+)
 from salpa.catalogue.schemas import PropertyDetail, PropertyReview, ReviewPage
 from salpa.catalogue.serializers import (
     build_picture,
-    build_property_summary,
     build_room_type_detail,
     localize_optional_text,
 )
-from salpa.catalogue.sql import match_any
+from salpa.catalogue.sql import fetch_rows, match_any
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.core.language import Language
 
@@ -24,11 +28,10 @@ FIRST_REVIEW_COUNT = 3
 SELECT_PROPERTY = (
     select(Property)
     .where(Property.id == bindparam("property_id"))
-    .options(
-        undefer_group("details"),
-        joinedload(Property.locality).joinedload(Destination.parent),
-        joinedload(Property.room_types),
-    )
+    .options(undefer_group("details"), joinedload(Property.room_types))
+)
+SELECT_SUMMARY = join_locality_and_country(
+    select(*PROPERTY_SUMMARY_COLUMNS).where(Property.id == bindparam("property_id"))
 )
 SELECT_REVIEW_COUNT = (
     select(func.count(Review.id))
@@ -99,8 +102,10 @@ async def load_property_detail(
     session: AsyncSession, property_id: str, language: Language
 ) -> PropertyDetail:
     property = await load_property(session, property_id)
+    parameters = {"property_id": property_id, "language": language}
+    [summary_row] = await fetch_rows(session, SELECT_SUMMARY, parameters)
     return PropertyDetail(
-        **dict(build_property_summary(property, language)),
+        **dict(build_property_summary(summary_row)),
         description=property.description[language],
         beach=localize_optional_text(property.beach, language),
         pools=localize_optional_text(property.pools, language),

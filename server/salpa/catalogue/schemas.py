@@ -5,15 +5,15 @@ import datetime
 from pydantic import NaiveDatetime
 
 from salpa.catalogue.enums import Amenity, FlightDirection, Region
-from salpa.core.schemas import Schema
+from salpa.core.schemas import ResponseSchema
 
 
-class Picture(Schema):
+class Picture(ResponseSchema):
     card_path: str
     gallery_path: str
 
 
-class PropertySummary(Schema):
+class PropertySummary(ResponseSchema):
     id: str
     name: str
     stars: int
@@ -33,14 +33,14 @@ class PropertySummary(Schema):
     picture: Picture | None
 
 
-class RoomTypeDetail(Schema):
+class RoomTypeDetail(ResponseSchema):
     code: str
     name: str
     description: str | None
     max_occupancy: int
 
 
-class PropertyReview(Schema):
+class PropertyReview(ResponseSchema):
     id: str
     author_name: str
     score: float
@@ -48,7 +48,7 @@ class PropertyReview(Schema):
     date: datetime.date
 
 
-class ReviewPage(Schema):
+class ReviewPage(ResponseSchema):
     total_count: int
     """The number of written reviews. A property's `reviewCount` also counts bare ratings."""
     items: list[PropertyReview]
@@ -68,14 +68,14 @@ class PropertyDetail(PropertySummary):
     """The newest reviews."""
 
 
-class AirportSummary(Schema):
+class AirportSummary(ResponseSchema):
     iata: str
     name: str
     short_name: str
     city: str
 
 
-class FlightLeg(Schema):
+class FlightLeg(ResponseSchema):
     direction: FlightDirection
     from_airport: AirportSummary
     to_airport: AirportSummary
@@ -90,7 +90,7 @@ class FlightLeg(Schema):
     carrier: str
 
 
-class TermsDetail(Schema):
+class TermsDetail(ResponseSchema):
     version: int
     published_at: datetime.datetime
     payment_conditions: str

@@ -1,8 +1,8 @@
 """Converts catalogue rows into response schemas."""
 
-from salpa.catalogue.models import Airport, Property, RoomType
+from salpa.catalogue.models import Airport, RoomType
 from salpa.catalogue.pictures import PictureSize, get_picture_key
-from salpa.catalogue.schemas import AirportSummary, Picture, PropertySummary, RoomTypeDetail
+from salpa.catalogue.schemas import AirportSummary, Picture, RoomTypeDetail
 from salpa.core.language import Language
 
 
@@ -19,29 +19,6 @@ def build_picture(picture_id: str) -> Picture:
 
 def build_optional_picture(picture_id: str | None) -> Picture | None:
     return build_picture(picture_id) if picture_id else None
-
-
-def build_property_summary(property: Property, language: Language) -> PropertySummary:
-    """`property` has its locality and country loaded, or is a row of PROPERTY_SUMMARY_COLUMNS."""
-    return PropertySummary(
-        id=property.id,
-        name=property.name,
-        stars=property.stars,
-        rating=property.rating,
-        review_count=property.review_count,
-        area=property.area,
-        address=property.address,
-        latitude=property.latitude,
-        longitude=property.longitude,
-        italian_resort=property.italian_resort,
-        locality_id=property.locality_id,
-        locality_name=property.locality_name[language],
-        country_id=property.country_id,
-        country_name=property.country_name[language],
-        country_code=property.country_code,
-        region=property.region,
-        picture=build_optional_picture(next(iter(property.photo_ids), None)),
-    )
 
 
 def build_room_type_detail(room_type: RoomType, language: Language) -> RoomTypeDetail:

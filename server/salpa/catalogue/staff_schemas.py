@@ -28,7 +28,7 @@ from salpa.catalogue.field_types import (
     UnitCents,
 )
 from salpa.catalogue.schemas import Picture
-from salpa.core.schemas import BoundedDate, Schema, ShortText, Slug
+from salpa.core.schemas import BoundedDate, ResponseSchema, ShortText, Slug
 from salpa.pricing.party import MAX_PARTY_SIZE
 from salpa.pricing.totals import ExtraUnit
 
@@ -192,11 +192,11 @@ class DepartureBatch(StaffInput):
     items: BatchItems[DepartureInput]
 
 
-class PublicationResult(Schema):
+class PublicationResult(ResponseSchema):
     published_count: int
 
 
-class DeparturePublication(Schema):
+class DeparturePublication(ResponseSchema):
     departure_ids: list[int]
     """In the order of the batch's items."""
     created_count: int
@@ -204,7 +204,7 @@ class DeparturePublication(Schema):
     flight_changed_departure_ids: list[int]
 
 
-class TermsPublication(Schema):
+class TermsPublication(ResponseSchema):
     version: int
 
 
@@ -217,5 +217,5 @@ class UploadedPicture(Picture):
     id: str
 
 
-class Gallery(Schema):
+class Gallery(ResponseSchema):
     photo_ids: list[str]

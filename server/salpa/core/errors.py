@@ -3,7 +3,7 @@
 from enum import StrEnum, auto
 from http import HTTPStatus
 
-from salpa.core.schemas import Schema
+from salpa.core.schemas import ResponseSchema
 
 
 class ErrorCode(StrEnum):
@@ -71,13 +71,13 @@ STATUS_BY_CODE = {
 }
 
 
-class FieldError(Schema):
+class FieldError(ResponseSchema):
     field: str
     """Dotted path of the field in the request, such as `travellers.0.firstName`."""
     message: str
 
 
-class ErrorResponse(Schema):
+class ErrorResponse(ResponseSchema):
     code: ErrorCode
     message: str
     """Technical description. The app shows its own translation of `code`."""

@@ -29,6 +29,12 @@ class Schema(BaseModel):
     )
 
 
+class ResponseSchema(Schema):
+    """A schema that only the server fills. Trimming its text again would double its cost."""
+
+    model_config = ConfigDict(str_strip_whitespace=False)
+
+
 Cents = Annotated[int, Field(ge=0, le=MAX_CENTS)]
 IntegerId = Annotated[int, Field(ge=1, le=MAX_INTEGER_ID)]
 Slug = Annotated[str, StringConstraints(pattern=r"^[a-z0-9]+(-[a-z0-9]+)*$", max_length=80)]

@@ -5,7 +5,7 @@ import datetime
 from salpa.catalogue.enums import Region
 from salpa.catalogue.field_types import CountryCode
 from salpa.catalogue.schemas import Picture
-from salpa.core.schemas import MAX_PAGE_SIZE, PageOffset, PageSize, Schema
+from salpa.core.schemas import MAX_PAGE_SIZE, PageOffset, PageSize, ResponseSchema, Schema
 
 
 class ListingFilter(Schema):
@@ -16,18 +16,18 @@ class ListingFilter(Schema):
     offset: PageOffset = 0
 
 
-class ListingCountry(Schema):
+class ListingCountry(ResponseSchema):
     country_code: str
     name: str
 
 
-class ListingPage(Schema):
+class ListingPage(ResponseSchema):
     total_count: int
     countries: list[ListingCountry]
     """Every country that has an item, whatever the filter, for a country picker."""
 
 
-class ListingSummary(Schema):
+class ListingSummary(ResponseSchema):
     id: str
     country_code: str
     country_name: str
@@ -42,7 +42,7 @@ class ExperienceSummary(ListingSummary):
     """The lowest adult price of the available dates in the next 12 months."""
 
 
-class ExperienceDay(Schema):
+class ExperienceDay(ResponseSchema):
     date: datetime.date
     adult_price_cents: int | None
     """None on a date when the experience does not run."""
@@ -64,7 +64,7 @@ class TourSummary(ListingSummary):
     day_count: int
 
 
-class TourDay(Schema):
+class TourDay(ResponseSchema):
     day_number: int
     title: str
     description: str

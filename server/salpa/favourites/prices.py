@@ -5,10 +5,7 @@ from datetime import date, datetime
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.catalogue.enums import UnbookableReason
-from salpa.catalogue.flights import build_flight_legs
-from salpa.catalogue.itineraries import load_itineraries
-from salpa.catalogue.models import Departure
-from salpa.catalogue.serializers import build_property_summary, localize_optional_text
+from salpa.catalogue.itineraries import Itinerary, load_itineraries
 from salpa.core.clock import get_business_date
 from salpa.core.language import Language
 from salpa.favourites.schemas import FavouritePrices, FavouriteSelection, PricedFavourite
@@ -39,22 +36,22 @@ def find_favourite_reason(
 def build_priced_favourite(
     item: FavouriteSelection,
     priced: PricedSelection,
-    itinerary: Departure,
+    itinerary: Itinerary,
     today: date,
     language: Language,
 ) -> PricedFavourite:
     departure, room = priced.departure, priced.room
     return PricedFavourite(
         departure_id=departure.id,
-        property=build_property_summary(itinerary.property, language),
+        property=itinerary.property,
         date=departure.date,
         return_date=departure.return_date,
         nights=departure.nights,
-        airport_iata=departure.airport_iata,
-        airport_short_name=itinerary.airport.short_name[language],
-        flights=build_flight_legs(itinerary, language),
+        airport_iata=itinerary.airport.iata,
+        airport_short_name=itinerary.airport.short_name,
+        flights=itinerary.flights,
         room_code=item.room_code,
-        room_name=room.room_type.name[language] if room else None,
+        room_name=room.name[language] if room else None,
         available_room_count=room.available_count if room else 0,
         board=item.board,
         tags=departure.tags,
@@ -62,8 +59,8 @@ def build_priced_favourite(
         total_cents=priced.total_cents,
         deposit_cents=compute_deposit_cents(priced, today),
         unbookable_reason=find_favourite_reason(item, priced, today),
-        beach=localize_optional_text(itinerary.property.beach, language),
-        amenities=itinerary.property.amenities,
+        beach=itinerary.beach,
+        amenities=itinerary.amenities,
     )
 
 
@@ -76,7 +73,7 @@ async def load_favourite_prices(
     ]
     results = list(zip(items, await price_selections(session, selections, today), strict=True))
     departure_ids = [item.departure_id for item in items]
-    itineraries = await load_itineraries(session, departure_ids)
+    itineraries = await load_itineraries(session, departure_ids, language)
     return FavouritePrices(
         checked_at=now,
         items=[

@@ -8,7 +8,7 @@ from pydantic import AwareDatetime, Field, model_validator
 from salpa.catalogue.enums import Amenity, Board, UnbookableReason
 from salpa.catalogue.field_types import AdultCount, ChildAges, RoomCode
 from salpa.catalogue.schemas import FlightLeg
-from salpa.core.schemas import Cents, IntegerId, Schema
+from salpa.core.schemas import Cents, IntegerId, ResponseSchema, Schema
 from salpa.pricing.party import Party, find_party_violation
 from salpa.search.schemas import OfferBase
 
@@ -64,7 +64,7 @@ class PricedFavourite(OfferBase):
     amenities: list[Amenity]
 
 
-class FavouritePrices(Schema):
+class FavouritePrices(ResponseSchema):
     checked_at: datetime.datetime
     items: list[PricedFavourite]
     unknown_departure_ids: list[int]
@@ -91,7 +91,7 @@ class FavouriteSyncRequest(Schema):
     removals: FavouriteItems[FavouriteChange] = Field(default_factory=list)
 
 
-class FavouriteList(Schema):
+class FavouriteList(ResponseSchema):
     items: list[Favourite]
     """The account's favourites, most recently saved first."""
 

@@ -10,7 +10,7 @@ from salpa.bookings.ledger import get_payment, has_open_card_session
 from salpa.bookings.models import Booking, Payment
 from salpa.bookings.payment_records import record_session_opened
 from salpa.bookings.transactions import lock_booking
-from salpa.catalogue.departures import load_departure
+from salpa.catalogue.itineraries import load_itinerary
 from salpa.context import ServerContext
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.core.language import Language
@@ -43,7 +43,7 @@ async def build_session_request(
     context: ServerContext, booking: Booking, payment: Payment, return_url: str, language: Language
 ) -> CardSessionRequest:
     async with context.read_session_factory() as session:
-        departure = await load_departure(session, booking.departure_id)
+        itinerary = await load_itinerary(session, booking.departure_id, language)
     expires_at = context.get_now() + CARD_TIMEOUT
     if booking.status is BookingStatus.PENDING_PAYMENT:
         expires_at = min(expires_at, booking.payment_deadline)
@@ -52,7 +52,7 @@ async def build_session_request(
         amount_cents=payment.amount_cents,
         booking_code=booking.code,
         booking_total_cents=booking.total_cents,
-        description=departure.property.name,
+        description=itinerary.property.name,
         language=language,
         expires_at=expires_at,
         return_url=return_url,

@@ -5,7 +5,7 @@ from typing import Annotated
 from pydantic import StringConstraints
 
 from salpa.bookings.enums import PaymentMethod
-from salpa.core.schemas import Cents, Schema
+from salpa.core.schemas import Cents, ResponseSchema, Schema
 
 ReturnUrl = Annotated[str, StringConstraints(max_length=500, pattern=r"^[!-~]+$")]
 
@@ -18,5 +18,5 @@ class PaymentRequest(Schema):
     """Where the card page redirects. It must start with a prefix that the server allows."""
 
 
-class PaymentMethodList(Schema):
+class PaymentMethodList(ResponseSchema):
     items: list[PaymentMethod]

@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field
 from salpa.bookings.enums import PaymentStatus
 from salpa.bookings.schemas import PaymentSummary
 from salpa.catalogue.field_types import StaffCents, StaffFilter, StaffInput
-from salpa.core.schemas import Schema, ShortText
+from salpa.core.schemas import ResponseSchema, ShortText
 
 
 def normalize_transaction_id(value: str) -> str:
@@ -34,7 +34,7 @@ class StaffTransfer(PaymentSummary):
     bank_transaction_id: str | None
 
 
-class StaffTransferPage(Schema):
+class StaffTransferPage(ResponseSchema):
     total_count: int
     items: list[StaffTransfer]
     """Newest first."""

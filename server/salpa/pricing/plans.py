@@ -3,7 +3,7 @@
 from datetime import date, timedelta
 from enum import StrEnum, auto
 
-from salpa.core.schemas import Schema
+from salpa.core.schemas import ResponseSchema, Schema
 from salpa.pricing.totals import divide_rounding_up
 
 CENTS_PER_EURO = 100
@@ -36,12 +36,12 @@ class ScheduleEntry(Schema):
     due_date: date
 
 
-class PlanOffer(Schema):
+class PlanOffer(ResponseSchema):
     plan: PaymentPlan
     schedule: list[ScheduleEntry]
 
 
-class UnavailablePlan(Schema):
+class UnavailablePlan(ResponseSchema):
     plan: PaymentPlan
     reason: PlanUnavailableReason
     threshold: int

@@ -1,11 +1,11 @@
 """The breakdown of a total, as it is stored and as travellers receive it."""
 
 from salpa.core.language import Language
-from salpa.core.schemas import Schema
+from salpa.core.schemas import ResponseSchema
 from salpa.pricing.totals import Charge, PriceLineKind
 
 
-class PriceLineBase(Schema):
+class PriceLineBase(ResponseSchema):
     kind: PriceLineKind
     code: str | None
     """The board, the room's code or the extra's id."""
@@ -42,5 +42,11 @@ def create_price_line(
 
 
 def localize_price_line(line: StoredPriceLine, language: Language) -> PriceLine:
-    name = line.name[language] if line.name else None
-    return PriceLine(**line.model_dump(exclude={"name"}), name=name)
+    return PriceLine(
+        kind=line.kind,
+        code=line.code,
+        name=line.name[language] if line.name else None,
+        quantity=line.quantity,
+        unit_cents=line.unit_cents,
+        amount_cents=line.amount_cents,
+    )

@@ -5,10 +5,11 @@ from collections.abc import Sequence
 from sqlalchemy import bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from salpa.catalogue.models import Departure, Extra
+from salpa.catalogue.models import Extra
 from salpa.pricing.party import Party
 from salpa.pricing.price_lines import StoredPriceLine, create_price_line
 from salpa.pricing.totals import Charge, PriceLineKind, UnitPrices, compute_extra_charge
+from salpa.quotes.offerings import DepartureOffering
 
 TRAVELLER_LINE_KINDS = (PriceLineKind.ADULT, PriceLineKind.CHILD, PriceLineKind.INFANT)
 
@@ -22,12 +23,14 @@ SELECT_EXTRAS = (
 )
 
 
-async def load_offered_extras(session: AsyncSession, departure: Departure) -> Sequence[Extra]:
-    return (await session.scalars(SELECT_EXTRAS, {"property_id": departure.property.id})).all()
+async def load_offered_extras(
+    session: AsyncSession, departure: DepartureOffering
+) -> Sequence[Extra]:
+    return (await session.scalars(SELECT_EXTRAS, {"property_id": departure.property_id})).all()
 
 
 def get_unit_prices(
-    departure: Departure, board_supplement_cents: int = 0, room_supplement_cents: int = 0
+    departure: DepartureOffering, board_supplement_cents: int = 0, room_supplement_cents: int = 0
 ) -> UnitPrices[int]:
     return UnitPrices(
         adult_cents=departure.adult_cents,

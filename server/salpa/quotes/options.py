@@ -4,15 +4,10 @@ from datetime import date
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from salpa.catalogue.departures import load_departure
 from salpa.catalogue.enums import Board, Tag
-from salpa.catalogue.flights import build_flight_legs
-from salpa.catalogue.models import Departure, DepartureRoom, Extra
-from salpa.catalogue.serializers import (
-    build_airport_summary,
-    build_property_summary,
-    build_room_type_detail,
-)
+from salpa.catalogue.itineraries import load_itinerary
+from salpa.catalogue.models import Extra
+from salpa.catalogue.serializers import localize_optional_text
 from salpa.core.language import Language
 from salpa.pricing.party import Party
 from salpa.pricing.price_lines import localize_price_line
@@ -24,10 +19,11 @@ from salpa.quotes.charges import (
     load_offered_extras,
     price_extra,
 )
+from salpa.quotes.offerings import DepartureOffering, RoomOffering, load_offering
 from salpa.quotes.schemas import BoardOption, DepartureDetail, ExtraOption, RoomOption
 
 
-def build_board_option(departure: Departure, board: Board, party: Party) -> BoardOption:
+def build_board_option(departure: DepartureOffering, board: Board, party: Party) -> BoardOption:
     prices = get_unit_prices(departure, departure.board_supplements[board])
     charge = compute_package_charges(party.rate_counts, prices)[PriceLineKind.BOARD]
     return BoardOption(
@@ -35,9 +31,12 @@ def build_board_option(departure: Departure, board: Board, party: Party) -> Boar
     )
 
 
-def build_room_option(room: DepartureRoom, party: Party, language: Language) -> RoomOption:
+def build_room_option(room: RoomOffering, party: Party, language: Language) -> RoomOption:
     return RoomOption(
-        **dict(build_room_type_detail(room.room_type, language)),
+        code=room.code,
+        name=room.name[language],
+        description=localize_optional_text(room.description, language),
+        max_occupancy=room.max_occupancy,
         amount_cents=room.supplement_cents,
         available_count=room.available_count,
         unbookable_reason=find_room_reason(room, party),
@@ -60,20 +59,23 @@ def build_extra_option(extra: Extra, party: Party, language: Language) -> ExtraO
 async def load_departure_detail(
     session: AsyncSession, departure_id: int, party: Party, today: date, language: Language
 ) -> DepartureDetail:
-    departure = await load_departure(session, departure_id)
+    departure = await load_offering(session, departure_id)
+    itinerary = await load_itinerary(session, departure_id, language)
     extras = await load_offered_extras(session, departure)
     charges = compute_package_charges(party.rate_counts, get_unit_prices(departure))
     traveller_lines = build_traveller_lines(charges)
     boards = [build_board_option(departure, board, party) for board in departure.board_supplements]
-    rooms = [build_room_option(room, party, language) for room in departure.sorted_rooms]
+    rooms = [build_room_option(room, party, language) for room in departure.rooms_by_code.values()]
+    # The order by which search also selects the cheapest room.
+    rooms.sort(key=lambda room: (room.amount_cents, room.code))
     return DepartureDetail(
         id=departure.id,
-        property=build_property_summary(departure.property, language),
+        property=itinerary.property,
         date=departure.date,
         return_date=departure.return_date,
         nights=departure.nights,
-        airport=build_airport_summary(departure.airport, language),
-        flights=build_flight_legs(departure, language),
+        airport=itinerary.airport,
+        flights=itinerary.flights,
         tags=[Tag(tag) for tag in departure.tags],
         unbookable_reason=find_departure_reason(departure, party, today),
         available_seat_count=departure.available_seat_count,

@@ -8,7 +8,7 @@ from pydantic import Field, model_validator
 from salpa.catalogue.enums import Board, Tag, UnbookableReason
 from salpa.catalogue.field_types import AdultCount, ChildAges, RoomCode, ShortList
 from salpa.catalogue.schemas import AirportSummary, FlightLeg, PropertySummary, RoomTypeDetail
-from salpa.core.schemas import BoundedDate, IntegerId, Schema, Slug
+from salpa.core.schemas import BoundedDate, IntegerId, ResponseSchema, Schema, Slug
 from salpa.pricing.party import MAX_PARTY_SIZE
 from salpa.pricing.plans import PlanOffer, UnavailablePlan
 from salpa.pricing.price_lines import PriceLine
@@ -21,7 +21,7 @@ class PartyQuery(Schema):
     """Ages on the return date."""
 
 
-class BoardOption(Schema):
+class BoardOption(ResponseSchema):
     board: Board
     supplement_cents: int
     """Per traveller aged 2 or more."""
@@ -36,7 +36,7 @@ class RoomOption(RoomTypeDetail):
     """`party_too_large` or `hotel_sold_out` when the party cannot take this room."""
 
 
-class ExtraOption(Schema):
+class ExtraOption(ResponseSchema):
     id: str
     name: str
     description: str
@@ -47,7 +47,7 @@ class ExtraOption(Schema):
     """For the whole party."""
 
 
-class DepartureDetail(Schema):
+class DepartureDetail(ResponseSchema):
     """A total is the sum of `amountCents` over the traveller lines and the selected options."""
 
     id: int
@@ -93,7 +93,7 @@ class QuoteRequest(Schema):
         return self
 
 
-class Quote(Schema):
+class Quote(ResponseSchema):
     today: datetime.date
     adult_count: int
     child_ages: list[int]

@@ -3,28 +3,14 @@
 from dataclasses import dataclass
 from datetime import date
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import defer, joinedload
 
-from salpa.catalogue.departures import HAS_REQUESTED_ID
 from salpa.catalogue.enums import Board, UnbookableReason
-from salpa.catalogue.models import Departure, DepartureRoom
 from salpa.pricing.party import Party
 from salpa.pricing.totals import compute_price_per_person_cents, compute_total_cents
 from salpa.quotes.availability import find_selection_reason
 from salpa.quotes.charges import get_unit_prices
-
-SELECT_DEPARTURES_WITH_ROOMS = (
-    select(Departure)
-    .where(HAS_REQUESTED_ID)
-    .options(
-        defer(Departure.flights),
-        defer(Departure.room_code_by_party_size),
-        defer(Departure.room_supplement_cents_by_party_size),
-        joinedload(Departure.rooms).joinedload(DepartureRoom.room_type),
-    )
-)
+from salpa.quotes.offerings import DepartureOffering, RoomOffering, load_offerings
 
 
 @dataclass(frozen=True)
@@ -39,15 +25,16 @@ class Selection:
 class PricedSelection:
     """The prices are None when the departure no longer lists the room or the board."""
 
-    departure: Departure
-    """With its rooms, but without its property and flights."""
-    room: DepartureRoom | None
+    departure: DepartureOffering
+    room: RoomOffering | None
     unbookable_reason: UnbookableReason | None
     total_cents: int | None = None
     price_per_person_cents: int | None = None
 
 
-def price_selection(departure: Departure, selection: Selection, today: date) -> PricedSelection:
+def price_selection(
+    departure: DepartureOffering, selection: Selection, today: date
+) -> PricedSelection:
     party = selection.party
     reason = find_selection_reason(departure, party, selection.room_code, selection.board, today)
     room = departure.rooms_by_code.get(selection.room_code)
@@ -64,9 +51,7 @@ async def price_selections(
     session: AsyncSession, selections: list[Selection], today: date
 ) -> list[PricedSelection | None]:
     """Price `selections` in one statement. An unknown departure gives None at its index."""
-    parameters = {"departure_ids": [item.departure_id for item in selections]}
-    result = await session.scalars(SELECT_DEPARTURES_WITH_ROOMS, parameters)
-    departures = {departure.id: departure for departure in result.unique()}
+    departures = await load_offerings(session, (item.departure_id for item in selections))
     return [
         price_selection(departure, selection, today)
         if (departure := departures.get(selection.departure_id))

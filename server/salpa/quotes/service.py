@@ -5,10 +5,9 @@ from datetime import date
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from salpa.catalogue.departures import load_departure
 from salpa.catalogue.enums import Board
 from salpa.catalogue.inventory import create_unbookable_error
-from salpa.catalogue.models import Departure, DepartureRoom, Extra
+from salpa.catalogue.models import Extra
 from salpa.catalogue.terms import load_current_terms_version
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.core.language import Language
@@ -29,14 +28,15 @@ from salpa.quotes.charges import (
     load_offered_extras,
     price_extra,
 )
+from salpa.quotes.offerings import DepartureOffering, RoomOffering, load_offering
 from salpa.quotes.schemas import Quote, QuoteRequest
 
 
 @dataclass(frozen=True)
 class CalculatedQuote:
-    departure: Departure
+    departure: DepartureOffering
     party: Party
-    room: DepartureRoom
+    room: RoomOffering
     extras: list[Extra]
     price_lines: list[StoredPriceLine]
     total_cents: int
@@ -52,7 +52,7 @@ def resolve_party(request: QuoteRequest, return_date: date) -> Party:
 
 
 async def load_selected_extras(
-    session: AsyncSession, departure: Departure, extra_ids: list[str]
+    session: AsyncSession, departure: DepartureOffering, extra_ids: list[str]
 ) -> list[Extra]:
     if not extra_ids:
         return []
@@ -66,15 +66,13 @@ async def load_selected_extras(
 
 
 def build_price_lines(
-    party: Party, prices: UnitPrices[int], board: Board, room: DepartureRoom, extras: list[Extra]
+    party: Party, prices: UnitPrices[int], board: Board, room: RoomOffering, extras: list[Extra]
 ) -> list[StoredPriceLine]:
     """Return the breakdown. A board or a room without a supplement has no line."""
     charges = compute_package_charges(party.rate_counts, prices)
     supplement_lines = [
         create_price_line(PriceLineKind.BOARD, charges[PriceLineKind.BOARD], board),
-        create_price_line(
-            PriceLineKind.ROOM, charges[PriceLineKind.ROOM], room.code, room.room_type.name
-        ),
+        create_price_line(PriceLineKind.ROOM, charges[PriceLineKind.ROOM], room.code, room.name),
     ]
     return [
         *build_traveller_lines(charges),
@@ -90,7 +88,7 @@ async def calculate_quote(
     session: AsyncSession, request: QuoteRequest, today: date
 ) -> CalculatedQuote:
     """Price `request` from the current catalogue, or raise the reason that prevents it."""
-    departure = await load_departure(session, request.departure_id)
+    departure = await load_offering(session, request.departure_id)
     party = resolve_party(request, departure.return_date)
     if reason := find_selection_reason(departure, party, request.room_code, request.board, today):
         raise create_unbookable_error(departure.id, reason)

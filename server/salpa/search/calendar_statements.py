@@ -5,10 +5,10 @@ from functools import lru_cache
 from sqlalchemy import Executable, func, select, true
 
 from salpa.catalogue.models import Departure, Property
+from salpa.catalogue.sql import AnySelect
 from salpa.search.conditions import (
     ONE,
     STATEMENT_CACHE_SIZE,
-    AnySelect,
     StatementKey,
     build_total,
     limit_total,

@@ -12,7 +12,6 @@ from sqlalchemy import (
     BindParameter,
     ColumnElement,
     Integer,
-    Select,
     SQLColumnExpression,
     Text,
     and_,
@@ -26,6 +25,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from salpa.catalogue.models import IS_TAGGED, Departure, Destination, Property
+from salpa.catalogue.sql import AnySelect
 from salpa.pricing.totals import RateCounts, UnitPrices, compute_total_cents
 
 STATEMENT_CACHE_SIZE = 256
@@ -33,7 +33,6 @@ STATEMENT_CACHE_SIZE = 256
 # A generic plan cannot read a bind parameter, so it would not favour an early exit.
 ONE = literal_column("1", Integer)
 
-AnySelect = Select[*tuple[Any, ...]]
 Condition = SQLColumnExpression[bool]
 
 

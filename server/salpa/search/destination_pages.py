@@ -1,13 +1,12 @@
 """The header and the filter options of a region's or a destination's page."""
 
-from typing import Any
-
-from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.catalogue.enums import Region
 from salpa.catalogue.models import Destination, Property
+from salpa.catalogue.sql import AnyRow
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.core.language import Language
 from salpa.search.conditions import PROPERTY_CONDITIONS
@@ -55,7 +54,7 @@ def get_country(entry: DirectoryEntry) -> DirectoryEntry:
 
 def build_page(
     entry: DirectoryEntry,
-    details: Row[*tuple[Any, ...]],
+    details: AnyRow,
     language: Language,
     *,
     introduction: dict[str, str],

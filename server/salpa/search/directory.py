@@ -4,14 +4,15 @@ import json
 from collections import Counter
 from collections.abc import Iterable, Mapping, Sequence
 from functools import lru_cache
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
-from sqlalchemy import Row, Text, any_, func, select
+from sqlalchemy import Text, any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.catalogue.enums import Region
 from salpa.catalogue.models import Destination, Property
 from salpa.catalogue.serializers import build_optional_picture
+from salpa.catalogue.sql import AnyRow
 from salpa.core.language import Language
 from salpa.search.conditions import bind_text_array
 from salpa.search.regions import TEXT_BY_REGION
@@ -151,7 +152,7 @@ def list_regions(directory: Directory) -> list[DirectoryEntry]:
     return [region for region in regions if region.property_count]
 
 
-def build_resort_entry(row: Row[*tuple[Any, ...]], directory: Directory) -> DirectoryEntry:
+def build_resort_entry(row: AnyRow, directory: Directory) -> DirectoryEntry:
     """`row` has the RESORT_COLUMNS."""
     locality = directory[row.locality_id]
     return DirectoryEntry(

@@ -7,7 +7,8 @@ from sqlalchemy import Date, Integer, Subquery, bindparam, func, select, true
 
 from salpa.catalogue.field_types import MAX_NIGHT_COUNT
 from salpa.catalogue.models import Airport, Departure
-from salpa.search.conditions import AnySelect, Condition, StatementKey, select_conditions
+from salpa.catalogue.sql import AnySelect
+from salpa.search.conditions import Condition, StatementKey, select_conditions
 
 
 def select_dates(key: StatementKey) -> AnySelect:

@@ -2,23 +2,13 @@
 
 from functools import lru_cache
 
-from sqlalchemy import (
-    Executable,
-    Subquery,
-    and_,
-    select,
-)
+from sqlalchemy import Executable, Subquery, and_, select
 
-from salpa.catalogue.itineraries import PROPERTY_SUMMARY_COLUMNS, join_property_summary
-from salpa.catalogue.models import (
-    Airport,
-    Departure,
-    DepartureRoom,
-    RoomType,
-)
+from salpa.catalogue.models import Airport, Departure, DepartureRoom, RoomType
+from salpa.catalogue.property_summaries import PROPERTY_SUMMARY_COLUMNS, join_locality_and_country
+from salpa.catalogue.sql import AnySelect, localize_column
 from salpa.search.conditions import (
     STATEMENT_CACHE_SIZE,
-    AnySelect,
     StatementKey,
     bind_integer,
     list_search_conditions,
@@ -35,7 +25,7 @@ from salpa.search.rankings import (
 def select_offer_details(matches: Subquery) -> AnySelect:
     """Add the columns of an offer card to `matches`, which has `departure_id`."""
     room_code = Departure.room_code_by_party_size[bind_integer("traveller_count")]
-    return join_property_summary(
+    return join_locality_and_country(
         select(
             matches,
             *PROPERTY_SUMMARY_COLUMNS,
@@ -44,10 +34,10 @@ def select_offer_details(matches: Subquery) -> AnySelect:
             Departure.airport_iata,
             Departure.tags,
             Departure.supplement_cents_by_board,
-            Airport.short_name.label("airport_short_name"),
+            localize_column(Airport.short_name).label("airport_short_name"),
             RoomType.code.label("room_code"),
-            RoomType.name.label("room_name"),
-            (DepartureRoom.allotment - DepartureRoom.sold_count).label("available_room_count"),
+            localize_column(RoomType.name).label("room_name"),
+            DepartureRoom.available_count.label("available_room_count"),
         )
         .join_from(matches, Departure, Departure.id == matches.c.departure_id)
         .join(Departure.airport)
@@ -56,6 +46,7 @@ def select_offer_details(matches: Subquery) -> AnySelect:
             and_(RoomType.property_key == Departure.property_key, RoomType.code == room_code),
         )
         .join(Departure.rooms.and_(DepartureRoom.room_type_key == RoomType.key))
+        .join(Departure.property)
     )
 
 

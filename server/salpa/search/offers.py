@@ -1,15 +1,13 @@
 """Finds the bookable offers that match search criteria."""
 
-from collections.abc import Mapping, Sequence
 from datetime import date
-from typing import Any, cast
 
-from sqlalchemy import Executable, Row
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.catalogue.enums import Board
-from salpa.catalogue.models import Property, decode_board_supplements
-from salpa.catalogue.serializers import build_property_summary
+from salpa.catalogue.models import decode_board_supplements
+from salpa.catalogue.property_summaries import build_property_summary
+from salpa.catalogue.sql import AnyRow, fetch_rows
 from salpa.core.language import Language
 from salpa.pricing.totals import compute_price_per_person_cents
 from salpa.search.criteria import DEFAULT_PAGE_SIZE, PropertyDeparturesQuery, SearchCriteria
@@ -21,8 +19,6 @@ from salpa.search.offer_statements import (
 )
 from salpa.search.schemas import Offer, OfferPage
 
-OfferRow = Row[*tuple[Any, ...]]
-
 
 def find_cheapest_board(
     supplement_cents_by_board: list[int | None], requested_boards: list[Board]
@@ -32,16 +28,16 @@ def find_cheapest_board(
     return min(boards, key=lambda board: supplements[board])
 
 
-def build_offer(row: OfferRow, search_filter: SearchFilter, language: Language) -> Offer:
+def build_offer(row: AnyRow, search_filter: SearchFilter) -> Offer:
     return Offer(
         departure_id=row.departure_id,
-        property=build_property_summary(cast(Property, row), language),
+        property=build_property_summary(row),
         date=row.date,
         nights=row.nights,
         airport_iata=row.airport_iata,
-        airport_short_name=row.airport_short_name[language],
+        airport_short_name=row.airport_short_name,
         room_code=row.room_code,
-        room_name=row.room_name[language],
+        room_name=row.room_name,
         board=find_cheapest_board(row.supplement_cents_by_board, search_filter.boards),
         tags=row.tags,
         available_room_count=row.available_room_count,
@@ -50,14 +46,6 @@ def build_offer(row: OfferRow, search_filter: SearchFilter, language: Language) 
         ),
         total_cents=row.total_cents,
     )
-
-
-async def fetch_rows(
-    session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
-) -> Sequence[OfferRow]:
-    """Execute on the connection, which skips the ORM's per-column set-up of each result."""
-    connection = await session.connection()
-    return (await connection.execute(statement, parameters)).all()
 
 
 async def search_offers(
@@ -71,7 +59,12 @@ async def search_offers(
     """Return one page of properties, each with its cheapest offer."""
     search_filter = create_search_filter(criteria, today)
     statement = build_page_statement(search_filter.key, criteria.sort)
-    parameters = {**search_filter.parameters, "limit": limit, "offset": offset}
+    parameters = {
+        **search_filter.parameters,
+        "language": language,
+        "limit": limit,
+        "offset": offset,
+    }
     rows = await fetch_rows(session, statement, parameters)
     if offset and not rows:
         # A page past the end has no row to carry the count.
@@ -79,7 +72,7 @@ async def search_offers(
         return OfferPage(total_count=first_page.total_count, items=[])
     return OfferPage(
         total_count=rows[0].total_count if rows else 0,
-        items=[build_offer(row, search_filter, language) for row in rows],
+        items=[build_offer(row, search_filter) for row in rows],
     )
 
 
@@ -89,9 +82,9 @@ async def list_first_offers(
     """Return the first items of `search_offers`, without the cost of counting the rest."""
     search_filter = create_search_filter(criteria, today)
     statement = build_first_page_statement(search_filter.key, criteria.sort)
-    parameters = {**search_filter.parameters, "limit": limit, "offset": 0}
+    parameters = {**search_filter.parameters, "language": language, "limit": limit, "offset": 0}
     rows = await fetch_rows(session, statement, parameters)
-    return [build_offer(row, search_filter, language) for row in rows]
+    return [build_offer(row, search_filter) for row in rows]
 
 
 async def list_property_offers(
@@ -110,5 +103,5 @@ async def list_property_offers(
     )
     search_filter = create_search_filter(criteria, today)
     statement = build_all_offers_statement(search_filter.key)
-    rows = await fetch_rows(session, statement, search_filter.parameters)
-    return [build_offer(row, search_filter, language) for row in rows]
+    rows = await fetch_rows(session, statement, {**search_filter.parameters, "language": language})
+    return [build_offer(row, search_filter) for row in rows]

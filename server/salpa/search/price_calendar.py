@@ -7,6 +7,7 @@ from sqlalchemy import Executable, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.catalogue.models import Departure
+from salpa.catalogue.sql import fetch_rows
 from salpa.pricing.totals import compute_price_per_person_cents
 from salpa.search.calendar_statements import build_calendar_statement
 from salpa.search.conditions import (
@@ -51,7 +52,7 @@ async def load_price_calendar(
     search_filter = create_search_filter(criteria, today)
     key, parameters = search_filter.key, search_filter.parameters
     seat_count = search_filter.party.seat_count
-    rows = await session.execute(build_calendar_statement(key), parameters)
+    rows = await fetch_rows(session, build_calendar_statement(key), parameters)
     items = [
         DatePrice(
             date=departure_date,

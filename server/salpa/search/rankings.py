@@ -7,10 +7,10 @@ without the values of the parameters.
 from sqlalchemy import FromClause, Integer, func, literal_column, select, true
 
 from salpa.catalogue.models import Departure, Property
+from salpa.catalogue.sql import AnySelect
 from salpa.core.schemas import MAX_CENTS
 from salpa.search.conditions import (
     ONE,
-    AnySelect,
     Condition,
     StatementKey,
     bind_integer,

@@ -3,13 +3,15 @@
 import datetime
 from enum import StrEnum, auto
 
+from typing_extensions import TypedDict
+
 from salpa.catalogue.enums import Board, Region, Tag
 from salpa.catalogue.schemas import AirportSummary, Picture, PropertySummary
-from salpa.core.schemas import Schema
+from salpa.core.schemas import ResponseSchema
 from salpa.search.criteria import SearchCriteria
 
 
-class OfferBase(Schema):
+class OfferBase(ResponseSchema):
     departure_id: int
     property: PropertySummary
     date: datetime.date
@@ -31,7 +33,7 @@ class Offer(OfferBase):
     total_cents: int
 
 
-class OfferList(Schema):
+class OfferList(ResponseSchema):
     items: list[Offer]
 
 
@@ -50,23 +52,24 @@ class EmptyReason(StrEnum):
     DATES = auto()
 
 
-class DatePrice(Schema):
+# A calendar has hundreds of these, and a dict is several times cheaper to build than a model.
+class DatePrice(TypedDict):
     date: datetime.date
     price_per_person_cents: int
 
 
-class PriceCalendar(Schema):
+class PriceCalendar(ResponseSchema):
     today: datetime.date
     items: list[DatePrice]
     empty_reason: EmptyReason | None
 
 
-class SearchOptions(Schema):
+class SearchOptions(ResponseSchema):
     nights: list[int]
     airports: list[AirportSummary]
 
 
-class AirportList(Schema):
+class AirportList(ResponseSchema):
     items: list[AirportSummary]
 
 
@@ -77,7 +80,7 @@ class SearchLevel(StrEnum):
     RESORT = auto()
 
 
-class DestinationSummary(Schema):
+class DestinationSummary(ResponseSchema):
     destination_id: str | None
     """None for a region, which is searched by `region`."""
     region: Region
@@ -88,11 +91,11 @@ class DestinationSummary(Schema):
     property_count: int
 
 
-class DestinationList(Schema):
+class DestinationList(ResponseSchema):
     items: list[DestinationSummary]
 
 
-class CountrySummary(Schema):
+class CountrySummary(ResponseSchema):
     id: str
     code: str
     name: str
@@ -122,7 +125,7 @@ class HomeSection(OfferList):
     """The query of GET /departures whose first results are `items`."""
 
 
-class HomePage(Schema):
+class HomePage(ResponseSchema):
     today: datetime.date
     sections: list[HomeSection]
     """Only the sections that have offers."""

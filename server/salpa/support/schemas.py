@@ -7,13 +7,13 @@ from uuid import UUID, uuid4
 from pydantic import ConfigDict, Field, StringConstraints
 
 from salpa.accounts.schemas import UserProfile
-from salpa.core.schemas import MULTILINE_PATTERN, Schema
+from salpa.core.schemas import MULTILINE_PATTERN, ResponseSchema, Schema
 from salpa.support.models import SupportSender
 
 MAX_MESSAGE_LENGTH = 4000
 
 
-class SupportContacts(Schema):
+class SupportContacts(ResponseSchema):
     phone: str
     email: str
 
@@ -32,7 +32,7 @@ class SupportReplyInput(SupportMessageInput):
     model_config = ConfigDict(extra="forbid")
 
 
-class SupportThreadMessage(Schema):
+class SupportThreadMessage(ResponseSchema):
     id: UUID
     booking_id: UUID | None
     sender: SupportSender = Field(serialization_alias="from")
@@ -40,7 +40,7 @@ class SupportThreadMessage(Schema):
     sent_at: datetime
 
 
-class SupportThread(Schema):
+class SupportThread(ResponseSchema):
     items: list[SupportThreadMessage]
     """Oldest first."""
     unread_count: int
@@ -52,13 +52,13 @@ class SupportThreadCursor(Schema):
     """The newest message that the caller has seen. Later messages are not affected."""
 
 
-class OpenSupportThread(Schema):
+class OpenSupportThread(ResponseSchema):
     user: UserProfile
     open_message_count: int
     waiting_since: datetime
 
 
-class OpenSupportThreadPage(Schema):
+class OpenSupportThreadPage(ResponseSchema):
     total_count: int
     items: list[OpenSupportThread]
 

@@ -8,7 +8,7 @@ from salpa.bookings.emails.data import EmailData
 from salpa.bookings.emails.messages import build_confirmation
 from salpa.bookings.serializers import build_booking_detail
 from salpa.bookings.transactions import BookingTransaction
-from salpa.catalogue.departures import load_departure
+from salpa.catalogue.itineraries import load_itinerary
 from salpa.catalogue.terms import load_terms
 from salpa.notifications.content import EmailContent
 from salpa.notifications.outbox import enqueue_email
@@ -19,8 +19,8 @@ Arguments = TypeVarTuple("Arguments")
 async def load_recipient_and_data(transaction: BookingTransaction) -> tuple[User, EmailData]:
     session, booking = transaction.session, transaction.booking
     user = await session.get_one(User, booking.user_id)
-    departure = await load_departure(session, booking.departure_id)
-    detail = build_booking_detail(transaction.context, booking, departure, user.language)
+    itinerary = await load_itinerary(session, booking.departure_id, user.language)
+    detail = build_booking_detail(transaction.context, booking, itinerary, user.language)
     return user, EmailData(detail, user.language)
 
 

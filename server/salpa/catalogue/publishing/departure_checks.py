@@ -75,8 +75,11 @@ def check_route(item: DepartureInput, airports: dict[str, Airport]) -> Violation
 
 
 def check_flight_durations(item: DepartureInput, origin: Airport, arrival: Airport) -> Violations:
-    for index, route in enumerate([(origin, arrival), (arrival, origin)]):
-        duration = compute_flight_duration(item.flights[index], *route)
+    for index, (start, end) in enumerate([(origin, arrival), (arrival, origin)]):
+        flight = item.flights[index]
+        duration = compute_flight_duration(
+            flight.depart, start.time_zone, flight.arrive, end.time_zone
+        )
         if not timedelta() < duration <= timedelta(hours=MAX_FLIGHT_HOURS):
             yield (
                 f"flights.{index}.arrive",
