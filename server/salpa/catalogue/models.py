@@ -77,7 +77,14 @@ class Property(Base):
         Index(
             None,
             "rating",
-            postgresql_include=["key", "stars", "amenities", "italian_resort", "is_seaside"],
+            postgresql_include=[
+                "key",
+                "stars",
+                "amenities",
+                "italian_resort",
+                "is_seaside",
+                "boards",
+            ],
         ),
     )
 
@@ -96,6 +103,8 @@ class Property(Base):
     italian_resort: Mapped[bool]
     is_seaside: Mapped[bool]
     amenities: Mapped[TextArray]
+    boards: Mapped[TextArray] = mapped_column(server_default="{}")
+    """Each board that a departure has ever offered. A search for another skips the property."""
     photo_ids: Mapped[TextArray]
     description: Mapped[Translations] = mapped_column(deferred_group="details")
     beach: Mapped[Translations | None] = mapped_column(deferred_group="details")
@@ -204,6 +213,9 @@ class Departure(Base):
             "ix_departures_search_by_property", "property_key", "nights", "airport_iata", "date"
         ),
         create_search_index("ix_departures_search_by_rate", "property_key", "adult_cents"),
+        create_search_index(
+            "ix_departures_search_by_nights_rate", "property_key", "nights", "adult_cents"
+        ),
         create_search_index("ix_departures_search_by_date", "date", "adult_cents"),
         create_search_index(
             "ix_departures_search_tagged", "adult_cents", predicate=f"is_bookable AND {IS_TAGGED}"
@@ -242,10 +254,6 @@ class Departure(Base):
     """Whether some party could book it, the close of sales aside."""
     flights: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     """The outbound and the return FlightInput."""
-
-    @property
-    def return_date(self) -> datetime.date:
-        return self.date + datetime.timedelta(days=self.nights)
 
     @property
     def board_supplements(self) -> dict[Board, int]:

@@ -71,6 +71,7 @@ PROPERTY_CONDITIONS: Mapping[str, Condition] = {
     "region": match_localities(Destination.region == bindparam("region")),
     "area": Property.area == any_(bind_text_array("area")),
     "amenities": Property.amenities.contains(bind_text_array("amenities")),
+    "boards": Property.boards.overlap(bind_text_array("boards")),
     "min_rating": Property.rating >= bindparam("min_rating"),
     "min_stars": Property.stars >= bindparam("min_stars"),
     "italian_resort": Property.italian_resort == bindparam("italian_resort"),

@@ -79,5 +79,7 @@ def create_search_filter(criteria: SearchCriteria, today: date) -> SearchFilter:
         **board_parameters,
         "today": today,
     }
+    if criteria.nights:
+        parameters["min_nights"] = min(criteria.nights)
     key = StatementKey(frozenset(parameters), len(board_parameters))
     return SearchFilter(key, parameters, party, criteria.boards)

@@ -28,7 +28,8 @@ TOTAL_COUNT = func.count().over().label("total_count")
 
 def is_open_ended(key: StatementKey) -> bool:
     """Whether so many departures match that reading them by adult rate finds one at once."""
-    return key.parameter_names.isdisjoint({"date_to", "nights", "tags"})
+    names = key.parameter_names
+    return names.isdisjoint({"date_to", "tags"}) and not names.issuperset({"nights", "airports"})
 
 
 def select_departure_totals(key: StatementKey) -> AnySelect:
@@ -43,12 +44,21 @@ def select_cheapest_row(totals: AnySelect) -> FromClause:
     return totals.order_by("total_cents", Departure.date, Departure.id).limit(ONE).lateral()
 
 
+def select_first_match(key: StatementKey, totals: AnySelect) -> FromClause:
+    """Select the match with the lowest adult rate, for the shortest stay if any is requested."""
+    if "nights" in key.parameter_names:
+        # An ordered index scan cannot start from the values of IN, but it can from a minimum.
+        totals = totals.where(Departure.nights >= bind_integer("min_nights"))
+        totals = totals.order_by(Departure.nights)
+    return totals.order_by(Departure.adult_cents).limit(ONE).lateral()
+
+
 def select_cheapest_departure(key: StatementKey, *restrictions: Condition) -> FromClause:
     conditions = [*restrictions, *list_departure_conditions(key)]
     totals = select_departure_totals(key).where(*conditions).correlate_except(Departure)
     if not is_open_ended(key):
         return select_cheapest_row(totals)
-    first_match = totals.order_by(Departure.adult_cents).limit(ONE).lateral()
+    first_match = select_first_match(key, totals)
     cheapest = select_cheapest_row(totals.where(limit_total(key, first_match.c.total_cents)))
     return select(cheapest).join_from(first_match, cheapest, true()).lateral()
 

@@ -166,6 +166,7 @@ async def publish_departures(
         property = properties[item.property_id]
         departure_rows.append(build_departure_row(departure_id, item, property))
         room_rows += build_room_rows(departure_id, item, property)
+        property.boards = sorted({*property.boards, *(board.board for board in item.boards)})
     await upsert_rows(session, Departure, departure_rows)
     await replace_rooms(session, room_rows)
     await refresh_cheapest_rooms(session, departure_ids)
