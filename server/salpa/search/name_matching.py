@@ -10,6 +10,8 @@ from typing import NamedTuple
 from rapidfuzz.distance import OSA, LCSseq
 
 MIN_LENGTH_FOR_TYPO = 4
+ARTICLES = {"il", "lo", "la", "i", "gli", "le", "l", "the"}
+GENERIC_WORDS = {*ARTICLES, "hotel", "albergo", "resort", "villaggio", "isola", "isole"}
 WORD_PATTERN = re.compile(r"[^\W_]+")
 
 
@@ -84,6 +86,14 @@ def rank_typo_match(query: SearchText, name: SearchText, ancestors: SearchText) 
     return None
 
 
+def list_query_variants(query: SearchText) -> list[SearchText]:
+    """Return `query`, and then `query` without generic words if it also has other words."""
+    specific_words = [word for word in query.words if word not in GENERIC_WORDS]
+    if specific_words and specific_words != query.words:
+        return [query, normalize_text(" ".join(specific_words))]
+    return [query]
+
+
 def find_matching_indexes(query: SearchText, candidates: Sequence[Candidate]) -> list[int]:
     """Return the target indexes of the matches, by rank and then in the order of `candidates`.
 
@@ -91,10 +101,11 @@ def find_matching_indexes(query: SearchText, candidates: Sequence[Candidate]) ->
     """
     for rank_match in (rank_literal_match, rank_typo_match):
         matches = sorted(
-            (rank, position, target_index)
+            (rank, variant_index, position, target_index)
+            for variant_index, variant in enumerate(list_query_variants(query))
             for position, (target_index, name, ancestors) in enumerate(candidates)
-            if (rank := rank_match(query, name, ancestors))
+            if (rank := rank_match(variant, name, ancestors))
         )
         if matches:
-            return list(dict.fromkeys(target_index for _, _, target_index in matches))
+            return list(dict.fromkeys(target_index for *_, target_index in matches))
     return []

@@ -55,6 +55,8 @@ def get_names(destinations):
         ("Creta, Grecia", "Creta"),
         ("red sea", "Mar Rosso ed Egitto"),
         ("l'oasi", "L’Oasi di Sharm"),
+        ("l’egitto", "Egitto"),
+        ("hotel coral", "Coral Bay"),
         ("bay cor", "Coral Bay"),
         ("gercia", "Grecia"),
         ("egito", "Egitto"),
