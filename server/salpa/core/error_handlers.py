@@ -7,11 +7,13 @@ from json import JSONDecodeError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic_core import ErrorDetails
 from sqlalchemy.exc import DBAPIError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from salpa.core.errors import ApiError, ErrorCode, FieldError, create_validation_error
+from salpa.core.schemas import MESSAGE_BY_PATTERN
 
 logger = logging.getLogger(__name__)
 
@@ -30,14 +32,18 @@ def create_error_response(error: ApiError) -> JSONResponse:
     return JSONResponse(content, status_code=error.status, headers=headers)
 
 
+def build_field_error(error: ErrorDetails) -> FieldError:
+    # The first element of `loc` is the request part: "body", "query", "path" or "header".
+    field = ".".join(map(str, error["loc"][1:] or error["loc"]))
+    pattern = error.get("ctx", {}).get("pattern", "")
+    message = MESSAGE_BY_PATTERN.get(pattern, error["msg"].removeprefix("Value error, "))
+    return FieldError(field=field, message=message)
+
+
 def get_field_errors(exception: RequestValidationError) -> list[FieldError]:
     if isinstance(exception.__cause__, JSONDecodeError):
         return [FieldError(field="body", message=f"Invalid JSON: {exception.__cause__}")]
-    # The first element of `loc` is the request part: "body", "query", "path" or "header".
-    return [
-        FieldError(field=".".join(map(str, error["loc"][1:] or error["loc"])), message=error["msg"])
-        for error in exception.errors()[:MAX_FIELD_ERROR_COUNT]
-    ]
+    return [build_field_error(error) for error in exception.errors()[:MAX_FIELD_ERROR_COUNT]]
 
 
 def is_transient_failure(exception: Exception) -> bool:

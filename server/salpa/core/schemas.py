@@ -13,6 +13,12 @@ MAX_PAGE_SIZE = 50
 # PostgreSQL cannot store the NUL character.
 MULTILINE_PATTERN = r"^[^\x00]*$"
 SINGLE_LINE_PATTERN = r"^[^\x00-\x1f\x7f]*$"
+SLUG_PATTERN = r"^[a-z0-9]+(-[a-z0-9]+)*$"
+MESSAGE_BY_PATTERN = {
+    MULTILINE_PATTERN: "Must not contain the NUL character",
+    SINGLE_LINE_PATTERN: "Must not contain a tab, a line break or another control character",
+    SLUG_PATTERN: "Must be lower-case letters and digits, joined by single hyphens",
+}
 
 
 class Schema(BaseModel):
@@ -37,7 +43,7 @@ class ResponseSchema(Schema):
 
 Cents = Annotated[int, Field(ge=0, le=MAX_CENTS)]
 IntegerId = Annotated[int, Field(ge=1, le=MAX_INTEGER_ID)]
-Slug = Annotated[str, StringConstraints(pattern=r"^[a-z0-9]+(-[a-z0-9]+)*$", max_length=80)]
+Slug = Annotated[str, StringConstraints(pattern=SLUG_PATTERN, max_length=80)]
 ShortText = Annotated[
     str, StringConstraints(min_length=1, max_length=200, pattern=SINGLE_LINE_PATTERN)
 ]
