@@ -18,7 +18,8 @@ from salpa.assistant.schemas import AssumedField
 from salpa.assistant.spelling import correct_keywords
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.pricing.party import create_party
-from salpa.search.criteria import DEFAULT_ADULT_COUNT, OfferSort, SearchCriteria
+from salpa.quotes.schemas import DEFAULT_ADULT_COUNT
+from salpa.search.criteria import OfferSort, SearchCriteria
 
 
 @dataclass(frozen=True)

@@ -7,7 +7,7 @@ from salpa.context import Context, ReadSession
 from salpa.core.language import RequestLanguage
 from salpa.pricing.party import create_party
 from salpa.quotes.options import load_departure_detail
-from salpa.quotes.schemas import DepartureDetail, PartyQuery, Quote, QuoteRequest
+from salpa.quotes.schemas import DepartureDetail, PartyCriteria, Quote, QuoteRequest
 from salpa.quotes.service import build_quote, calculate_quote
 
 router = APIRouter(tags=["quotes"])
@@ -16,7 +16,7 @@ router = APIRouter(tags=["quotes"])
 @router.get("/departures/{departureId}")
 async def get_departure(
     departure_id: DepartureIdPath,
-    query: Annotated[PartyQuery, Query()],
+    query: Annotated[PartyCriteria, Query()],
     session: ReadSession,
     context: Context,
     language: RequestLanguage,

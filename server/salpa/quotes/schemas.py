@@ -14,9 +14,11 @@ from salpa.pricing.plans import PlanOffer, UnavailablePlan
 from salpa.pricing.price_lines import PriceLine
 from salpa.pricing.totals import ExtraUnit
 
+DEFAULT_ADULT_COUNT = 2
 
-class PartyQuery(Schema):
-    adult_count: AdultCount = 2
+
+class PartyCriteria(Schema):
+    adult_count: AdultCount = DEFAULT_ADULT_COUNT
     child_ages: ChildAges = Field(default_factory=list)
     """Ages on the return date."""
 

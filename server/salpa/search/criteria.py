@@ -7,28 +7,20 @@ from pydantic import Field
 
 from salpa.catalogue.enums import Amenity, Board, Region, Tag
 from salpa.catalogue.field_types import (
-    AdultCount,
-    ChildAges,
     IataCode,
     NightCount,
     Score,
     ShortList,
 )
 from salpa.core.schemas import BoundedDate, Cents, PageOffset, PageSize, Schema, ShortText, Slug
+from salpa.quotes.schemas import PartyCriteria
 
-DEFAULT_ADULT_COUNT = 2
 DEFAULT_PAGE_SIZE = 20
 
 
 class OfferSort(StrEnum):
     PRICE = auto()
     RATING = auto()
-
-
-class PartyCriteria(Schema):
-    adult_count: AdultCount = DEFAULT_ADULT_COUNT
-    child_ages: ChildAges = Field(default_factory=list)
-    """Ages on the return date."""
 
 
 class DestinationCriteria(Schema):

@@ -6,7 +6,8 @@ from datetime import date, timedelta
 from salpa.catalogue.enums import Board, Tag
 from salpa.context import ServerContext
 from salpa.core.language import Language
-from salpa.search.criteria import OfferSort, PartyCriteria, SearchCriteria
+from salpa.quotes.schemas import PartyCriteria
+from salpa.search.criteria import OfferSort, SearchCriteria
 from salpa.search.directory import build_destination_summary, list_regions, load_directory
 from salpa.search.offers import list_first_offers
 from salpa.search.schemas import HomePage, HomeSection, HomeSectionKind

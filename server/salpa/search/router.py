@@ -3,14 +3,15 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Query
 
 from salpa.catalogue.enums import Region
+from salpa.catalogue.parameters import PropertyIdPath
 from salpa.context import Context, ReadSession
 from salpa.core.language import RequestLanguage
 from salpa.core.schemas import Slug
+from salpa.quotes.schemas import PartyCriteria
 from salpa.search.autocomplete import suggest_destinations
 from salpa.search.criteria import (
     DestinationCriteria,
     OfferPageQuery,
-    PartyCriteria,
     PropertyDeparturesQuery,
     SearchCriteria,
 )
@@ -69,7 +70,7 @@ async def get_search_options(
 
 @router.get("/properties/{propertyId}/departures")
 async def list_property_departures(
-    property_id: Annotated[Slug, Path(alias="propertyId")],
+    property_id: PropertyIdPath,
     query: Annotated[PropertyDeparturesQuery, Query()],
     session: ReadSession,
     context: Context,

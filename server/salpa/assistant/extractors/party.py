@@ -8,7 +8,7 @@ from salpa.assistant.vocabulary import party as terms
 from salpa.assistant.vocabulary.dates import ENGLISH_MONTH
 from salpa.assistant.vocabulary.numbers import COUNT, RANGE_SEPARATOR, UNIT
 from salpa.pricing.party import MAX_CHILD_AGE
-from salpa.search.criteria import DEFAULT_ADULT_COUNT
+from salpa.quotes.schemas import DEFAULT_ADULT_COUNT
 
 SHORTHAND = compile_phrase(
     rf"(?P<adults>[1-9]) (?:(?:{terms.ADULT} |a )?\+|a(?= \d [bc] )) (?P<count>[1-8])"
