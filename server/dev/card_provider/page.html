@@ -39,11 +39,11 @@
       <form method="post" class="actions">
         <button class="button primary" name="outcome" value="succeeded" data-testid="card-approve">{{ texts.approve }}</button>
         <button class="button destructive" name="outcome" value="declined" data-testid="card-decline">{{ texts.decline }}</button>
-        <a class="button" href="{{ creation.return_url }}">{{ texts.return }}</a>
+        <a class="button" href="{{ creation.return_url }}" data-testid="card-return">{{ texts.return }}</a>
       </form>
       {% elif creation %}
       <div class="actions">
-        <a class="button primary" href="{{ creation.return_url }}">{{ texts.return }}</a>
+        <a class="button primary" href="{{ creation.return_url }}" data-testid="card-return">{{ texts.return }}</a>
       </div>
       {% else %}
       <p class="caption note">{{ texts.close_page }}</p>
