@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { UnbookableReason } from '../../../api/generated';
 import { createBoards, createDeparture } from '../../testing/fixtures/departures';
@@ -103,6 +103,18 @@ describe('dates', () => {
 
       expect(screen.getByText('19 – 26 giugno · 7 notti · Malpensa')).toBeOnTheScreen();
     });
+  });
+
+  test('a calendar that fails while another sheet is closing shows its error', async () => {
+    mockApi.onGet(/^\/departures\/calendar/).networkError();
+    const user = await renderProperty();
+    await user.press(screen.getByText('Viaggiatori'));
+    fireEvent(screen.getByText('Chi viaggia?'), 'show');
+    await user.press(screen.getByLabelText('Chiudi'));
+
+    await user.press(screen.getByText('Partenza da Malpensa'));
+
+    expect(await screen.findByText('Riprova')).toBeOnTheScreen();
   });
 
   test('shouldOpenDates opens the sheet after the screen transition', async () => {
