@@ -14,7 +14,7 @@ textarea {
 }
 
 /* react-native-web ignores the header's maxFontSizeMultiplier. */
-html[style*='200%'] [data-testid='screen-titles'] {
+html[style*='200%'] [data-testid='header-titles'] {
   text-size-adjust: 140%;
 }
 

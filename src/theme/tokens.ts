@@ -36,3 +36,5 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
+/** A screen's or sheet's header does not scroll away, so its text grows less than the content's. */
+export const MAX_HEADER_FONT_SCALE = 1.4;

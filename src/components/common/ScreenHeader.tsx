@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, spacing, useTheme } from '../../theme';
+import { createThemedStyles, MAX_HEADER_FONT_SCALE, spacing, useTheme } from '../../theme';
 import { Column, IconButton, Row, Text } from '../ui';
 
-/** The header does not scroll away, so its text grows less than the content's. */
-const TITLE_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: 1.4 };
+const TITLE_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
 
 /** `transparent` and `opaque` lie over the content; `inline` takes its own space. */
 export type HeaderMode = 'inline' | 'transparent' | 'opaque';
@@ -24,7 +23,7 @@ export function ScreenHeader({ mode, title, subtitle, action }: Props): ReactNod
   return (
     <Row gap="md" style={[styles.header, styles[mode], { paddingTop: insets.top + spacing.sm }]}>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
-      <Column testID="screen-titles" flex={1} style={styles.titles}>
+      <Column testID="header-titles" flex={1} style={styles.titles}>
         {mode !== 'transparent' && (
           <>
             <Text role="heading" variant={isCompact ? 'heading' : 'title'} {...TITLE_TEXT_PROPS}>

@@ -14,10 +14,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomBar } from './BottomBar';
 import { IconButton } from './IconButton';
-import { Row } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { useSheetPresentation } from './useSheetPresentation';
-import { createThemedStyles, radii, spacing, useReducedMotion } from '../../theme';
+import {
+  createThemedStyles,
+  MAX_HEADER_FONT_SCALE,
+  radii,
+  spacing,
+  useReducedMotion,
+} from '../../theme';
 
 const SLIDE_DISTANCE = 320;
 const SLIDE_DURATION_MS = 240;
@@ -103,10 +109,18 @@ export function Sheet({
         onAccessibilityEscape={isLocked ? undefined : onClose}
         style={styles.body}
       >
-        <Row justify="space-between" style={styles.header}>
-          <Text ref={titleRef} accessible role="heading" variant="title">
-            {title}
-          </Text>
+        <Row style={styles.header}>
+          <Column testID="header-titles" flex={1}>
+            <Text
+              ref={titleRef}
+              accessible
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
+              {title}
+            </Text>
+          </Column>
           <IconButton
             variant="plain"
             icon="close"
