@@ -31,11 +31,8 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
   const { title, details } = useSearchSummary(search);
   const offersQuery = useOffers(criteria);
   const partySheet = useDisclosure();
-  const { fontScale, isLargeText } = useTheme();
-  const windowHeight = useWindowDimensions().height;
-  const isToolbarFixed = !isLargeText;
-  const isDateBarFixed =
-    isToolbarFixed && windowHeight / fontScale >= MIN_HEIGHT_FOR_FIXED_DATE_BAR;
+  const { fontScale } = useTheme();
+  const isDateBarFixed = useWindowDimensions().height / fontScale >= MIN_HEIGHT_FOR_FIXED_DATE_BAR;
   const party = getParty(criteria);
   const editorProps = { criteria, onChange: refineSearch };
 
@@ -51,13 +48,9 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
   }
 
   const dateBar = <NearbyDatesBar {...editorProps} />;
-  const toolbar = (
-    <ResultsToolbar {...editorProps} totalCount={getVisibleResults(offersQuery)?.totalCount} />
-  );
   const listHeader = (
     <Column gap="md">
       {!isDateBarFixed && dateBar}
-      {!isToolbarFixed && toolbar}
       <ActiveFilterChips {...editorProps} />
       {party.childAges.length > 0 && (
         <ChildrenField
@@ -79,12 +72,10 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
         <IconButton icon="pencil" label={t('results.editSearch')} onPress={editSearch} />
       }
     >
-      {isToolbarFixed && (
-        <Column gap="md" style={styles.controls}>
-          {isDateBarFixed && dateBar}
-          {toolbar}
-        </Column>
-      )}
+      <Column gap="md" style={styles.controls}>
+        {isDateBarFixed && dateBar}
+        <ResultsToolbar {...editorProps} totalCount={getVisibleResults(offersQuery)?.totalCount} />
+      </Column>
       <OfferList
         query={offersQuery}
         header={listHeader}
