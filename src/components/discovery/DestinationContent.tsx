@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { DESTINATION_PICTURE_HEIGHT } from './DestinationIntro';
 import { DestinationList } from './DestinationList';
@@ -22,7 +23,7 @@ export function DestinationContent({ page }: Props): ReactNode {
 
   const listScreenProps = {
     headerMode,
-    footer: (
+    footer: offers.query.data?.totalCount !== 0 && (
       <Button icon="map-outline" label={t('discovery.destination.showMap')} onPress={showMap} />
     ),
   };
@@ -42,10 +43,17 @@ export function DestinationContent({ page }: Props): ReactNode {
   return (
     <Screen title={page.name} {...(isMapVisible ? mapScreenProps : listScreenProps)}>
       {/* A flattened view would move the list to another native parent when it is hidden. */}
-      <Column flex={1} collapsable={false} aria-hidden={isMapVisible}>
+      <Column
+        flex={1}
+        collapsable={false}
+        aria-hidden={isMapVisible}
+        style={isMapVisible && styles.hidden}
+      >
         <DestinationList offers={offers} onScroll={onScroll} />
       </Column>
       {isMapVisible && <DestinationMap offers={offers} onBack={showList} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { opacity: 0 } });

@@ -40,6 +40,6 @@ export function DestinationTile({ destination, style }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  picture: { flexGrow: 1, paddingTop: spacing.xxl, borderRadius: radii.card },
-  scrim: { paddingHorizontal: spacing.md, paddingTop: spacing.xxl, paddingBottom: spacing.md },
+  picture: { flexGrow: 1, borderRadius: radii.card },
+  scrim: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-virtualized-view';
 
 import { MapOfferCard } from './MapOfferCard';
@@ -25,11 +25,15 @@ export const AddressList = memo(function AddressList({ offers, party }: Props): 
       <FlatList
         data={offers}
         keyExtractor={(offer) => offer.property.id}
-        renderItem={({ item }) => <MapOfferCard hasAddress offer={item} party={party} />}
-        contentContainerStyle={styles.list}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <MapOfferCard hasAddress offer={item} party={party} />
+          </View>
+        )}
       />
     </ScrollView>
   );
 });
 
-const styles = StyleSheet.create({ list: { gap: spacing.md, paddingTop: spacing.md } });
+// A nested list ignores `contentContainerStyle`, so each item has the gap.
+const styles = StyleSheet.create({ item: { paddingTop: spacing.md } });

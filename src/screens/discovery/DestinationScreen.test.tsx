@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { Button } from 'react-native';
 
@@ -125,13 +125,29 @@ test('Back from the map returns to the list', async () => {
   expect(screen.getByText('Barriera corallina')).toBeOnTheScreen();
 });
 
-test('a map without offers leads to the search form', async () => {
-  await renderDestination({ offers: [] });
+test('navigating to an earlier screen leaves the map', async () => {
+  await renderDestination();
   await pressButton('Vedi sulla mappa');
+
+  await act(async () => navigationRef.navigate('Search', undefined, { pop: true }));
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Search');
+});
+
+test('a destination without offers leads to the search form', async () => {
+  await renderDestination({ offers: [] });
 
   await pressButton('Cerca un’altra vacanza');
 
   expect(navigationRef.getCurrentRoute().name).toBe('Search');
+});
+
+test('a destination without offers has no map button', async () => {
+  await renderDestination({ offers: [] });
+
+  await screen.findByText('Nessuna partenza in vendita');
+
+  expect(screen.queryByText('Vedi sulla mappa')).not.toBeOnTheScreen();
 });
 
 test('a map whose tiles loaded stays after the timeout', async () => {
