@@ -32,7 +32,12 @@ type Props = EditorSheetProps<DateCriteria> & { criteria: SearchCriteria };
 export function DateSheet({ criteria, ...sheet }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDates } = useCriteriaFormatters();
-  const calendarQuery = usePriceCalendar(criteria, sheet.isOpen);
+  // A query reports changes only of the fields read so far, and the sheet's content mounts later.
+  const { data, isPlaceholderData, error, isPaused, refetch } = usePriceCalendar(
+    criteria,
+    sheet.isOpen,
+  );
+  const calendar = isPlaceholderData ? undefined : data;
   const [dateWindow, setDateWindow] = useSheetDraft(getDateWindow(criteria), sheet.isOpen);
   const [chosenFlexibility, setChosenFlexibility] = useSheetDraft<Flexibility>(0, sheet.isOpen);
   const selection = getFlexibleDate(dateWindow ?? OPEN_DATES);
@@ -59,9 +64,9 @@ export function DateSheet({ criteria, ...sheet }: Props): ReactNode {
   return (
     <Sheet {...sheet} isFullHeight title={t('search.dates.title')} footer={footer}>
       <FlexibilityChips flexibility={flexibility} onChange={changeFlexibility} />
-      {calendarQuery.data && !calendarQuery.isPlaceholderData ? (
+      {calendar ? (
         <PriceCalendar
-          {...getCalendarOptions(calendarQuery.data)}
+          {...getCalendarOptions(calendar)}
           canSelectEmptyDays
           selectedDate={selectedDate}
           highlightedRange={dateWindow}
@@ -69,7 +74,7 @@ export function DateSheet({ criteria, ...sheet }: Props): ReactNode {
             setDateWindow(createFlexibleWindow(date, flexibility ?? chosenFlexibility))
           }
           renderMonthPicker={(month, onChange) => (
-            <MonthPriceBar dayPrices={calendarQuery.data.items} month={month} onChange={onChange} />
+            <MonthPriceBar dayPrices={calendar.items} month={month} onChange={onChange} />
           )}
           renderMonthAction={(month) => (
             <TextButton
@@ -79,12 +84,18 @@ export function DateSheet({ criteria, ...sheet }: Props): ReactNode {
           )}
         />
       ) : (
-        <QueryFallback isCompact query={calendarQuery} skeleton={<CalendarSkeleton />} />
+        <QueryFallback
+          isCompact
+          query={{ error, isPaused, refetch }}
+          skeleton={<CalendarSkeleton />}
+        />
       )}
       <Row wrap justify="space-between">
-        <Text variant="caption" color="textSecondary">
-          {t('search.dates.priceNote')}
-        </Text>
+        {calendar && (
+          <Text variant="caption" color="textSecondary">
+            {t('search.dates.priceNote')}
+          </Text>
+        )}
         {dateWindow && (
           <TextButton
             icon="infinite"

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { useSearchStore } from '../../store/search';
 import { createPriceCalendar, getLastOfferQuery } from '../../testing/fixtures/search';
@@ -53,6 +53,18 @@ describe('dates', () => {
 
     const { criteria } = useSearchStore.getState();
     expect([criteria.dateFrom, criteria.dateTo]).toEqual(expectedDates);
+  });
+
+  test('a calendar that fails before its sheet appears offers a retry', async () => {
+    await renderSearch({ getCalendar: () => Promise.reject(new Error('Service unavailable')) });
+    // The date sheet waits for this one to fade out.
+    await pressButton(/^Partenza da/);
+    fireEvent(screen.getByLabelText('Da dove parti?'), 'show');
+    await pressButton('Chiudi');
+
+    await pressButton(/^Data di partenza/);
+
+    expect(await screen.findByRole('button', { name: 'Riprova' })).toBeOnTheScreen();
   });
 
   test('chosen dates can be made open again', async () => {
