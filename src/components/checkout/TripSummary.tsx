@@ -5,6 +5,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { radii, useTheme } from '../../theme';
 import type { BookingDraft } from '../../utils/checkout/bookingDraft';
 import { joinDetails } from '../../utils/lists';
+import { appendDistantYear } from '../../utils/search/distantDates';
 import { RemotePicture } from '../common';
 import { Column, Row, Text } from '../ui';
 
@@ -17,6 +18,8 @@ type Props = {
 export function TripSummary({ draft: { departure, party }, label }: Props): ReactNode {
   const { isLargeText } = useTheme();
   const { formatDateRange, formatParty } = useFormatters();
+  const { date, returnDate } = departure;
+  const dateRange = appendDistantYear(formatDateRange(date, returnDate), returnDate);
   return (
     <Row gap="md">
       {!isLargeText && (
@@ -30,7 +33,7 @@ export function TripSummary({ draft: { departure, party }, label }: Props): Reac
         ) : null}
         <Text weight="bold">{departure.property.name}</Text>
         <Text variant="caption" color="textSecondary">
-          {joinDetails(formatDateRange(departure.date, departure.returnDate), formatParty(party))}
+          {joinDetails(dateRange, formatParty(party))}
         </Text>
       </Column>
     </Row>

@@ -100,6 +100,14 @@ describe('content', () => {
     expect(screen.getByLabelText(/^Andata/)).toHaveTextContent(/21:40.*1 scalo · 8 h 05.*06:45\+1/);
   });
 
+  test('a trip a year away shows its year', async () => {
+    mockDeparture(1).reply(200, createDeparture({ date: '2028-01-05' }));
+
+    await renderProperty();
+
+    expect(screen.getByText(/^5 – 12 gennaio\s2028/)).toBeOnTheScreen();
+  });
+
   test('marks only a room that is really scarce', async () => {
     const departure = createDeparture();
     departure.rooms[1]!.availableCount = 2;
