@@ -43,7 +43,7 @@ class Destination(Base):
 
     id: Mapped[str] = mapped_column(primary_key=True)
     level: Mapped[DestinationLevel]
-    parent_id: Mapped[str | None] = mapped_column(ForeignKey("destinations.id"))
+    parent_id: Mapped[str | None] = mapped_column(ForeignKey("destinations.id"), index=True)
     region: Mapped[Region]
     country_code: Mapped[str]
     name: Mapped[Translations]

@@ -72,7 +72,8 @@ PROPERTY_CONDITIONS: Mapping[str, Condition] = {
     "area": Property.area == any_(bind_text_array("area")),
     "amenities": Property.amenities.contains(bind_text_array("amenities")),
     "boards": Property.boards.overlap(bind_text_array("boards")),
-    "min_rating": Property.rating >= bindparam("min_rating"),
+    # IS TRUE keeps it a filter. As an index condition it would read nearly every property.
+    "min_rating": (Property.rating >= bindparam("min_rating")).is_(True),
     "min_stars": Property.stars >= bindparam("min_stars"),
     "italian_resort": Property.italian_resort == bindparam("italian_resort"),
     "is_seaside": Property.is_seaside == bindparam("is_seaside"),

@@ -1,4 +1,4 @@
-"""Let a search with open dates skip other boards and night counts."""
+"""Add the boards of each property, and indexes for search."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -33,6 +33,7 @@ def upgrade() -> None:
         "properties", sa.Column("boards", sa.ARRAY(sa.Text), nullable=False, server_default="{}")
     )
     op.execute(FILL_BOARDS)
+    op.create_index("ix_destinations_parent_id", "destinations", ["parent_id"])
     replace_rating_index([*FILTER_COLUMNS, "boards"])
     op.create_index(
         "ix_departures_search_by_nights_rate",
@@ -56,4 +57,5 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index("ix_departures_search_by_nights_rate")
     replace_rating_index(FILTER_COLUMNS)
+    op.drop_index("ix_destinations_parent_id")
     op.drop_column("properties", "boards")
