@@ -14,6 +14,7 @@ import {
   type FavouriteEntry,
 } from '../../utils/favourites/favouriteEntries';
 import { joinDetails } from '../../utils/lists';
+import { appendDistantYear } from '../../utils/search/distantDates';
 import { Card, Column, Icon, IconButton, SkeletonBlock, Text, Touchable } from '../ui';
 
 type Props = Pick<FavouriteEntry, 'favourite' | 'offer'> & {
@@ -81,6 +82,7 @@ function TripDescription({ offer }: Pick<Props, 'offer'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate } = useFormatters();
+  const date = appendDistantYear(formatDate(offer.date, 'shortWithWeekday'), offer.date);
   const nights = t('common.nightCount', { count: offer.nights });
   return (
     <Column>
@@ -91,7 +93,7 @@ function TripDescription({ offer }: Pick<Props, 'offer'>): ReactNode {
         {joinDetails(offer.property.localityName, t(`catalogue.boards.${offer.board}`))}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {joinDetails(formatDate(offer.date, 'shortWithWeekday'), nights, offer.airportIata)}
+        {joinDetails(date, nights, offer.airportIata)}
       </Text>
     </Column>
   );

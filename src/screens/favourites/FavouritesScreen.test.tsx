@@ -42,6 +42,7 @@ describe('a card', () => {
     ['an unchanged total', {}, /MXP1\.600,00\s€per 2 adulti/],
     ['a price drop', { totalCents: 148_000 }, /Sceso di 120,00\s€1\.480,00\s€/],
     ['a price rise', { totalCents: 164_050 }, /Salito di 40,50\s€1\.640,50\s€/],
+    ['the year of a distant date', { date: '2099-01-07' }, /mer 7 gen 2099/],
     ['scarce rooms', { availableRoomCount: 2 }, /Ultime 2 camere/],
     ['a sell-out', { unbookableReason: 'flight_sold_out' }, /MXPVolo al completoVedi altre date$/],
     ['closed sales', { unbookableReason: 'sales_closed' }, /Vendite chiuseVedi altre date$/],

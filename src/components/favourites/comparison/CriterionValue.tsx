@@ -11,6 +11,7 @@ import { findFlight, type Criterion } from '../../../utils/favourites/comparison
 import type { PricedEntry } from '../../../utils/favourites/favouriteEntries';
 import { joinDetails } from '../../../utils/lists';
 import { formatDayOffset, formatFlightTime } from '../../../utils/offers/flights';
+import { appendDistantYear } from '../../../utils/search/distantDates';
 import { RatingSummary, StarRating } from '../../offer';
 
 type Props = {
@@ -60,9 +61,10 @@ export function CriterionValue({ criterion, entry, sharedAmenities }: Props): Re
 function DatesValue({ offer }: OfferProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const dateRange = `${formatDate(offer.date, 'short')} – ${formatDate(offer.returnDate, 'short')}`;
   return (
     <ValueLines
-      value={`${formatDate(offer.date, 'short')} – ${formatDate(offer.returnDate, 'short')}`}
+      value={appendDistantYear(dateRange, offer.returnDate)}
       details={[t('common.nightCount', { count: offer.nights })]}
     />
   );
