@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode, type Ref } from 'react';
 
+import { KeyboardAvoidingLayout } from './KeyboardAvoidingLayout';
 import { linking } from './linking';
 import type { RootStackParamList } from './routes';
 import { PersonalAreaScreen } from '../screens/account/PersonalAreaScreen';
@@ -59,7 +60,10 @@ export function RootNavigator(props: Props): ReactNode {
 
   return (
     <NavigationContainer {...props} linking={linking} theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <KeyboardAvoidingLayout>{children}</KeyboardAvoidingLayout>}
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Results" component={ResultsScreen} />

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '../../hooks/common/useIsOnline';
@@ -21,7 +21,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** The frame of every screen: header, keyboard avoidance, toast, offline banner and bottom bar. */
+/** The frame of every screen: header, toast, offline banner and bottom bar. */
 export function Screen({
   title,
   subtitle,
@@ -38,10 +38,7 @@ export function Screen({
   const bottomInset = footer ? 0 : insets.bottom;
 
   return (
-    <KeyboardAvoidingView
-      // Android needs "padding" too: an edge-to-edge window is not resized for the keyboard.
-      behavior="padding"
-      enabled={isFocused}
+    <View
       // VoiceOver's escape gesture goes to a native ancestor, so this view must not be flattened.
       collapsable={false}
       onAccessibilityEscape={title === undefined ? undefined : navigation.goBack}
@@ -57,7 +54,7 @@ export function Screen({
       </Column>
       {!isOnline && <OfflineBanner bottomInset={bottomInset} />}
       {footer ? <BottomBar>{footer}</BottomBar> : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
