@@ -40,10 +40,7 @@ export function RemotePicture({
 
   return (
     <View style={[styles.frame, style]}>
-      <View style={styles.fallback}>
-        <Icon name="image-outline" size={28} color="controlBorder" />
-      </View>
-      {picture && path && (
+      {picture && path ? (
         <Image
           source={getServerUrl(path)}
           // The card size is usually cached by the list that led here.
@@ -58,6 +55,11 @@ export function RemotePicture({
           onError={() => setFailedPaths([...failedPaths, path])}
           style={StyleSheet.absoluteFill}
         />
+      ) : (
+        // Not below the image: Android applies an ancestor's opacity to each view, so it would show.
+        <View style={styles.fallback}>
+          <Icon name="image-outline" size={28} color="controlBorder" />
+        </View>
       )}
       {children}
     </View>
