@@ -1,4 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
@@ -33,14 +34,20 @@ export function TextField({
   icon,
   trailing,
   style,
+  returnKeyType,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const note = errorMessage ?? hint;
+  const returnKeyLabel =
+    returnKeyType === 'next' || returnKeyType === 'done'
+      ? t(`common.returnKeys.${returnKeyType}`)
+      : undefined;
   useAnnouncement(errorMessage);
 
   return (
@@ -60,6 +67,9 @@ export function TextField({
           cursorColor={colors.primary}
           selectionHandleColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          returnKeyType={returnKeyType}
+          // An iOS number pad has no return key. The button that replaces it is in English by default.
+          inputAccessoryViewButtonLabel={returnKeyLabel}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

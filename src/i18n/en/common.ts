@@ -8,6 +8,7 @@ export const common: Translations['common'] = {
   continue: 'Continue',
   save: 'Save',
   retry: 'Try again',
+  returnKeys: { next: 'Next', done: 'Done' },
   loading: 'Loading',
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',

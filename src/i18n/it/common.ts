@@ -6,6 +6,7 @@ export const common = {
   continue: 'Continua',
   save: 'Salva',
   retry: 'Riprova',
+  returnKeys: { next: 'Avanti', done: 'Fine' },
   loading: 'Caricamento in corso',
   increase: 'Aumenta: {{label}}',
   decrease: 'Diminuisci: {{label}}',
