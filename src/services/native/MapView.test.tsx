@@ -1,7 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
-import { Platform, Text } from 'react-native';
+import { AccessibilityInfo, Platform, Text } from 'react-native';
 
 import { isGoogleMapsAvailable, MapView } from './MapView';
 import { ThemeProvider } from '../../theme';
@@ -70,4 +70,15 @@ test('a new theme replaces the map, whose colours Android would keep', () => {
   screen.rerender(createMap(true));
 
   expect(screen.root === oldMap).toBe(false);
+});
+
+test.each([
+  [true, 'Baia'],
+  [false, undefined],
+])('a marker has a title only with a screen reader: %s', async (isEnabled, expectedTitle) => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(isEnabled);
+
+  await renderAsync(<MapView pins={[PIN]} onTilesLoaded={jest.fn()} />);
+
+  expect(screen.root.findByType('Marker').props.title).toBe(expectedTitle);
 });

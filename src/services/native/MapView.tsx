@@ -1,7 +1,7 @@
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import NativeMapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { useTheme } from '../../theme';
@@ -27,6 +27,7 @@ export function MapView(props: MapProps): ReactNode {
 function GoogleMap({ pins, onPinPress, onTilesLoaded, colorScheme }: GoogleMapProps): ReactNode {
   const mapRef = useRef<NativeMapView>(null);
   const isReadyRef = useRef(false);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const region = computeMapRegion(pins);
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
   const isInteractive = onPinPress !== undefined;
@@ -60,7 +61,8 @@ function GoogleMap({ pins, onPinPress, onTilesLoaded, colorScheme }: GoogleMapPr
           // Android draws a marker as a bitmap, so a change of its content needs a new marker.
           key={`${pin.id} ${pin.label} ${pin.isSelected}`}
           coordinate={{ latitude: pin.latitude, longitude: pin.longitude }}
-          accessibilityLabel={pin.label}
+          // Google Maps gives a screen reader only the title, which a tap also shows in a callout.
+          title={isScreenReaderEnabled ? pin.label : undefined}
           zIndex={pin.isSelected ? 1 : 0}
           onPress={() => onPinPress?.(pin.id)}
         >
@@ -69,4 +71,14 @@ function GoogleMap({ pins, onPinPress, onTilesLoaded, colorScheme }: GoogleMapPr
       ))}
     </NativeMapView>
   );
+}
+
+function useIsScreenReaderEnabled(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+  return isEnabled;
 }
