@@ -8,6 +8,11 @@ textarea {
   outline: none;
 }
 
+/* A pinch does not zoom a phone's whole screen. */
+html {
+  touch-action: pan-x pan-y;
+}
+
 /* A phone does not scale icons with the text size. */
 [style*='ionicons'] {
   text-size-adjust: 100%;

@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type FlatList } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 
 import { PhotoPager } from './PhotoPager';
 import { PhotoThumbnails } from './PhotoThumbnails';
+import { ZoomView } from './ZoomView';
 import type { Picture } from '../../../api/generated';
 import { RemotePicture } from '../common';
 import { Column, Text } from '../ui';
@@ -35,14 +36,7 @@ export function PhotoViewer({ photos, initialIndex }: Props): ReactNode {
           initialIndex={initialIndex}
           onIndexChange={setCurrentIndex}
           renderPhoto={(photo, photoIndex) => (
-            // A scroll view provides pinch to zoom, on iOS only.
-            <ScrollView
-              maximumZoomScale={3}
-              alwaysBounceVertical={false}
-              showsHorizontalScrollIndicator={false}
-              showsVerticalScrollIndicator={false}
-              contentContainerStyle={styles.photo}
-            >
+            <ZoomView>
               <RemotePicture
                 picture={photo}
                 size="gallery"
@@ -50,7 +44,7 @@ export function PhotoViewer({ photos, initialIndex }: Props): ReactNode {
                 label={t('property.gallery.photo', { number: photoIndex + 1, total })}
                 style={styles.photo}
               />
-            </ScrollView>
+            </ZoomView>
           )}
         />
       </View>
