@@ -1,13 +1,15 @@
 """An index from the names of regions, destinations, resorts and airports to what they denote."""
 
 import re
-from collections.abc import Iterable, Mapping
+from collections.abc import Container, Iterable, Mapping
 from dataclasses import dataclass, field
 
+from salpa.assistant.countries import get_country_name, list_country_codes
 from salpa.assistant.normalization import normalize_description
 from salpa.assistant.spelling import SpellingIndex
 from salpa.assistant.vocabulary import places as terms
 from salpa.catalogue.enums import Region
+from salpa.core.language import Language
 from salpa.search.criteria import DestinationCriteria
 
 MIN_CORRECTED_NAME_LENGTH = 5
@@ -48,6 +50,7 @@ class Entry:
     places: list[Place] = field(default_factory=list)
     """Several destinations may share a name: "Spagna" is both the Canaries and the Balearics."""
     airport_codes: list[str] = field(default_factory=list)
+    unoffered_country_code: str | None = None
 
 
 class Gazetteer:
@@ -58,14 +61,12 @@ class Gazetteer:
         self.destinations: list[Place] = []
         self.airport_codes: list[str] = []
         self.entry_by_key: dict[str, Entry] = {}
+        # These names keep their spaces and tolerate no typo: "to go" is not Togo.
+        self.unoffered_entry_by_name: dict[str, Entry] = {}
         self.spelling_index = SpellingIndex(terms.NEAR_HOMONYMS)
 
     def add_entries(self, normalized_name: str, *, requires_cue: bool = False) -> list[Entry]:
-        names = (
-            normalized_name,
-            *terms.SYNONYMS_BY_NAME.get(normalized_name.replace(" - ", " "), ()),
-        )
-        keys = [key for name in names if (key := create_key(name))]
+        keys = [key for name in list_name_variants(normalized_name) if (key := create_key(name))]
         for key in keys:
             if key not in self.entry_by_key:
                 self.entry_by_key[key] = Entry(requires_cue or bool(HOMONYMS.fullmatch(key)))
@@ -109,6 +110,19 @@ class Gazetteer:
                 if iata not in entry.airport_codes:
                     entry.airport_codes.append(iata)
 
+    def add_unoffered_countries(self, offered_country_codes: Container[str]) -> None:
+        code_by_name = {
+            name: code
+            for code in list_country_codes()
+            if code not in offered_country_codes
+            for language in Language
+            for name in list_name_variants(normalize_description(get_country_name(code, language)))
+        }
+        self.unoffered_entry_by_name = {
+            name: Entry(requires_cue=bool(HOMONYMS.fullmatch(name)), unoffered_country_code=code)
+            for name, code in code_by_name.items()
+        }
+
     def find_misspelled_entry(self, key: str) -> Entry | None:
         corrected_key = self.spelling_index.find_correction(key)
         return self.entry_by_key[corrected_key] if corrected_key else None
@@ -132,6 +146,10 @@ class Gazetteer:
         return sorted(
             {place.path[0] for place in self.destinations if region in (None, place.region)}
         )
+
+
+def list_name_variants(normalized_name: str) -> list[str]:
+    return [normalized_name, *terms.SYNONYMS_BY_NAME.get(normalized_name.replace(" - ", " "), ())]
 
 
 def create_key(normalized_name: str) -> str:

@@ -36,6 +36,7 @@ def build_gazetteer(
     airports: tuple[tuple[str, Names], ...],
     resort_listing: str,
     country_latitudes: CountryLatitudes,
+    country_codes: frozenset[str],
 ) -> Gazetteer:
     gazetteer = Gazetteer(dict(country_latitudes))
     for place, names in destinations:
@@ -47,6 +48,7 @@ def build_gazetteer(
     for resort_id, locality_id, name in parse_resort_listing(resort_listing):
         locality = place_by_id[locality_id]
         gazetteer.add_resort(Place(locality.region, (*locality.path, resort_id)), name)
+    gazetteer.add_unoffered_countries(country_codes)
     return gazetteer
 
 
@@ -58,4 +60,7 @@ def get_gazetteer(
         for entry in catalogue.directory.values()
     )
     airports = tuple((airport.iata, list_airport_names(airport)) for airport in catalogue.airports)
-    return build_gazetteer(destinations, airports, resort_listing, country_latitudes)
+    country_codes = frozenset(
+        entry.country_code for entry in catalogue.directory.values() if entry.country_code
+    )
+    return build_gazetteer(destinations, airports, resort_listing, country_latitudes, country_codes)

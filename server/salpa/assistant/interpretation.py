@@ -4,6 +4,7 @@ from datetime import date
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from salpa.assistant.countries import get_country_name
 from salpa.assistant.gazetteer_cache import get_gazetteer, load_country_latitudes
 from salpa.assistant.parser import parse_description
 from salpa.assistant.place_catalogue import label_criteria, load_place_catalogue
@@ -25,4 +26,7 @@ async def interpret_text(
     return Interpretation(
         **dict(label_criteria(parsed.criteria, catalogue, language)),
         assumed_fields=parsed.assumed_fields,
+        unoffered_countries=[
+            get_country_name(code, language) for code in parsed.unoffered_country_codes
+        ],
     )

@@ -35,6 +35,7 @@ class Extraction:
 class ParsedDescription:
     criteria: SearchCriteria
     assumed_fields: list[AssumedField]
+    unoffered_country_codes: list[str]
 
 
 def run_extractors(text: str, gazetteer: Gazetteer, today: date) -> Extraction:
@@ -126,6 +127,11 @@ def parse_description(text: str, gazetteer: Gazetteer, today: date) -> ParsedDes
     except ValidationError as error:
         message = f"text exceeds the limit of the criterion {error.errors()[0]['loc'][0]}"
         raise ApiError(ErrorCode.TEXT_NOT_UNDERSTOOD, message) from error
-    if criteria == SearchCriteria() and not (extraction.party.is_stated or extraction.filters.sort):
+    has_criterion = (
+        criteria != SearchCriteria() or extraction.party.is_stated or extraction.filters.sort
+    )
+    unoffered_country_codes = extraction.places.unoffered_country_codes
+    if not has_criterion and not unoffered_country_codes:
         raise ApiError(ErrorCode.TEXT_NOT_UNDERSTOOD, "text states no search criterion")
-    return ParsedDescription(criteria, list_assumed_fields(extraction, implied_exclusions))
+    assumed_fields = list_assumed_fields(extraction, implied_exclusions)
+    return ParsedDescription(criteria, assumed_fields, unoffered_country_codes)

@@ -65,6 +65,8 @@ class LabelledCriteria(ResponseSchema):
 
 class Interpretation(LabelledCriteria):
     assumed_fields: list[AssumedField]
+    unoffered_countries: list[str]
+    """The names of the requested countries that the catalogue lacks. `criteria` omits them."""
 
 
 class CriteriaSuggestion(LabelledCriteria):

@@ -58,6 +58,7 @@ def gazetteer():
         gazetteer.add_airport(iata, names.split(", "))
     resort = Place(Region.RED_SEA_EGYPT, ("egypt", "sharm-el-sheikh", "coral-bay"))
     gazetteer.add_resort(resort, "Coral Bay Resort")
+    gazetteer.add_unoffered_countries({"CV", "EG", "ES", "GR", "IT", "MV", "MX", "TN", "TZ"})
     return gazetteer
 
 

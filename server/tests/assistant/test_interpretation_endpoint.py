@@ -45,6 +45,21 @@ async def test_excluded_destinations_are_named(client, catalogue):
     assert [place["name"] for place in response.json()["excludedDestinations"]] == ["Egitto"]
 
 
+@pytest.mark.parametrize(("language", "expected_name"), [("it", "Thailandia"), ("en", "Thailand")])
+async def test_country_that_the_catalogue_lacks_is_named(client, language, expected_name):
+    response = await post_description(client, "thailandia a febbraio", language)
+
+    assert response.json()["unofferedCountries"] == [expected_name]
+
+
+async def test_country_published_under_another_name_is_not_unoffered(client, catalogue):
+    await catalogue.add_destination(level="country", id="dubai", country_code="AE")
+
+    response = await post_description(client, "Emirati Arabi Uniti a febbraio")
+
+    assert response.json()["unofferedCountries"] == []
+
+
 async def test_warm_weather_excludes_countries_by_their_published_latitude(client, catalogue):
     await catalogue.add_destination(level="country", id="croatia", country_code="HR", latitude=44.5)
 

@@ -47,6 +47,25 @@ def test_preference_for_price_or_reviews_sets_the_sort(gazetteer, text, expected
 
 
 @pytest.mark.parametrize(
+    ("text", "expected_codes"),
+    [
+        ("thailandia a febbraio", ["TH"]),
+        ("Tailandia", ["TH"]),
+        ("Sri Lanka or the Maldives", ["LK"]),
+        ("l’Albania o il Perù, meglio l'Albania", ["AL", "PE"]),
+        ("a week in Jordan", ["JO"]),
+        ("a week with my son Jordan", []),
+        ("we want to go in May", []),
+        ("isole Canarie", []),
+        ("a febbraio, ma non in Thailandia", []),
+        ("dalla Svizzera a luglio", []),
+    ],
+)
+def test_only_requested_countries_are_listed_as_unoffered(gazetteer, text, expected_codes):
+    assert parse_description(text, gazetteer, TODAY).unoffered_country_codes == expected_codes
+
+
+@pytest.mark.parametrize(
     "text",
     [
         "",

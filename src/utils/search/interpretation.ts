@@ -10,5 +10,12 @@ export function applySuggestion(
   const assumedFields = interpretation.assumedFields.filter(
     (field) => !changedNames.includes(field),
   );
-  return { criteria, destination, excludedDestinations, airports, assumedFields };
+  return {
+    ...interpretation,
+    criteria,
+    destination,
+    excludedDestinations,
+    airports,
+    assumedFields,
+  };
 }

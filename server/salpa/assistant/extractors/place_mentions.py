@@ -32,7 +32,8 @@ def match_name(
     has_cue = scanner.is_preceded_by(CUE_PREFIX, start)
     candidates = [(create_key(scanner.text[start : word.end()]), word) for word in words]
     for key, last_word in reversed(candidates):
-        entry = gazetteer.entry_by_key.get(key)
+        name = scanner.text[start : last_word.end()]
+        entry = gazetteer.entry_by_key.get(key) or gazetteer.unoffered_entry_by_name.get(name)
         if not entry and last_word is words[0]:
             entry = gazetteer.entry_by_key.get(ELIDED_ARTICLE.sub("", key))
         if entry and (has_cue or not entry.requires_cue):

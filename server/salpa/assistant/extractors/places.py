@@ -35,6 +35,7 @@ class ExtractedPlaces:
     """The text names several destinations, and a search takes one."""
     excluded_destination_ids: list[str]
     airport_codes: list[str]
+    unoffered_country_codes: list[str]
 
 
 def assign_roles(scanner: Scanner, mentions: list[PlaceMention]) -> list[Role]:
@@ -87,6 +88,10 @@ def list_airport_codes(entries: list[Entry]) -> list[str]:
     return list(dict.fromkeys(code for entry in entries for code in entry.airport_codes))
 
 
+def list_unoffered_country_codes(entries: list[Entry]) -> list[str]:
+    return list(dict.fromkeys(code for entry in entries if (code := entry.unoffered_country_code)))
+
+
 def merge_destinations(alternatives: list[Place]) -> DestinationCriteria:
     if not alternatives:
         return DestinationCriteria()
@@ -104,7 +109,8 @@ def group_entries(scanner: Scanner, gazetteer: Gazetteer) -> dict[Role, list[Ent
 
 def extract_places(scanner: Scanner, gazetteer: Gazetteer) -> ExtractedPlaces:
     entries_by_role = group_entries(scanner, gazetteer)
-    alternatives = list_narrowest_entries(entries_by_role[Role(is_origin=False, is_excluded=False)])
+    requested_entries = entries_by_role[Role(is_origin=False, is_excluded=False)]
+    alternatives = list_narrowest_entries(requested_entries)
     excluded_places = list_places(entries_by_role[Role(is_origin=False, is_excluded=True)])
     codes = list_airport_codes(entries_by_role[Role(is_origin=True, is_excluded=False)])
     excluded_codes = list_airport_codes(entries_by_role[Role(is_origin=True, is_excluded=True)])
@@ -119,4 +125,5 @@ def extract_places(scanner: Scanner, gazetteer: Gazetteer) -> ExtractedPlaces:
         has_alternatives=len(alternatives) > 1,
         excluded_destination_ids=list(dict.fromkeys(excluded_ids)),
         airport_codes=[code for code in codes if code not in excluded_codes],
+        unoffered_country_codes=list_unoffered_country_codes(requested_entries),
     )

@@ -15,13 +15,16 @@ NAMES_BY_REGION = {
     Region.DUBAI: ("dubai", "emirati", "emirates", "uae"),
     Region.ITALY: ("italia", "italy"),
 }
-# Short forms and misspellings of more than one edit, for names that the catalogue has.
+# Short forms, and misspellings that are not corrected otherwise.
 SYNONYMS_BY_NAME = {
     "grecia": ("isole greche", "isola greca", "greek islands", "greek island", "greek isles"),
     "canarie": ("canaries", "canarias"),
     "sharm el sheikh": ("sharm",),
     "maiorca": ("mallorca", "majorca"),
     "morocco": ("morroco",),
+    "polinesia francese": ("polinesia", "polynesia"),
+    "thailandia": ("tailandia",),
+    "turchia": ("turkey",),
 }
 
 ABROAD = r"estero|allestero|abroad|overseas"
@@ -31,6 +34,7 @@ PROPERTY_TYPE = r"hotel|resort|club|village|villaggio|suites?|lodge|retreat|and 
 HOMONYMS = (
     r"male|nice|split|side|sale|reunion|nap|cia|goa|bath|porto|costa|marche|turkey|palma"
     r"|sol|mia|lima|faro|bar|mare|sole|isola|sud|nord|caselle|bellemare|mareitalia|costacalma"
+    r"|anguilla|bermuda|chad|dominica|georgia|jersey|jordan|mali|monaco|riunione"
 )
 # Everyday words one edit away from a place name. They are never corrected.
 NEAR_HOMONYMS = (
