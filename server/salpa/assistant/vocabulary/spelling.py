@@ -11,7 +11,7 @@ KEYWORDS = (
 )
 # Words one edit away from a keyword that are correct as typed.
 UNCORRECTED_WORDS = (
-    r"adult[aeo]?|apri(?:l[io]|[rt]e)|august[ao]|famiglie|gennaro|giorno|in[ft]erno|invers?o"
+    r"adult[aeo]?|apri(?:l[io]?|[rt]e)|august[ao]|famiglie|gennaro|giorno|in[ft]erno|invers?o"
     r"|maggi(?:e|or)|ma(?:gl|ng)io|na[sv]ale|natalie|neonat[aei]|piccina|selle|snelle|stalle|stella"
     r"|night|pension(?:er)?|perdona|person(?:s|al)?"
 )
