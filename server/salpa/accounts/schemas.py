@@ -6,12 +6,25 @@ from uuid import UUID
 from pydantic import BeforeValidator, Field, StringConstraints
 
 from salpa.accounts.names import PersonName
+from salpa.core.errors import ApiError, ErrorCode
 from salpa.core.language import Language
 from salpa.core.schemas import SINGLE_LINE_PATTERN, BoundedDate, ResponseSchema, Schema
+
+MAX_SAVED_TRAVELLER_COUNT = 20
 
 
 def convert_blank_to_none(value: object) -> object:
     return None if isinstance(value, str) and not value.strip() else value
+
+
+def validate_saved_traveller_count(items: object) -> object:
+    """Raise `traveller_limit_reached` before `max_length` reports `validation_failed`."""
+    if isinstance(items, list) and len(items) > MAX_SAVED_TRAVELLER_COUNT:
+        raise ApiError(
+            ErrorCode.TRAVELLER_LIMIT_REACHED,
+            f"items has {len(items)} travellers; the limit is {MAX_SAVED_TRAVELLER_COUNT}",
+        )
+    return items
 
 
 EmailInput = Annotated[str, StringConstraints(max_length=254)]
@@ -26,8 +39,11 @@ class Traveller(Schema):
 
 
 class SavedTravellers(Schema):
-    # Above the limit of saved travellers, so that one too many gets `traveller_limit_reached`.
-    items: Annotated[list[Traveller], Field(max_length=100)]
+    items: Annotated[
+        list[Traveller],
+        Field(max_length=MAX_SAVED_TRAVELLER_COUNT),
+        BeforeValidator(validate_saved_traveller_count),
+    ]
 
 
 class UserProfile(ResponseSchema):

@@ -9,11 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.accounts.models import User
 from salpa.accounts.names import get_name_key
-from salpa.accounts.schemas import Traveller
+from salpa.accounts.schemas import MAX_SAVED_TRAVELLER_COUNT, Traveller
 from salpa.accounts.users import lock_user
-from salpa.core.errors import ApiError, ErrorCode, FieldError, create_validation_error
-
-MAX_SAVED_TRAVELLER_COUNT = 20
+from salpa.core.errors import FieldError, create_validation_error
 
 
 def check_birth_dates(travellers: Sequence[Traveller], today: date, field_name: str) -> None:
@@ -72,11 +70,6 @@ async def merge_saved_travellers(
 async def overwrite_saved_travellers(
     session: AsyncSession, user_id: UUID, travellers: Sequence[Traveller], today: date
 ) -> None:
-    if len(travellers) > MAX_SAVED_TRAVELLER_COUNT:
-        raise ApiError(
-            ErrorCode.TRAVELLER_LIMIT_REACHED,
-            f"items has {len(travellers)} travellers; the limit is {MAX_SAVED_TRAVELLER_COUNT}",
-        )
     check_birth_dates(travellers, today, field_name="items")
     await lock_user(session, user_id)
     await write_saved_travellers(session, user_id, travellers)

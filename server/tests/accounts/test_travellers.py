@@ -94,12 +94,18 @@ async def test_refused_list_keeps_the_saved_travellers(user_client):
     assert await list_travellers(user_client) == [GIULIA]
 
 
-async def test_limit_is_twenty_travellers(user_client):
-    at_limit = await save_travellers(user_client, build_travellers(20))
-    over_limit = await save_travellers(user_client, build_travellers(21))
+async def test_twenty_travellers_are_saved(user_client):
+    assert (await save_travellers(user_client, build_travellers(20))).status_code == 200
 
-    assert at_limit.status_code == 200
-    assert over_limit.json()["code"] == "traveller_limit_reached"
+
+@pytest.mark.parametrize("traveller_count", [21, 101])
+async def test_refusal_of_more_travellers_names_the_limit(user_client, traveller_count):
+    response = await save_travellers(user_client, [GIULIA] * traveller_count)
+
+    assert response.json() == {
+        "code": "traveller_limit_reached",
+        "message": f"items has {traveller_count} travellers; the limit is 20",
+    }
 
 
 async def test_merge_puts_booked_travellers_first(user_client, session):
