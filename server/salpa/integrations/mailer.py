@@ -20,6 +20,10 @@ class MailTimeoutError(MailDeliveryError):
     """The mail server did not answer in time."""
 
 
+class MailRejectedError(MailDeliveryError):
+    """The mail server permanently refused the recipient or the content of a message."""
+
+
 class Mailer(Protocol):
     async def send_email(self, email: Email) -> None:
         """Send `email`, or raise MailDeliveryError."""

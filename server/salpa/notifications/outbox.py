@@ -4,12 +4,12 @@ import logging
 from datetime import datetime, timedelta
 from typing import Protocol
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.context import ServerContext
 from salpa.core.language import Language
-from salpa.integrations.mailer import Email, MailTimeoutError
+from salpa.integrations.mailer import Email, MailDeliveryError, MailRejectedError, MailTimeoutError
 from salpa.notifications.content import EmailContent
 from salpa.notifications.models import OutboxEmail
 from salpa.notifications.rendering import render_email
@@ -52,18 +52,31 @@ def get_retry_delay(attempt_count: int) -> timedelta:
     return timedelta(seconds=min(delay_seconds, MAX_RETRY_DELAY_SECONDS))
 
 
-def schedule_retry(row: OutboxEmail, exception: Exception, now: datetime) -> None:
-    row.attempt_count += 1
-    row.retry_at = now + get_retry_delay(row.attempt_count)
-    logger.error("Outbox email %d failed attempt %d: %r", row.id, row.attempt_count, exception)
+def record_failure(row: OutboxEmail, exception: Exception, now: datetime) -> None:
+    """Schedule a retry, unless it would only fail again and block the recipient's later emails."""
+    if isinstance(exception, MailDeliveryError) and not isinstance(exception, MailRejectedError):
+        row.attempt_count += 1
+        row.retry_at = now + get_retry_delay(row.attempt_count)
+        logger.error("Outbox email %d failed attempt %d: %r", row.id, row.attempt_count, exception)
+    else:
+        row.attempt_count = MAX_ATTEMPT_COUNT
+        logger.error("Outbox email %d failed permanently: %r", row.id, exception)
 
 
 async def send_pending_emails(context: ServerContext) -> None:
-    """Attempt each due email once, oldest first. Concurrent workers skip each other's rows."""
+    """Attempt each due email once, oldest first. Concurrent workers skip each other's rows.
+
+    An email waits until the earlier ones of its recipient are sent or have no attempts left.
+    """
+    first_id_per_recipient = (
+        select(func.min(OutboxEmail.id))
+        .where(OutboxEmail.attempt_count < MAX_ATTEMPT_COUNT)
+        .group_by(OutboxEmail.recipient)
+    )
     next_email_statement = (
         select(OutboxEmail)
         .where(
-            OutboxEmail.attempt_count < MAX_ATTEMPT_COUNT,
+            OutboxEmail.id.in_(first_id_per_recipient),
             OutboxEmail.retry_at.is_(None) | (OutboxEmail.retry_at <= context.get_now()),
         )
         .order_by(OutboxEmail.id)
@@ -79,10 +92,10 @@ async def send_pending_emails(context: ServerContext) -> None:
             try:
                 await context.services.mailer.send_email(email)
             except MailTimeoutError as exception:
-                schedule_retry(row, exception, context.get_now())
+                record_failure(row, exception, context.get_now())
                 # One timeout per queued email would keep the workers from the payment jobs.
                 return
             except Exception as exception:
-                schedule_retry(row, exception, context.get_now())
+                record_failure(row, exception, context.get_now())
             else:
                 await session.delete(row)

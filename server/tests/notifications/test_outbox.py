@@ -7,17 +7,18 @@ import pytest
 from sqlalchemy import update
 
 from salpa.core.language import Language
-from salpa.integrations.mailer import MailTimeoutError
+from salpa.integrations.mailer import MailRejectedError, MailTimeoutError
 from salpa.notifications.content import EmailContent
 from salpa.notifications.models import OutboxEmail
 from salpa.notifications.outbox import MAX_ATTEMPT_COUNT, enqueue_email, get_retry_delay
 
 RECIPIENT = SimpleNamespace(email="giulia@example.com", language=Language.IT)
+OTHER_RECIPIENT = SimpleNamespace(email="marco@example.com", language=Language.IT)
 
 
-async def commit_emails(session, *subjects):
+async def commit_emails(session, *subjects, recipient=RECIPIENT):
     for subject in subjects:
-        enqueue_email(session, RECIPIENT, EmailContent(subject, "Titolo", []))
+        enqueue_email(session, recipient, EmailContent(subject, "Titolo", []))
     await session.commit()
 
 
@@ -41,13 +42,13 @@ async def test_rolled_back_email_is_not_sent(session, deliver_emails):
     assert await deliver_emails() == []
 
 
-async def test_concurrent_workers_send_each_email_once(session, deliver_emails, mailer):
+async def test_concurrent_workers_send_each_email_once_in_order(session, deliver_emails, mailer):
     subjects = [f"{index:02}" for index in range(20)]
     await commit_emails(session, *subjects)
 
     await asyncio.gather(*(deliver_emails() for _ in range(4)))
 
-    assert sorted(get_subjects(mailer.emails)) == subjects
+    assert get_subjects(mailer.emails) == subjects
 
 
 async def test_failed_email_is_retried_after_its_delay(session, deliver_emails, mailer, clock):
@@ -68,9 +69,27 @@ def test_retry_delay_doubles_up_to_an_hour(attempt_count, expected_seconds):
     assert get_retry_delay(attempt_count) == timedelta(seconds=expected_seconds)
 
 
-async def test_failing_email_does_not_block_the_next(session, deliver_emails, mailer):
+async def test_emails_of_one_recipient_keep_their_order_after_an_outage(
+    session, deliver_emails, mailer, clock
+):
+    await commit_emails(session, "transfer instructions")
+    mailer.is_available = False
+    await deliver_emails()
+    mailer.is_available = True
+    await commit_emails(session, "cancellation")
+
+    await deliver_emails()
+    clock.advance_time(get_retry_delay(1))
+
+    assert get_subjects(await deliver_emails()) == ["transfer instructions", "cancellation"]
+
+
+@pytest.mark.parametrize("error", [MailRejectedError("554 Spam"), ValueError("Invalid header")])
+async def test_permanent_failure_does_not_block_the_next_email(
+    session, deliver_emails, mailer, error
+):
     await commit_emails(session, "invalid", "valid")
-    mailer.send_email = AsyncMock(side_effect=[ValueError("Invalid header"), None])
+    mailer.send_email = AsyncMock(side_effect=[error, None])
 
     await deliver_emails()
 
@@ -78,7 +97,8 @@ async def test_failing_email_does_not_block_the_next(session, deliver_emails, ma
 
 
 async def test_timeout_defers_the_next_email_to_the_next_run(session, deliver_emails, mailer):
-    await commit_emails(session, "first", "second")
+    await commit_emails(session, "first")
+    await commit_emails(session, "second", recipient=OTHER_RECIPIENT)
     mailer.send_email = AsyncMock(side_effect=[MailTimeoutError(), None])
 
     await deliver_emails()
