@@ -5,6 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
@@ -20,6 +21,7 @@ from salpa.routers import ROUTERS
 
 # Above the number of objects that one response allocates. The default is 700.
 GARBAGE_COLLECTION_THRESHOLD = 30_000
+PRECOMPRESSED_CONTENT_TYPES = ("image/*", "application/pdf")
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -55,6 +57,9 @@ def create_api() -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
+    app.add_middleware(
+        GZipMiddleware, compresslevel=1, exclude_content_types=PRECOMPRESSED_CONTENT_TYPES
+    )
     for router in ROUTERS:
         app.include_router(router)
     return app
