@@ -16,7 +16,6 @@ from salpa.search.directory import (
     DirectoryEntry,
     build_destination_summary,
     build_region_entry,
-    list_localities,
     load_directory,
     load_resort_entries,
 )
@@ -42,12 +41,7 @@ class PlaceCatalogue:
     def find_destination(self, criteria: SearchCriteria) -> DirectoryEntry | None:
         if criteria.destination_id:
             return self.find_entry(criteria.destination_id)
-        if not criteria.region:
-            return None
-        localities = list_localities(self.directory)
-        return build_region_entry(
-            criteria.region, [entry for entry in localities if entry.region is criteria.region]
-        )
+        return build_region_entry(criteria.region, self.directory) if criteria.region else None
 
 
 async def load_place_catalogue(session: AsyncSession) -> PlaceCatalogue:

@@ -29,6 +29,9 @@ def localize_column(translations: InstrumentedAttribute[Any]) -> ColumnElement[s
 async def fetch_rows(
     session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
 ) -> Sequence[AnyRow]:
-    """Execute on the connection, which skips the ORM's per-column set-up of each result."""
+    """Execute on the connection, which skips the ORM's per-column set-up of each result.
+
+    It also skips the autoflush, so `statement` does not see pending changes to ORM objects.
+    """
     connection = await session.connection()
     return (await connection.execute(statement, parameters)).all()

@@ -37,7 +37,6 @@ class CalculatedQuote:
     departure: DepartureOffering
     party: Party
     room: RoomOffering
-    extras: list[Extra]
     price_lines: list[StoredPriceLine]
     total_cents: int
     price_per_person_cents: int
@@ -105,7 +104,6 @@ async def calculate_quote(
         departure=departure,
         party=party,
         room=room,
-        extras=extras,
         price_lines=build_price_lines(party, prices, request.board, room, extras),
         total_cents=total_cents,
         price_per_person_cents=compute_price_per_person_cents(package_cents, party.seat_count),

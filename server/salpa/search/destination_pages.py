@@ -17,6 +17,7 @@ from salpa.search.directory import (
     build_region_entry,
     build_resort_entry,
     list_localities,
+    list_region_localities,
     load_directory,
     sort_by_property_count,
 )
@@ -102,13 +103,13 @@ async def load_region_page(
 ) -> DestinationPage:
     """Return the page of `region`, or raise `not_found` if it has no properties."""
     directory = await load_directory(session)
-    localities = [entry for entry in list_localities(directory) if entry.region is region]
+    localities = list_region_localities(directory, region)
     if not localities:
         raise ApiError(ErrorCode.NOT_FOUND, f"Region {region} has no properties")
     country_by_id = {country.destination_id: country for country in map(get_country, localities)}
     countries = sort_by_property_count(country_by_id.values())
     return build_page(
-        build_region_entry(region, localities),
+        build_region_entry(region, directory),
         (await session.execute(SELECT_REGION_DETAILS, {"region": region})).one(),
         language,
         introduction=TEXT_BY_REGION[region].introduction,

@@ -124,6 +124,12 @@ def list_localities(directory: Directory) -> list[DirectoryEntry]:
     return sort_by_property_count(entry for entry in directory.values() if entry.parent)
 
 
+def list_region_localities(directory: Directory, region: Region) -> list[DirectoryEntry]:
+    return sort_by_property_count(
+        entry for entry in directory.values() if entry.region is region and entry.parent
+    )
+
+
 def select_region_picture_id(localities: list[DirectoryEntry]) -> str | None:
     """Prefer the picture of a sole country, because the region's page then lists `localities`."""
     countries = {entry.parent.destination_id: entry.parent for entry in localities if entry.parent}
@@ -131,7 +137,8 @@ def select_region_picture_id(localities: list[DirectoryEntry]) -> str | None:
     return next((entry.picture_id for entry in candidates if entry.picture_id), None)
 
 
-def build_region_entry(region: Region, localities: list[DirectoryEntry]) -> DirectoryEntry:
+def build_region_entry(region: Region, directory: Directory) -> DirectoryEntry:
+    localities = list_region_localities(directory, region)
     return DirectoryEntry(
         destination_id=None,
         region=region,
@@ -144,11 +151,7 @@ def build_region_entry(region: Region, localities: list[DirectoryEntry]) -> Dire
 
 def list_regions(directory: Directory) -> list[DirectoryEntry]:
     """Return the regions that have properties."""
-    localities = list_localities(directory)
-    regions = [
-        build_region_entry(region, [entry for entry in localities if entry.region is region])
-        for region in Region
-    ]
+    regions = [build_region_entry(region, directory) for region in Region]
     return [region for region in regions if region.property_count]
 
 
