@@ -52,7 +52,6 @@ export function CalendarDayCell({ day, onSelect }: Props): ReactNode {
         color={getColor(isLowestPrice ? 'success' : 'textSecondary')}
         numberOfLines={1}
         adjustsFontSizeToFit
-        minimumFontScale={0.75}
         style={styles.price}
       >
         {hasPrice && formatWholePrice(priceCents)}
