@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, MAX_HEADER_FONT_SCALE, spacing, useTheme } from '../../theme';
+import { createThemedStyles, MAX_HEADER_FONT_SCALE, spacing } from '../../theme';
 import { Column, IconButton, Row, Text } from '../ui';
 
 const TITLE_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
@@ -18,7 +18,7 @@ export function ScreenHeader({ mode, title, subtitle, action }: Props): ReactNod
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const isCompact = useTheme().isLargeText || subtitle !== undefined || mode !== 'inline';
+  const isCompact = subtitle !== undefined || mode !== 'inline';
 
   return (
     <Row gap="md" style={[styles.header, styles[mode], { paddingTop: insets.top + spacing.sm }]}>
