@@ -37,6 +37,12 @@ test('assistant with assumed exclusions', async ({ page }) => {
   await captureContent(page, 'assistant-exclusions');
 });
 
+test('assistant with a country that is not on sale', async ({ page }) => {
+  await submitDescription(page, 'Thailandia a febbraio');
+  await expect(page.getByRole('heading', { name: 'Le prime proposte' })).toBeVisible();
+  await captureState(page, 'assistant-unoffered-country');
+});
+
 test('assistant without a match', async ({ page }) => {
   await submitDescription(page, 'Maldive ad agosto, massimo 500 euro a testa');
   await expect(page.getByRole('button', { name: /^Applica/ })).toBeVisible();

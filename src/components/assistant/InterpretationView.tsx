@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CriteriaSection, type InterpretationProps } from './CriteriaSection';
@@ -8,15 +9,24 @@ import { SuggestionNotice } from './SuggestionNotice';
 import type { EditorName } from '../../hooks/assistant/useLabelledCriteria';
 import { sizes, spacing } from '../../theme';
 import { OfferCardSkeleton } from '../offer';
-import { Row, Skeleton, SkeletonBlock } from '../ui';
+import { Notice, Row, Skeleton, SkeletonBlock } from '../ui';
 
 const SKELETON_CHIP_WIDTHS = [150, 120, 110, 170];
 
 export function InterpretationView(props: InterpretationProps): ReactNode {
+  const { t } = useTranslation();
   const [activeEditor, setActiveEditor] = useState<EditorName | null>(null);
+  const { unofferedCountries } = props.interpretation;
 
   return (
     <>
+      {unofferedCountries.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('assistant.unofferedTitle', { names: unofferedCountries.join(', ') })}
+          message={t('assistant.unofferedMessage')}
+        />
+      )}
       <CriteriaSection {...props} onOpenEditor={setActiveEditor} />
       <MatchesSection
         criteria={props.interpretation.criteria}

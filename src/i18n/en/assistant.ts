@@ -18,6 +18,8 @@ export const assistant: Translations['assistant'] = {
   },
   textReplaced: 'Text replaced',
   restoreText: 'Restore',
+  unofferedTitle: '{{names}}: we don’t go there yet',
+  unofferedMessage: 'I searched our other destinations.',
   criteriaTitle: 'Here’s what I understood',
   criteriaHint: 'Tap a value to change it',
   assumedLegend: 'I assumed this: please check it',

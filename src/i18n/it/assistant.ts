@@ -18,6 +18,8 @@ export const assistant = {
   },
   textReplaced: 'Testo sostituito',
   restoreText: 'Ripristina',
+  unofferedTitle: '{{names}}: per ora non ci andiamo',
+  unofferedMessage: 'Ho cercato tra le altre nostre mete.',
   criteriaTitle: 'Ecco cosa ho capito',
   criteriaHint: 'Tocca un valore per cambiarlo',
   assumedLegend: 'L’ho ipotizzato io: controlla che vada bene',

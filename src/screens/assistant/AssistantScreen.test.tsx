@@ -28,6 +28,7 @@ function mockInterpretation(overrides: Partial<Interpretation> = {}) {
     ...EMPTY_LABELS,
     criteria: CRITERIA,
     assumedFields: ['childAges'],
+    unofferedCountries: [],
     ...overrides,
   });
 }
@@ -137,6 +138,13 @@ describe('with matches', () => {
     await submitDescription();
 
     expect(await screen.findByLabelText('Modifica: Ovunque')).toBeOnTheScreen();
+  });
+
+  test('a country that is not on sale is named', async () => {
+    mockInterpretation({ unofferedCountries: ['Thailandia'] });
+    await submitDescription();
+
+    expect(await screen.findByText('Thailandia: per ora non ci andiamo')).toBeOnTheScreen();
   });
 
   test('an exclusion names its destinations', async () => {
