@@ -20,10 +20,6 @@ class MailTimeoutError(MailDeliveryError):
     """The mail server did not answer in time."""
 
 
-class MailRejectedError(MailDeliveryError):
-    """The mail server permanently refused the recipient or the content of a message."""
-
-
 class Mailer(Protocol):
     async def send_email(self, email: Email) -> None:
         """Send `email`, or raise MailDeliveryError."""

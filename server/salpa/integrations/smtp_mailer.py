@@ -7,11 +7,10 @@ from email.utils import formatdate, make_msgid
 import aiosmtplib
 
 from salpa.core.settings import SmtpSecurity, SmtpSettings
-from salpa.integrations.mailer import Email, MailDeliveryError, MailRejectedError, MailTimeoutError
+from salpa.integrations.mailer import Email, MailDeliveryError, MailTimeoutError
 
 # Below the app's 15-second timeout, so that a sign-in request gets `mail_unavailable` instead.
 TIMEOUT_SECONDS = 10
-MIN_PERMANENT_REPLY_CODE = 500
 
 
 def build_message(email: Email, sender: Address) -> EmailMessage:
@@ -25,15 +24,6 @@ def build_message(email: Email, sender: Address) -> EmailMessage:
     message.set_content(email.text, cte="quoted-printable")
     message.add_alternative(email.html, subtype="html", cte="quoted-printable")
     return message
-
-
-def is_permanent_rejection(exception: Exception) -> bool:
-    """A refused login or sender is not one: it affects every message, as an outage does."""
-    if isinstance(exception, aiosmtplib.SMTPRecipientsRefused):
-        return all(refusal.code >= MIN_PERMANENT_REPLY_CODE for refusal in exception.recipients)
-    if isinstance(exception, aiosmtplib.SMTPDataError):
-        return exception.code >= MIN_PERMANENT_REPLY_CODE
-    return False
 
 
 class SmtpMailer:
@@ -61,6 +51,4 @@ class SmtpMailer:
             message = f"SMTP server {settings.smtp_host}:{settings.smtp_port}: {exception}"
             if isinstance(exception, TimeoutError):
                 raise MailTimeoutError(message) from exception
-            if is_permanent_rejection(exception):
-                raise MailRejectedError(message) from exception
             raise MailDeliveryError(message) from exception

@@ -4,12 +4,13 @@ import logging
 from datetime import datetime, timedelta
 from typing import Protocol
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from salpa.context import ServerContext
 from salpa.core.language import Language
-from salpa.integrations.mailer import Email, MailDeliveryError, MailRejectedError, MailTimeoutError
+from salpa.integrations.mailer import Email, MailTimeoutError
 from salpa.notifications.content import EmailContent
 from salpa.notifications.models import OutboxEmail
 from salpa.notifications.rendering import render_email
@@ -20,6 +21,15 @@ FIRST_RETRY_DELAY_SECONDS = 30
 MAX_RETRY_DELAY_SECONDS = 3600
 # About five days of retries, as RFC 5321 advises for a mail queue.
 MAX_ATTEMPT_COUNT = 128
+# About six hours, so that a message refused for its content does not block the others for days.
+MAX_BLOCKING_ATTEMPT_COUNT = 13
+
+EarlierEmail = aliased(OutboxEmail)
+IS_BLOCKED_BY_EARLIER_EMAIL = exists().where(
+    EarlierEmail.recipient == OutboxEmail.recipient,
+    EarlierEmail.id < OutboxEmail.id,
+    EarlierEmail.attempt_count < MAX_BLOCKING_ATTEMPT_COUNT,
+)
 
 
 class Recipient(Protocol):
@@ -52,32 +62,20 @@ def get_retry_delay(attempt_count: int) -> timedelta:
     return timedelta(seconds=min(delay_seconds, MAX_RETRY_DELAY_SECONDS))
 
 
-def record_failure(row: OutboxEmail, exception: Exception, now: datetime) -> None:
-    """Schedule a retry, unless it would only fail again and block the recipient's later emails."""
-    if isinstance(exception, MailDeliveryError) and not isinstance(exception, MailRejectedError):
-        row.attempt_count += 1
-        row.retry_at = now + get_retry_delay(row.attempt_count)
-        logger.error("Outbox email %d failed attempt %d: %r", row.id, row.attempt_count, exception)
-    else:
-        row.attempt_count = MAX_ATTEMPT_COUNT
-        logger.error("Outbox email %d failed permanently: %r", row.id, exception)
+def schedule_retry(row: OutboxEmail, exception: Exception, now: datetime) -> None:
+    row.attempt_count += 1
+    row.retry_at = now + get_retry_delay(row.attempt_count)
+    logger.error("Outbox email %d failed attempt %d: %r", row.id, row.attempt_count, exception)
 
 
 async def send_pending_emails(context: ServerContext) -> None:
-    """Attempt each due email once, oldest first. Concurrent workers skip each other's rows.
-
-    An email waits until the earlier ones of its recipient are sent or have no attempts left.
-    """
-    first_id_per_recipient = (
-        select(func.min(OutboxEmail.id))
-        .where(OutboxEmail.attempt_count < MAX_ATTEMPT_COUNT)
-        .group_by(OutboxEmail.recipient)
-    )
+    """Attempt each due email once, oldest first. Concurrent workers skip each other's rows."""
     next_email_statement = (
         select(OutboxEmail)
         .where(
-            OutboxEmail.id.in_(first_id_per_recipient),
+            OutboxEmail.attempt_count < MAX_ATTEMPT_COUNT,
             OutboxEmail.retry_at.is_(None) | (OutboxEmail.retry_at <= context.get_now()),
+            ~IS_BLOCKED_BY_EARLIER_EMAIL,
         )
         .order_by(OutboxEmail.id)
         .limit(1)
@@ -92,10 +90,10 @@ async def send_pending_emails(context: ServerContext) -> None:
             try:
                 await context.services.mailer.send_email(email)
             except MailTimeoutError as exception:
-                record_failure(row, exception, context.get_now())
+                schedule_retry(row, exception, context.get_now())
                 # One timeout per queued email would keep the workers from the payment jobs.
                 return
             except Exception as exception:
-                record_failure(row, exception, context.get_now())
+                schedule_retry(row, exception, context.get_now())
             else:
                 await session.delete(row)
