@@ -3,6 +3,7 @@ import { createTravellerValues, EMPTY_TRAVELLER_VALUES } from '../travellers/tra
 
 const RETURN_DATE = '2027-06-19';
 const ADULT = { firstName: 'Giulia', lastName: 'Rossi', birthDate: '1990-03-14' };
+const CHILD_AGED_1 = { firstName: 'Zoe', lastName: 'Rossi', birthDate: '2026-02-01' };
 const CHILD_AGED_5 = { firstName: 'Sofia', lastName: 'Rossi', birthDate: '2022-02-01' };
 
 test.each([
@@ -44,3 +45,20 @@ test('keeps a typed child in a child slot when the party gains an adult', () => 
 
   expect(travellers.map(({ firstName }) => firstName)).toEqual(['Giulia', '', 'Sofia']);
 });
+
+test.each([
+  { childAges: [5], expectedNames: ['Giulia', 'Sofia'] },
+  { childAges: [9, 5], expectedNames: ['Giulia', 'Zoe', 'Sofia'] },
+  { childAges: [9, 1], expectedNames: ['Giulia', 'Sofia', 'Zoe'] },
+])(
+  'moves typed children aged 1 and 5 to slots aged $childAges as $expectedNames',
+  ({ childAges, expectedNames }) => {
+    const travellers = reassignTravellers(
+      [ADULT, CHILD_AGED_1, CHILD_AGED_5].map(createTravellerValues),
+      createSlots({ adultCount: 1, childAges: [1, 5] }),
+      createSlots({ adultCount: 1, childAges }),
+    );
+
+    expect(travellers.map(({ firstName }) => firstName)).toEqual(expectedNames);
+  },
+);

@@ -72,15 +72,22 @@ export function prefillTravellers(
   return result;
 }
 
-/** Moves `travellers` from `oldSlots` to `newSlots`, keeping adults and children apart. */
+/** Moves `travellers` from `oldSlots` to `newSlots`: equal ages first, then the other children. */
 export function reassignTravellers(
   travellers: TravellerValues[],
   oldSlots: TravellerSlot[],
   newSlots: TravellerSlot[],
 ): TravellerValues[] {
-  const adults = travellers.filter((_, slotIndex) => oldSlots[slotIndex]?.childAge === null);
-  const children = travellers.filter((_, slotIndex) => oldSlots[slotIndex]?.childAge !== null);
+  const candidates = oldSlots.map((slot, slotIndex) => ({ slot, values: travellers[slotIndex] }));
+
+  function extractMatch(newSlot: TravellerSlot, ageTolerance: number): TravellerValues | undefined {
+    const matchIndex = candidates.findIndex(({ slot }) => isSlotMatch(slot, newSlot, ageTolerance));
+    return matchIndex === -1 ? undefined : candidates.splice(matchIndex, 1)[0]?.values;
+  }
+
+  const exactMatches = newSlots.map((slot) => extractMatch(slot, 0));
   return newSlots.map(
-    ({ childAge }) => (childAge === null ? adults : children).shift() ?? EMPTY_TRAVELLER_VALUES,
+    (slot, slotIndex) =>
+      exactMatches[slotIndex] ?? extractMatch(slot, MAX_CHILD_AGE) ?? EMPTY_TRAVELLER_VALUES,
   );
 }
