@@ -17,7 +17,13 @@ import {
   createUnpaidBooking,
 } from '../../testing/fixtures/bookings';
 import { pressButton } from '../../testing/pressControl';
-import { flushResponses, mockApi, renderApp, stopApp } from '../../testing/renderApp';
+import {
+  flushResponses,
+  mockApi,
+  navigationRef,
+  renderApp,
+  stopApp,
+} from '../../testing/renderApp';
 
 beforeEach(() => {
   mockCheckoutApi();
@@ -94,6 +100,18 @@ describe('after a restart, Home', () => {
     await pressButton('Ripristina');
 
     expect(screen.getByText('Completa la prenotazione')).toBeOnTheScreen();
+  });
+
+  test('withdraws the undo when another checkout opens', async () => {
+    await openCheckout('CheckoutPlan');
+    await restartOnHome();
+    await pressButton('Elimina la bozza di prenotazione');
+    act(() => navigationRef.navigate('Property', { departureId: 1 }));
+    await flushResponses();
+
+    await pressButton('Prenota');
+
+    expect(screen.queryByText('Ripristina')).not.toBeOnTheScreen();
   });
 });
 

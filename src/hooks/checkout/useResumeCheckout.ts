@@ -1,5 +1,6 @@
 import { useCheckoutStack } from './useCheckoutStack';
 import { useIsSignedIn } from '../../store/session';
+import { hideToast } from '../../store/toast';
 import {
   CHECKOUT_STEPS,
   getStepNumber,
@@ -14,6 +15,8 @@ export function useResumeCheckout(): (step: CheckoutStep) => void {
   const isSignedIn = useIsSignedIn();
 
   return (step) => {
+    // The undo of a deleted draft would replace the draft that the steps show.
+    hideToast();
     // The earlier steps go on the stack too, so that Back moves one step at a time.
     const stepRoutes = CHECKOUT_STEPS.slice(0, getStepNumber(step)).map((name) => ({ name }));
     rebuildStack((otherRoutes) => [...otherRoutes, ...(isSignedIn ? stepRoutes : [SIGN_IN_ROUTE])]);
