@@ -44,6 +44,15 @@ describe('a confirmed booking', () => {
     expect(screen.getByText('Saldo: 1.200,00 € entro il 13 maggio 2027')).toBeOnTheScreen();
   });
 
+  test('shows the year of a trip that is next year', async () => {
+    const dates = { date: '2028-01-02', returnDate: '2028-01-09', daysUntilDeparture: 359 };
+    mockBooking(createBooking(dates));
+
+    await renderConfirmation();
+
+    expect(await screen.findByText(/2 – 9 gennaio 2028/)).toBeOnTheScreen();
+  });
+
   test('gives one success haptic', async () => {
     await renderConfirmation();
     await screen.findByText('Prenotazione confermata!');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { BookingDetail } from '../../../../api/generated';
+import { useBookingDates } from '../../../hooks/bookings/useBookingDates';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { radii, useTheme } from '../../../theme';
 import { joinDetails } from '../../../utils/lists';
@@ -15,10 +16,11 @@ type Props = { booking: BookingDetail };
 export function BookingSummary({ booking }: Props): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const { formatDateRange, formatParty, formatPrice } = useFormatters();
-  const { property, date, returnDate } = booking;
+  const { formatParty, formatPrice } = useFormatters();
+  const { dateRange } = useBookingDates(booking);
+  const { property } = booking;
   const detailLines = [
-    joinDetails(formatDateRange(date, returnDate), formatParty(booking)),
+    joinDetails(dateRange, formatParty(booking)),
     joinDetails(property.localityName, t(`catalogue.boards.${booking.board}`)),
   ];
   return (
