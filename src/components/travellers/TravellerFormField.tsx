@@ -52,8 +52,6 @@ export function TravellerFormField({
     <TextField
       autoCorrect={false}
       returnKeyType={nextPath ? 'next' : 'done'}
-      // An iOS number pad has no return key. The button that replaces it is in English by default.
-      inputAccessoryViewButtonLabel={t(nextPath ? 'travellers.nextField' : 'travellers.done')}
       submitBehavior={nextPath ? 'submit' : 'blurAndSubmit'}
       onSubmitEditing={nextPath && (() => form.setFocus(nextPath))}
       {...textFieldProps}

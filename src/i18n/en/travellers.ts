@@ -6,8 +6,6 @@ export const travellers: Translations['travellers'] = {
   birthDate: 'Date of birth',
   birthDatePlaceholder: 'DD/MM/YYYY',
   documentNo: 'Document number (optional)',
-  nextField: 'Next',
-  done: 'Done',
   errors: {
     firstNameMissing: 'Enter the first name.',
     lastNameMissing: 'Enter the last name.',

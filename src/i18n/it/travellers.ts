@@ -6,8 +6,6 @@ export const travellers = {
   birthDate: 'Data di nascita',
   birthDatePlaceholder: 'GG/MM/AAAA',
   documentNo: 'Numero del documento (facoltativo)',
-  nextField: 'Avanti',
-  done: 'Fine',
   errors: {
     firstNameMissing: 'Inserisci il nome.',
     lastNameMissing: 'Inserisci il cognome.',
