@@ -20,6 +20,8 @@ type Props = {
   action: Action & { isPending?: boolean; isDisabled?: boolean };
   /** Puts the button below the total, for a long label. */
   isStacked?: boolean;
+  /** Ignores touches, without the look of a disabled button. */
+  isTouchDisabled?: boolean;
   /** Shown in the breakdown sheet, above the price lines. */
   children?: ReactNode;
 };
@@ -31,6 +33,7 @@ export function TotalBar({
   priceLines,
   action,
   isStacked = false,
+  isTouchDisabled = false,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -41,7 +44,7 @@ export function TotalBar({
   useTotalAnnouncement(totalCents);
 
   return (
-    <Column>
+    <Column style={{ pointerEvents: isTouchDisabled ? 'none' : 'auto' }}>
       <Layout gap="sm" justify="space-between">
         <Touchable
           role="button"

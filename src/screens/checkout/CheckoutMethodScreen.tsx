@@ -64,10 +64,10 @@ function MethodStep({ draft }: StepProps): ReactNode {
       review={review}
       changePrompt={submission.changePrompt}
       scrollRef={scrollRef}
-      totalBarProps={{ isStacked: true, label: totalLabel }}
+      totalBarProps={{ isStacked: true, label: totalLabel, isTouchDisabled: isTapGuardActive }}
       action={{
         label: t('checkout.method.submit'),
-        isDisabled: !isOnline || !quote || isTapGuardActive,
+        isDisabled: !isOnline || !quote,
         isPending: submission.isPending,
         onPress: submission.submitBooking,
       }}
