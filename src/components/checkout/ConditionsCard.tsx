@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { TermsText } from './TermsText';
 import { useTerms } from '../../hooks/checkout/useTerms';
 import { spacing } from '../../theme';
 import { QueryFallback } from '../common';
@@ -25,9 +26,7 @@ export function ConditionsCard({ version, countryCode, isAccepted, onToggle }: P
       <Text role="heading" variant="heading">
         {t('checkout.terms.sections.paymentConditions')}
       </Text>
-      <Text variant="caption" color="textSecondary">
-        {terms.data.paymentConditions}
-      </Text>
+      <TermsText variant="caption" text={terms.data.paymentConditions} />
       <TextButton
         label={t('checkout.plan.readTerms')}
         onPress={() => navigation.navigate('Terms', { version, countryCode })}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TermsText } from './TermsText';
 import type { TermsDetail } from '../../../api/generated';
 import { Card, Icon, Row, Text } from '../ui';
 
@@ -24,9 +25,7 @@ export function TermsSections({ terms }: Props): ReactNode {
           {t(`checkout.terms.sections.${name}`)}
         </Text>
       </Row>
-      <Text selectable color="textSecondary">
-        {terms[name]}
-      </Text>
+      <TermsText selectable text={terms[name] ?? ''} />
     </Card>
   ));
 }
