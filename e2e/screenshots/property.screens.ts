@@ -69,7 +69,7 @@ test('property sheets', async ({ page, backend }) => {
   await pressButton(page, 'Chiudi');
 
   await pressButton(page, /^Viaggiatori/);
-  await captureState(page, 'property-party');
+  await captureWhenShown(page, 'Chi viaggia?', 'property-party');
   await pressButton(page, 'Chiudi');
 
   await failRequests(page, '/departures/calendar');

@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import { sendSupportMessage } from '../../api/generated';
 import type { Account, Backend } from '../support/backend';
-import { bookOffer, openNewBooking } from '../support/bookings';
+import { bookOffer, captureWhenShown, openNewBooking } from '../support/bookings';
 import { captureContent, captureState } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { failRequests, openSignedIn, setOffline, stallRequests } from '../support/phone';
@@ -36,7 +36,7 @@ test('support thread', async ({ page, backend }) => {
   await pressButton(page, 'Chiudi');
 
   await pressButton(page, /^Argomento/);
-  await captureState(page, 'support-topic');
+  await captureWhenShown(page, 'Di cosa vuoi parlare?', 'support-topic');
   await page.getByRole('radio', { name: 'Baia dei Coralli' }).click();
 
   await page.route(`${backend.url}/support/messages`, (route) =>
