@@ -18,6 +18,7 @@ export type RootStackParamList = {
     party?: Party;
     roomCode?: string;
     board?: Board;
+    extraIds?: string[];
     /** The card that was tapped, shown until the departure has loaded. */
     offer?: Offer;
     shouldOpenDates?: boolean;

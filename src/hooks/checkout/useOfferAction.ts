@@ -8,7 +8,7 @@ import { requiresOtherDates } from '../../utils/offers/unbookableReasons';
 
 /** The next step for an unbookable draft: its Property page, on other dates if those can help. */
 export function useOfferAction(
-  { departure, party, roomCode, board }: BookingDraft,
+  { departure, party, roomCode, board, extraIds }: BookingDraft,
   reason: UnbookableReason | undefined,
 ): { label: string; onPress: () => void } | undefined {
   const { t } = useTranslation();
@@ -19,6 +19,7 @@ export function useOfferAction(
     party,
     roomCode,
     board,
+    extraIds,
     shouldOpenDates,
   };
 

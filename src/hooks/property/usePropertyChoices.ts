@@ -48,11 +48,11 @@ export function usePropertyChoices(
 }
 
 function createChoices(params: PropertyParams, lastParty: Party): PropertyChoices {
-  const { departureId, party = lastParty, roomCode, board, offer } = params;
+  const { departureId, party = lastParty, roomCode, board, extraIds = [], offer } = params;
   return {
     departureId,
     party,
-    preferredSelection: { roomCode, board, extraIds: [] },
+    preferredSelection: { roomCode, board, extraIds },
     cardOffer: offer,
     fallbackTrip: offer,
     activeSheet: null,

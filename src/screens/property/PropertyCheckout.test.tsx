@@ -56,3 +56,15 @@ describe('Back from checkout to Property', () => {
     expect(getLiveTotal()).toHaveTextContent('2.000,00 €');
   });
 });
+
+test('a sold-out checkout passes its extras to the page of the other dates', async () => {
+  await startCheckout();
+  await pressButton('Continua');
+  await pressControl('checkbox', /Assicurazione/);
+  mockApi.onPost('/quotes').reply(409, { code: 'flight_sold_out' });
+  await pressButton('Continua');
+
+  await pressButton('Vedi altre date');
+
+  expect(screen.getByRole('checkbox', { name: /Assicurazione/ })).toBeChecked();
+});
