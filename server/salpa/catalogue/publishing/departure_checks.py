@@ -7,7 +7,10 @@ from typing import Any
 
 from salpa.catalogue.enums import FlightDirection
 from salpa.catalogue.flights import compute_flight_duration
-from salpa.catalogue.models import Airport, Property
+from salpa.catalogue.models import Airport
+from salpa.catalogue.publishing.stored_properties import (
+    StoredProperty,
+)
 from salpa.catalogue.publishing.validation import find_duplicates
 from salpa.catalogue.staff_schemas import DepartureInput
 
@@ -36,15 +39,14 @@ def check_boards(item: DepartureInput) -> Violations:
         yield "boards", MISSING_BASE_BOARD_MESSAGE
 
 
-def check_rooms(item: DepartureInput, property: Property | None) -> Violations:
+def check_rooms(item: DepartureInput, property: StoredProperty | None) -> Violations:
     if not property:
         yield "propertyId", f"{item.property_id!r} has not been published"
         return
     for error in find_duplicates("rooms.{}.code", (room.code for room in item.rooms)):
         yield error.field, error.message
-    room_codes = {room_type.code for room_type in property.room_types}
     for index, room in enumerate(item.rooms):
-        if room.code not in room_codes:
+        if room.code not in property.room_type_key_by_code:
             yield f"rooms.{index}.code", f"{property.id!r} has no room type {room.code!r}"
 
 
@@ -101,7 +103,7 @@ def check_allotments(item: DepartureInput, stored: StoredDeparture) -> Violation
 
 def check_departure(
     item: DepartureInput,
-    property: Property | None,
+    property: StoredProperty | None,
     airports: dict[str, Airport],
     stored: StoredDeparture | None,
 ) -> Violations:

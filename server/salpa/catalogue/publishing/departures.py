@@ -7,10 +7,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.catalogue.enums import Board, Tag
 from salpa.catalogue.inventory import refresh_cheapest_rooms
-from salpa.catalogue.models import Airport, Departure, DepartureRoom, Property, RoomType
-from salpa.catalogue.properties import load_properties
+from salpa.catalogue.models import Airport, Departure, DepartureRoom, RoomType
 from salpa.catalogue.publishing.bulk import Row, acquire_publishing_lock, upsert_rows
 from salpa.catalogue.publishing.departure_checks import StoredDeparture, check_departure
+from salpa.catalogue.publishing.stored_properties import (
+    StoredProperty,
+    add_property_boards,
+    load_stored_properties,
+)
 from salpa.catalogue.publishing.validation import (
     create_item_error,
     find_duplicates,
@@ -58,7 +62,7 @@ async def load_sold_room_counts(
 
 
 async def lock_stored_departures(
-    session: AsyncSession, items: list[DepartureInput], properties: dict[str, Property]
+    session: AsyncSession, items: list[DepartureInput], properties: dict[str, StoredProperty]
 ) -> dict[int, StoredDeparture]:
     """Lock the items that already exist against bookings, and return them by item index."""
     property_keys = {property.id: property.key for property in properties.values()}
@@ -81,7 +85,7 @@ async def lock_stored_departures(
 async def validate_departures(
     session: AsyncSession,
     items: list[DepartureInput],
-    properties: dict[str, Property],
+    properties: dict[str, StoredProperty],
     stored: dict[int, StoredDeparture],
 ) -> None:
     airports = {airport.iata: airport for airport in await session.scalars(select(Airport))}
@@ -112,7 +116,7 @@ async def assign_departure_ids(
     return [stored[index].id if index in stored else next(new_ids) for index in range(item_count)]
 
 
-def build_departure_row(departure_id: int, item: DepartureInput, property: Property) -> Row:
+def build_departure_row(departure_id: int, item: DepartureInput, property: StoredProperty) -> Row:
     supplements = {board.board: board.supplement_cents for board in item.boards}
     return {
         **item.model_dump(mode="json", exclude={"property_id", "boards", "rooms", "tags"}),
@@ -123,12 +127,11 @@ def build_departure_row(departure_id: int, item: DepartureInput, property: Prope
     }
 
 
-def build_room_rows(departure_id: int, item: DepartureInput, property: Property) -> list[Row]:
-    room_type_keys = {room_type.code: room_type.key for room_type in property.room_types}
+def build_room_rows(departure_id: int, item: DepartureInput, property: StoredProperty) -> list[Row]:
     return [
         {
             "departure_id": departure_id,
-            "room_type_key": room_type_keys[room.code],
+            "room_type_key": property.room_type_key_by_code[room.code],
             "supplement_cents": room.supplement_cents,
             "allotment": room.allotment,
         }
@@ -156,7 +159,7 @@ async def publish_departures(
     """Create or update `items`. Sold counts and withdrawals are left as they are."""
     await acquire_publishing_lock(session)
     await session.execute(PREFER_INDEX_SCANS)
-    properties = await load_properties(session, (item.property_id for item in items))
+    properties = await load_stored_properties(session, items)
     stored = await lock_stored_departures(session, items, properties)
     await validate_departures(session, items, properties, stored)
 
@@ -166,10 +169,10 @@ async def publish_departures(
         property = properties[item.property_id]
         departure_rows.append(build_departure_row(departure_id, item, property))
         room_rows += build_room_rows(departure_id, item, property)
-        property.boards = sorted({*property.boards, *(board.board for board in item.boards)})
     await upsert_rows(session, Departure, departure_rows)
     await replace_rooms(session, room_rows)
     await refresh_cheapest_rooms(session, departure_ids)
+    await add_property_boards(session, items)
 
     return DeparturePublication(
         departure_ids=departure_ids,
