@@ -1,6 +1,6 @@
 """Converts an uploaded image to WebP files of given widths.
 
-`resizing_process` runs this file as a script, so it imports nothing from the application.
+`resizing_process` starts this module for each upload, so it must stay quick to import.
 """
 
 import pickle
@@ -11,15 +11,18 @@ from io import BytesIO
 from PIL import Image, ImageCms, ImageOps
 from PIL.WebPImagePlugin import WebPImageFile
 
+from salpa.catalogue.image_limits import (
+    MAX_PIXEL_COUNT,
+    OVERSIZED_IMAGE_EXIT_CODE,
+    UNSUPPORTED_IMAGE_EXIT_CODE,
+)
+
 MAX_HEIGHT_TO_WIDTH_RATIO = 2
-MAX_PIXEL_COUNT = 52_000_000
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_WEB_READY_BYTES = 200_000
 WEBP_QUALITY = 82
 # Encodes about twice as fast as the default method, 4, for slightly larger files.
 WEBP_METHOD = 2
-UNSUPPORTED_IMAGE_EXIT_CODE = 3
-OVERSIZED_IMAGE_EXIT_CODE = 4
 
 
 def convert_for_screen(image: Image.Image) -> Image.Image:

@@ -9,11 +9,17 @@ import subprocess
 import sys
 from collections.abc import Collection
 from concurrent.futures import ThreadPoolExecutor
+from pathlib import Path
 from typing import BinaryIO
 
-from salpa.catalogue import image_resizing
+from salpa.catalogue.image_limits import (
+    MAX_PIXEL_COUNT,
+    OVERSIZED_IMAGE_EXIT_CODE,
+    UNSUPPORTED_IMAGE_EXIT_CODE,
+)
 from salpa.core.errors import ApiError, ErrorCode
 
+SERVER_DIRECTORY = Path(__file__).parents[2]
 MAX_PROCESS_COUNT = 2
 PROCESS_TIMEOUT_SECONDS = 60
 
@@ -21,15 +27,18 @@ EXECUTOR = ThreadPoolExecutor(MAX_PROCESS_COUNT)
 
 
 def run_resizing_script(file: BinaryIO, widths: Collection[int]) -> dict[int, bytes]:
-    # -P keeps the script's sibling modules off sys.path.
-    command = [sys.executable, "-P", image_resizing.__file__, *map(str, widths)]
+    command = [sys.executable, "-m", "salpa.catalogue.image_resizing", *map(str, widths)]
     process = subprocess.run(
-        command, input=file.read(), stdout=subprocess.PIPE, timeout=PROCESS_TIMEOUT_SECONDS
+        command,
+        cwd=SERVER_DIRECTORY,
+        input=file.read(),
+        stdout=subprocess.PIPE,
+        timeout=PROCESS_TIMEOUT_SECONDS,
     )
-    if process.returncode == image_resizing.OVERSIZED_IMAGE_EXIT_CODE:
-        message = f"file has more than {image_resizing.MAX_PIXEL_COUNT:,} pixels"
+    if process.returncode == OVERSIZED_IMAGE_EXIT_CODE:
+        message = f"file has more than {MAX_PIXEL_COUNT:,} pixels"
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, message)
-    if process.returncode == image_resizing.UNSUPPORTED_IMAGE_EXIT_CODE:
+    if process.returncode == UNSUPPORTED_IMAGE_EXIT_CODE:
         message = "file is not a complete JPEG, PNG or WebP image"
         raise ApiError(ErrorCode.UNSUPPORTED_FILE_TYPE, message)
     process.check_returncode()
