@@ -28,7 +28,8 @@ from salpa.catalogue.models import IS_TAGGED, Departure, Destination, Property
 from salpa.catalogue.sql import AnySelect
 from salpa.pricing.totals import RateCounts, UnitPrices, compute_total_cents
 
-STATEMENT_CACHE_SIZE = 256
+# A page statement and its compiled form take about 200 kB.
+STATEMENT_CACHE_SIZE = 128
 
 # A generic plan cannot read a bind parameter, so it would not favour an early exit.
 ONE = literal_column("1", Integer)

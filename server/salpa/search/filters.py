@@ -10,8 +10,9 @@ from salpa.pricing.party import Party, create_party
 from salpa.search.conditions import DEPARTURE_CONDITIONS, PROPERTY_CONDITIONS, StatementKey
 from salpa.search.criteria import SearchCriteria
 
-# These filters cost nothing on the few properties of a destination. Always applying them there
-# leaves far fewer statements to build and plan.
+# A search with a destination, or with one of these filters, applies them all, which leaves far
+# fewer statements to build and keep. Other searches do not: PostgreSQL would underestimate the
+# matches of a Home section, and price every property instead of stopping at a full page.
 NEUTRAL_PROPERTY_PARAMETERS: Mapping[str, object] = {
     "amenities": [],
     "min_rating": 0,
@@ -50,7 +51,7 @@ def build_price_parameters(criteria: SearchCriteria, seat_count: int) -> dict[st
 
 def build_property_parameters(criteria: SearchCriteria) -> dict[str, object]:
     parameters = criteria.model_dump(include=set(PROPERTY_CONDITIONS), exclude_defaults=True)
-    if criteria.destination_id or criteria.region:
+    if parameters.keys() & {"destination_id", "region", *NEUTRAL_PROPERTY_PARAMETERS}:
         return {**NEUTRAL_PROPERTY_PARAMETERS, **parameters}
     return parameters
 
