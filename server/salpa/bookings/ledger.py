@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from datetime import date
-from itertools import accumulate
 from uuid import UUID
 
 from salpa.bookings.enums import (
@@ -79,9 +78,12 @@ def is_unpaid(booking: Booking) -> bool:
 
 def find_covering_payment(payments: Sequence[Payment], threshold_cents: int) -> Payment | None:
     """Return the payment with which the running sum of `payments` reaches `threshold_cents`."""
-    running_sums = accumulate(payment.amount_cents for payment in payments)
-    pairs = zip(payments, running_sums, strict=True)
-    return next((payment for payment, sum_cents in pairs if sum_cents >= threshold_cents), None)
+    running_sum_cents = 0
+    for payment in payments:
+        running_sum_cents += payment.amount_cents
+        if running_sum_cents >= threshold_cents:
+            return payment
+    return None
 
 
 def derive_uncovered_state(booking: Booking, due_date: date, today: date) -> ScheduleEntryState:

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.bookings.actors import Actor
@@ -15,6 +16,10 @@ from salpa.catalogue.itineraries import load_itineraries
 from salpa.context import ServerContext
 from salpa.core.errors import ApiError, ErrorCode
 from salpa.core.language import Language
+
+SELECT_ACCOUNT_BOOKINGS = SELECT_BOOKINGS.where(Booking.user_id == bindparam("user_id")).order_by(
+    Booking.created_at.desc()
+)
 
 
 async def load_booking_details(
@@ -31,9 +36,7 @@ async def load_booking_details(
 async def load_account_bookings(
     context: ServerContext, session: AsyncSession, user_id: UUID, language: Language
 ) -> list[BookingDetail]:
-    bookings = await session.scalars(
-        SELECT_BOOKINGS.where(Booking.user_id == user_id).order_by(Booking.created_at.desc())
-    )
+    bookings = await session.scalars(SELECT_ACCOUNT_BOOKINGS, {"user_id": user_id})
     return await load_booking_details(context, session, bookings.unique().all(), language)
 
 

@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from functools import lru_cache
 from typing import Any, NamedTuple
 
 from sqlalchemy import ColumnElement, func, select
@@ -51,6 +52,8 @@ def select_airport_record(airport: type[Airport]) -> ColumnElement[Any]:
     return func.row(airport.iata, *names, airport.time_zone)
 
 
+# The few airports recur throughout a list. Every field is in the key, so none can be stale.
+@lru_cache
 def build_airport(iata: str, name: str, short_name: str, city: str, time_zone: str) -> ZonedAirport:
     summary = AirportSummary(iata=iata, name=name, short_name=short_name, city=city)
     return ZonedAirport(summary, time_zone)

@@ -36,9 +36,9 @@ class Schema(BaseModel):
 
 
 class ResponseSchema(Schema):
-    """A schema that only the server fills. Trimming its text again would double its cost."""
+    """A schema that only the server fills, by attribute name and with text already trimmed."""
 
-    model_config = ConfigDict(str_strip_whitespace=False)
+    model_config = ConfigDict(validate_by_alias=False, str_strip_whitespace=False)
 
 
 Cents = Annotated[int, Field(ge=0, le=MAX_CENTS)]
