@@ -4,11 +4,13 @@ from datetime import date, datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from salpa.catalogue.enums import UnbookableReason
 from salpa.catalogue.itineraries import Itinerary, load_itineraries
 from salpa.core.clock import get_business_date
 from salpa.core.language import Language
 from salpa.favourites.schemas import FavouritePrices, FavouriteSelection, PricedFavourite
 from salpa.pricing.plans import PaymentPlan, build_schedule, list_unavailable_plans
+from salpa.quotes.availability import find_departure_reason
 from salpa.quotes.selections import PricedSelection, Selection, price_selections
 
 
@@ -19,6 +21,16 @@ def compute_deposit_cents(priced: PricedSelection, today: date) -> int | None:
     if any(entry.plan is PaymentPlan.DEPOSIT for entry in list_unavailable_plans(*plan_arguments)):
         return None
     return build_schedule(PaymentPlan.DEPOSIT, *plan_arguments)[0].amount_cents
+
+
+def find_favourite_reason(
+    item: FavouriteSelection, priced: PricedSelection, today: date
+) -> UnbookableReason | None:
+    """Return `option_unavailable` if the party can still book another room or board."""
+    if priced.unbookable_reason is None:
+        return None
+    departure_reason = find_departure_reason(priced.departure, item.party, today)
+    return departure_reason or UnbookableReason.OPTION_UNAVAILABLE
 
 
 def build_priced_favourite(
@@ -46,7 +58,7 @@ def build_priced_favourite(
         price_per_person_cents=priced.price_per_person_cents,
         total_cents=priced.total_cents,
         deposit_cents=compute_deposit_cents(priced, today),
-        unbookable_reason=priced.unbookable_reason,
+        unbookable_reason=find_favourite_reason(item, priced, today),
         beach=itinerary.beach,
         amenities=itinerary.amenities,
     )

@@ -44,8 +44,4 @@ def find_selection_reason(
     room = departure.rooms_by_code.get(room_code)
     if room is None or board not in departure.board_supplements:
         return UnbookableReason.OPTION_UNAVAILABLE
-    room_reason = find_room_reason(room, party)
-    if room_reason is UnbookableReason.HOTEL_SOLD_OUT:
-        # The departure is bookable, so another room is available.
-        return UnbookableReason.OPTION_UNAVAILABLE
-    return room_reason
+    return find_room_reason(room, party)

@@ -121,10 +121,10 @@ async def test_quote_requires_published_terms(request_quote, session):
     assert (await request_quote()).json()["code"] == "terms_unavailable"
 
 
-async def test_one_sold_out_room_is_not_reported_as_a_full_hotel(request_quote, catalogue):
+async def test_sold_out_room_is_refused_while_another_is_available(request_quote, catalogue):
     await catalogue.add_departure(rooms=[build_room(allotment=0), build_room("family")])
 
-    assert (await request_quote()).json()["code"] == "option_unavailable"
+    assert (await request_quote()).json()["code"] == "hotel_sold_out"
 
 
 @pytest.mark.parametrize(

@@ -4,13 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { UnansweredRequestNotice } from './UnansweredRequestNotice';
 import type { UnbookableReason } from '../../../api/generated';
 import { useOfferAction } from '../../hooks/checkout/useOfferAction';
+import { useDeparture } from '../../hooks/property/useDeparture';
 import type { BookingDraft } from '../../utils/checkout/bookingDraft';
 import { EmptyState, Text } from '../ui';
 
 type Props = { draft: BookingDraft; reason: UnbookableReason };
 
-export function UnbookableOffer({ draft, reason }: Props): ReactNode {
+export function UnbookableOffer({ draft, reason: quoteReason }: Props): ReactNode {
   const { t } = useTranslation();
+  const { data: departure } = useDeparture(draft.departure.id, draft.party);
+  // A quote gives `hotel_sold_out` for the selected room, even if the hotel has others.
+  const hasOtherRooms = quoteReason === 'hotel_sold_out' && departure?.unbookableReason === null;
+  const reason = hasOtherRooms ? 'option_unavailable' : quoteReason;
   const offerAction = useOfferAction(draft, reason);
   return (
     <>

@@ -13,6 +13,7 @@ import {
   SUBMIT_LABEL,
 } from '../../testing/checkout';
 import { createUnpaidBooking } from '../../testing/fixtures/bookings';
+import { createDeparture } from '../../testing/fixtures/departures';
 import { pressButton, pressControl } from '../../testing/pressControl';
 import { flushResponses, mockApi, navigationRef, TEST_USER } from '../../testing/renderApp';
 import { listPostRequests } from '../../testing/requests';
@@ -221,11 +222,22 @@ describe('a refusal', () => {
 
   test('for a sold-out hotel shows the reason', async () => {
     await openCheckout('CheckoutMethod');
+    const departure = { ...createDeparture(), unbookableReason: 'hotel_sold_out' };
+    mockApi.onGet(/^\/departures\/1(\?|$)/).reply(200, departure);
     mockApi.onPost('/quotes').reply(409, { code: 'hotel_sold_out' });
 
     await submitWithRefusal('hotel_sold_out');
 
     expect(screen.getByText('Hotel al completo')).toBeOnTheScreen();
+  });
+
+  test('for one sold-out room does not report a full hotel', async () => {
+    await openCheckout('CheckoutMethod');
+    mockApi.onPost('/quotes').reply(409, { code: 'hotel_sold_out' });
+
+    await submitWithRefusal('hotel_sold_out');
+
+    expect(await screen.findByText('Soluzione non più disponibile')).toBeOnTheScreen();
   });
 
   test('for too many unpaid bookings leads to the bookings', async () => {
