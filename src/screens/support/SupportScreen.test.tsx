@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Linking } from 'react-native';
+import { Linking } from 'react-native';
 
 import type { SupportThreadMessage } from '../../../api/generated';
 import { invalidateSupportThread } from '../../hooks/support/useSupportThread';
 import type { RootStackParamList } from '../../navigation/routes';
 import { startSession } from '../../store/session';
 import { useSupportQueueStore } from '../../store/supportQueue';
+import { listAnnouncements } from '../../testing/announcements';
 import { setAppState } from '../../testing/appState';
 import { createBooking } from '../../testing/fixtures/bookings';
 import { createStaffReply, SUPPORT_CONTACTS } from '../../testing/fixtures/support';
@@ -82,9 +83,7 @@ describe('the thread', () => {
     await act(invalidateSupportThread);
     await advanceTime(10);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      '1 risposta da leggere',
-    );
+    expect(listAnnouncements()).toContain('1 risposta da leggere');
   });
 
   test('is not marked as read in the background', async () => {
