@@ -1,6 +1,7 @@
 """Tables of the catalogue domain."""
 
 import datetime
+from operator import attrgetter
 from typing import Annotated, Any
 
 from sqlalchemy import (
@@ -200,6 +201,10 @@ def decode_board_supplements(supplement_cents_by_board: list[int | None]) -> dic
     return {board: cents for board, cents in supplements if cents is not None}
 
 
+ROOM_SORT_KEY = attrgetter("supplement_cents", "code")
+"""Cheapest first, the order that search also uses."""
+
+
 class Departure(Base):
     __tablename__ = "departures"
     __table_args__ = (
@@ -265,8 +270,7 @@ class Departure(Base):
 
     @property
     def sorted_rooms(self) -> list["DepartureRoom"]:
-        """The rooms, cheapest first, in the order that search also uses."""
-        return sorted(self.rooms, key=lambda room: (room.supplement_cents, room.code))
+        return sorted(self.rooms, key=ROOM_SORT_KEY)
 
     # Declared after the methods above, because this name hides the built-in decorator.
     property: Mapped[Property] = relationship(lazy="raise")

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from salpa.catalogue.enums import Board, Tag
 from salpa.catalogue.itineraries import load_itinerary
-from salpa.catalogue.models import Extra
+from salpa.catalogue.models import ROOM_SORT_KEY, Extra
 from salpa.catalogue.serializers import localize_optional_text
 from salpa.core.language import Language
 from salpa.pricing.party import Party
@@ -65,9 +65,8 @@ async def load_departure_detail(
     charges = compute_package_charges(party.rate_counts, get_unit_prices(departure))
     traveller_lines = build_traveller_lines(charges)
     boards = [build_board_option(departure, board, party) for board in departure.board_supplements]
-    rooms = [build_room_option(room, party, language) for room in departure.rooms_by_code.values()]
-    # The order by which search also selects the cheapest room.
-    rooms.sort(key=lambda room: (room.amount_cents, room.code))
+    sorted_rooms = sorted(departure.rooms_by_code.values(), key=ROOM_SORT_KEY)
+    rooms = [build_room_option(room, party, language) for room in sorted_rooms]
     return DepartureDetail(
         id=departure.id,
         property=itinerary.property,
