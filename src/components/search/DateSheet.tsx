@@ -32,12 +32,8 @@ type Props = EditorSheetProps<DateCriteria> & { criteria: SearchCriteria };
 export function DateSheet({ criteria, ...sheet }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDates } = useCriteriaFormatters();
-  // A query reports changes only of the fields read so far, and the sheet's content mounts later.
-  const { data, isPlaceholderData, error, isPaused, refetch } = usePriceCalendar(
-    criteria,
-    sheet.isOpen,
-  );
-  const calendar = isPlaceholderData ? undefined : data;
+  const calendarQuery = usePriceCalendar(criteria, sheet.isOpen);
+  const calendar = calendarQuery.isPlaceholderData ? undefined : calendarQuery.data;
   const [dateWindow, setDateWindow] = useSheetDraft(getDateWindow(criteria), sheet.isOpen);
   const [chosenFlexibility, setChosenFlexibility] = useSheetDraft<Flexibility>(0, sheet.isOpen);
   const selection = getFlexibleDate(dateWindow ?? OPEN_DATES);
@@ -84,11 +80,7 @@ export function DateSheet({ criteria, ...sheet }: Props): ReactNode {
           )}
         />
       ) : (
-        <QueryFallback
-          isCompact
-          query={{ error, isPaused, refetch }}
-          skeleton={<CalendarSkeleton />}
-        />
+        <QueryFallback isCompact query={calendarQuery} skeleton={<CalendarSkeleton />} />
       )}
       <Row wrap justify="space-between">
         {calendar && (

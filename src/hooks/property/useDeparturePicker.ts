@@ -39,9 +39,7 @@ export function useDeparturePicker(trip: Trip, party: Party, isOpen: boolean): D
     airports: draft.isSameAirportOnly ? [airportIata] : [],
     nights: draft.isSameNightsOnly ? [nights] : [],
   };
-  // React Query reports changes only to fields that have been read, and the sheet's content can
-  // mount after the request has failed. The spread reads them all.
-  const calendarQuery = { ...usePriceCalendar(criteria, isOpen) };
+  const calendarQuery = usePriceCalendar(criteria, isOpen);
   const isDateBookable = calendarQuery.data?.items.some((item) => item.date === draft.date);
   const selectedDate = isDateBookable ? draft.date : null;
 

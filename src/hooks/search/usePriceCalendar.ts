@@ -15,6 +15,8 @@ export function usePriceCalendar(
   return useQuery({
     queryKey: [QUERY_KEY, query],
     queryFn: ({ signal }) => getResponseData(getPriceCalendar({ query, signal })),
+    // By default only the fields read so far cause a render, and a sheet's content mounts later.
+    notifyOnChangeProps: 'all',
     enabled: isEnabled,
     placeholderData: keepPreviousData,
   });
